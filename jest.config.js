@@ -1,0 +1,55 @@
+/** Name prefixes of the packages that ship ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  'arktype',
+  'mobx',
+  'gifted-charts-core',
+  'lucide-react-native',
+];
+
+const untransformedPattern = `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`;
+const pathAliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/build/'];
+
+/** `*.test.ts`: no React Native, so one run in Node is enough. */
+const unitProject = {
+  displayName: 'unit',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  modulePathIgnorePatterns,
+  moduleNameMapper: pathAliases,
+  setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console.ts'],
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  transformIgnorePatterns: [untransformedPattern],
+};
+
+/** `*.test.tsx`: runs once for each phone platform. */
+function createPlatformProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    modulePathIgnorePatterns,
+    // Selects Reanimated's JavaScript implementation instead of the native one.
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/native-mocks.js',
+      '<rootDir>/test/support/fail-on-console.ts',
+    ],
+    // Metro bundles the sheet's `src`; its CommonJS build loads native modules that Jest lacks.
+    moduleNameMapper: { ...pathAliases, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [untransformedPattern, ...preset.transformIgnorePatterns.slice(1)],
+  };
+}
+
+module.exports = {
+  // The first screen test of a run with a cold cache includes the transformation of the whole app.
+  testTimeout: 180_000,
+  projects: [unitProject, createPlatformProject('ios'), createPlatformProject('android')],
+};
