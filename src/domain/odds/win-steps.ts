@@ -1,0 +1,48 @@
+import { product, range, sumBy } from 'remeda';
+
+import { COEFFICIENT_SCALE, type Coefficients, convertToThousandths } from './coefficients';
+import { calculateMissProbability } from './hypergeometric';
+import { countRemainingDraws } from '../situation/draw-count';
+import type { SituationInputs } from '../situation/situation-inputs';
+import { countUnseenTiles } from '../situation/tile-counts';
+
+/** One term of the Net sum. */
+export type WinStep = {
+  /** i, starting at 1. */
+  turnNumber: number;
+  /** m(i): own draws plus the tiles that opponents release through this turn. */
+  effectiveDrawCount: number;
+  /** hit(i): a winning tile has appeared by this turn. */
+  hitProbability: number;
+  /** S(i − 1): no opponent has won before this turn. */
+  survivalProbability: number;
+  /** The player wins in exactly this turn. */
+  winProbability: number;
+};
+
+/** The sum of the opponents' release coefficients in thousandths; 0 if the hand cannot win by ron. */
+export function sumReleaseThousandths(inputs: SituationInputs, coefficients: Coefficients): number {
+  if (inputs.isTsumoOnly) return 0;
+  return sumBy(inputs.opponents, (state) => convertToThousandths(coefficients[state].release));
+}
+
+/** One step for each remaining draw of a tenpai hand. */
+export function calculateWinSteps(inputs: SituationInputs, coefficients: Coefficients): WinStep[] {
+  const populationSize = countUnseenTiles(inputs);
+  const successCount = inputs.winningTileCount;
+  const releaseThousandths = sumReleaseThousandths(inputs, coefficients);
+  const turnSurvivalProbability = product(inputs.opponents.map((state) => 1 - coefficients[state].hazard));
+
+  let previousHitProbability = 0;
+  return range(1, countRemainingDraws(inputs) + 1).map((turnNumber) => {
+    // Integer arithmetic keeps halves exact: 15 × (0.3 + 0.3 + 0.3) is 13.4999… in floating point.
+    const releasedTileCount = Math.round((turnNumber * releaseThousandths) / COEFFICIENT_SCALE);
+    const effectiveDrawCount = Math.min(populationSize, turnNumber + releasedTileCount);
+    const hitProbability =
+      1 - calculateMissProbability({ populationSize, successCount, drawCount: effectiveDrawCount });
+    const survivalProbability = turnSurvivalProbability ** (turnNumber - 1);
+    const winProbability = (hitProbability - previousHitProbability) * survivalProbability;
+    previousHitProbability = hitProbability;
+    return { turnNumber, effectiveDrawCount, hitProbability, survivalProbability, winProbability };
+  });
+}
