@@ -1,0 +1,89 @@
+import * as fc from 'fast-check';
+
+import { inputsArbitrary, PROPERTY_OPTIONS } from '@test/support/arbitraries';
+import { createInputs } from '@test/support/create-inputs';
+
+import { calculateOdds, getPrimaryProbability } from './calculate-odds';
+import { calculateTrend, findFirstRowBelow } from './calculate-trend';
+import { DEFAULT_COEFFICIENTS } from './coefficients';
+
+function calculateRows(overrides) {
+  return calculateTrend(createInputs(overrides), DEFAULT_COEFFICIENTS);
+}
+
+function createRows(probabilities) {
+  return probabilities.map((netWinProbability) => ({ mode: 'tenpai', netWinProbability }));
+}
+
+describe('calculateTrend', () => {
+  it('removes one draw and four unseen tiles per row', () => {
+    expect(calculateRows({ discardCount: 15 })).toMatchObject([
+      { discardCount: 15, drawCount: 2, unseenTileCount: 62 },
+      { discardCount: 16, drawCount: 1, unseenTileCount: 58 },
+      { discardCount: 17, drawCount: 0, unseenTileCount: 54 },
+    ]);
+  });
+
+  it('recalculates the rates for a later turn', () => {
+    expect(calculateRows({ discardCount: 15 })[1].tsumoProbability).toBeCloseTo(4 / 58, 12);
+  });
+
+  it('has a falling Net for 4 winning tiles against Normal opponents', () => {
+    const probabilities = calculateRows({ discardCount: 5 }).map(getPrimaryProbability);
+
+    expect(probabilities).toEqual(probabilities.toSorted((first, second) => second - first));
+  });
+
+  it('does not smooth a Net that rises against three riichi', () => {
+    const rows = calculateRows({ winningTileCount: 8, opponents: ['riichi', 'riichi', 'riichi'] });
+
+    expect(rows[6].netWinProbability).toBeGreaterThan(rows[5].netWinProbability);
+  });
+
+  it('starts with the current odds', () => {
+    const property = fc.property(inputsArbitrary, (inputs) => {
+      expect(calculateRows(inputs)[0]).toMatchObject(calculateOdds(inputs, DEFAULT_COEFFICIENTS));
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('ends at the first row without a draw', () => {
+    const property = fc.property(inputsArbitrary, (inputs) => {
+      const rows = calculateRows(inputs);
+
+      expect(rows.findIndex((row) => row.drawCount === 0)).toBe(rows.length - 1);
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('keeps the result of every row finite and within 0..1', () => {
+    const property = fc.property(inputsArbitrary, (inputs) => {
+      const probabilities = calculateRows(inputs).map(getPrimaryProbability);
+
+      expect(Math.min(...probabilities)).toBeGreaterThanOrEqual(0);
+      expect(Math.max(...probabilities)).toBeLessThanOrEqual(1);
+    });
+
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+});
+
+describe('findFirstRowBelow', () => {
+  it('returns the first of several rows below the threshold', () => {
+    const rows = createRows([0.3, 0.19, 0.1]);
+
+    expect(findFirstRowBelow(rows, 20)).toBe(rows[1]);
+  });
+
+  it('skips a row that is displayed as the threshold', () => {
+    const rows = createRows([0.1996, 0.1994]);
+
+    expect(findFirstRowBelow(rows, 20)).toBe(rows[1]);
+  });
+
+  it('finds no row below a threshold of 0', () => {
+    expect(findFirstRowBelow(createRows([0.1, 0]), 0)).toBeUndefined();
+  });
+});
