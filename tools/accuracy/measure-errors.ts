@@ -1,0 +1,47 @@
+import { meanBy } from 'remeda';
+
+import type { OpponentState } from '@/domain/situation/opponents';
+import { type Seat, SEATS } from '@/domain/situation/seats';
+
+import { type OutcomeRates, predictNetRate, predictRoundRates, type TenpaiSituation } from './predict-rates';
+import publishedOutcomes from './published-outcomes.json';
+
+export const PUBLISHED_ROWS = publishedOutcomes.rows;
+export type PublishedRow = (typeof PUBLISHED_ROWS)[number];
+
+/** `bias` is the mean of predicted − published. */
+export type ErrorSummary = { meanAbsoluteError: number; bias: number };
+
+/** Riichi opponents are assigned from the left; the others are Normal. */
+function createSituation(row: PublishedRow, seat: Seat): TenpaiSituation {
+  const getState = (opponentIndex: number): OpponentState =>
+    opponentIndex < row.riichiOpponentCount ? 'riichi' : 'normal';
+  return {
+    handStatus: row.handStatus === 'riichi' ? 'riichi' : 'dama',
+    seat,
+    discardCount: row.discardCount,
+    winningTileCount: row.winningTileCount,
+    isTsumoOnly: false,
+    calls: [],
+    opponents: [getState(0), getState(1), getState(2)],
+  };
+}
+
+function summarizeErrors(errors: readonly number[]): ErrorSummary {
+  return { meanAbsoluteError: meanBy(errors, Math.abs), bias: meanBy(errors, (error) => error) };
+}
+
+/** The error of Net, for the default non-dealer seat, against the published win rates. */
+export function measureNetError(rows: readonly PublishedRow[]): ErrorSummary {
+  return summarizeErrors(rows.map((row) => predictNetRate(createSituation(row, 'west')) - row.winRate));
+}
+
+/** The error of one rate of the round model. A published row pools all seats, so the prediction does too. */
+export function measureRoundModelError(
+  rows: readonly PublishedRow[],
+  rateName: keyof OutcomeRates,
+): ErrorSummary {
+  const predictRate = (row: PublishedRow) =>
+    meanBy(SEATS, (seat) => predictRoundRates(createSituation(row, seat))[rateName]);
+  return summarizeErrors(rows.map((row) => predictRate(row) - row[rateName]));
+}
