@@ -1,3 +1,5 @@
+import { mapToObj } from 'remeda';
+
 /** The 34 tile kinds in `tileIndex` order: man, pin, sou, then 東南西北白發中. */
 // prettier-ignore
 export const TILE_KINDS = [
@@ -13,3 +15,66 @@ export const ALL_TILES = [...TILE_KINDS, ...RED_FIVES] as const;
 
 /** A tile in mpsz notation; rank 0 is a red five. */
 export type Tile = (typeof ALL_TILES)[number];
+
+/** Man, pin, sou and honors. */
+export const SUITS = ['m', 'p', 's', 'z'] as const;
+export type Suit = (typeof SUITS)[number];
+
+export const COPIES_PER_KIND = 4;
+export const RANKS_PER_SUIT = 9;
+export const RED_FIVE_RANK = 5;
+
+export function isRedFive(tile: Tile): boolean {
+  return tile.startsWith('0');
+}
+
+export function getTileSuit(tile: Tile): Suit {
+  return tile.charAt(1) as Suit;
+}
+
+/** 1–9, or 1–7 for an honor. A red five has rank 5. */
+export function getTileRank(tile: Tile): number {
+  return isRedFive(tile) ? RED_FIVE_RANK : Number(tile.charAt(0));
+}
+
+const TILE_INDEXES = mapToObj(ALL_TILES, (tile) => [
+  tile,
+  SUITS.indexOf(getTileSuit(tile)) * RANKS_PER_SUIT + getTileRank(tile) - 1,
+]);
+
+export function isTile(text: string): text is Tile {
+  return Object.hasOwn(TILE_INDEXES, text);
+}
+
+/** The index of `tile` in `TILE_KINDS`. A red five has the index of its suit's five. */
+export function getTileIndex(tile: Tile): number {
+  return TILE_INDEXES[tile];
+}
+
+export function getTileKind(tileIndex: number): Tile {
+  const tile = TILE_KINDS[tileIndex];
+  if (tile === undefined) {
+    throw new RangeError(`tileIndex must be an integer from 0 to 33, received ${tileIndex}`);
+  }
+  return tile;
+}
+
+/** A copy of `tiles` in `tileIndex` order, with a red five before the plain fives. */
+export function sortTiles(tiles: readonly Tile[]): Tile[] {
+  return [...tiles].sort(
+    (first, second) =>
+      getTileIndex(first) - getTileIndex(second) || Number(isRedFive(second)) - Number(isRedFive(first)),
+  );
+}
+
+/** The number of copies of each kind in all of `tileLists`, indexed by `tileIndex`. */
+export function countCopies(...tileLists: (readonly Tile[])[]): number[] {
+  const counts = new Array<number>(TILE_KINDS.length).fill(0);
+  for (const tiles of tileLists) {
+    for (const tile of tiles) {
+      const tileIndex = TILE_INDEXES[tile];
+      counts[tileIndex] = (counts[tileIndex] ?? 0) + 1;
+    }
+  }
+  return counts;
+}
