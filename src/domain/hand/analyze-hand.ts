@@ -1,0 +1,85 @@
+import { listAcceptedTiles, listDiscards } from './analysis/accepted-tiles';
+import { calculateFinalWait, discardFromTargets } from './analysis/final-wait';
+import { findNearestTargets } from './analysis/nearest-targets';
+import { expandProduct, type Target } from './analysis/target';
+import { countHandTiles, countVisibleCopies, type Hand, MAX_HAND_TILE_COUNT, TILES_PER_SET } from './hand';
+import { COPIES_PER_KIND, countCopies, getTileIndex } from './tile';
+
+/** `liveCount` is the copies that the player cannot see. It is 0 if all the others are discarded or seen. */
+export type AcceptedTile = { tileIndex: number; liveCount: number };
+
+/** The draws that lower shanten; at tenpai, the winning tiles. */
+export type Acceptance = {
+  /** In `tileIndex` order. */
+  acceptedTiles: AcceptedTile[];
+  liveTileCount: number;
+  /** The hand is tenpai and the player has discarded one of its winning tiles, which forbids any ron. */
+  isFuriten: boolean;
+  /** At one-shanten, the mean number of live winning tiles on reaching tenpai; otherwise `null`. */
+  finalWaitTileCount: number | null;
+};
+
+export type DiscardOption = Acceptance & { tileIndex: number };
+
+/** Shanten is the number of draws that the hand needs to reach tenpai. */
+export type HandAnalysis =
+  | { kind: 'complete'; shanten: -1 }
+  | ({ kind: 'acceptance'; shanten: number } & Acceptance)
+  | { kind: 'discard'; shanten: number; discardOptions: DiscardOption[] };
+
+/** Whether `hand` has 3n + 1 or 3n + 2 tiles, up to 14. A hand of fewer than 13 has implied melds. */
+export function canAnalyzeHand(hand: Hand): boolean {
+  const tileCount = countHandTiles(hand);
+  return tileCount <= MAX_HAND_TILE_COUNT && tileCount % TILES_PER_SET !== 0;
+}
+
+/**
+ * The accepted tiles of a 3n + 1 hand, or each discard that keeps the shanten of a 3n + 2 hand.
+ * `skipFinalWaits` leaves every `finalWaitTileCount` `null`. Throws a `RangeError` for any other size.
+ */
+export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAnalysis {
+  const tileCount = countHandTiles(hand);
+  if (!canAnalyzeHand(hand)) {
+    throw new RangeError(
+      `hand must have 3n + 1 or 3n + 2 tiles, up to ${MAX_HAND_TILE_COUNT}, received ${tileCount}`,
+    );
+  }
+
+  const meldCounts = countCopies(...hand.melds.map((meld) => meld.tiles));
+  const { distance, listProducts } = findNearestTargets(countCopies(hand.concealedTiles), meldCounts);
+  if (distance === 0) return { kind: 'complete', shanten: -1 };
+
+  const shanten = distance - 1;
+  const products = listProducts();
+  const oneShantenTargets = shanten === 1 && !skipFinalWaits ? products.flatMap(expandProduct) : null;
+  // A discard stays visible, so the live counts are the same for every option.
+  const liveCounts = countVisibleCopies(hand).map((visibleCount) => COPIES_PER_KIND - visibleCount);
+
+  function createAcceptance(tileIndexes: number[], targets: Target[] | null): Acceptance {
+    const acceptedTiles = tileIndexes.map((tileIndex) => ({
+      tileIndex,
+      liveCount: liveCounts[tileIndex] ?? 0,
+    }));
+    return {
+      acceptedTiles,
+      liveTileCount: acceptedTiles.reduce((sum, tile) => sum + tile.liveCount, 0),
+      // The tile being discarded needs no check: only a complete hand would wait on its own discard.
+      isFuriten:
+        shanten === 0 && hand.discardedTiles.some((tile) => tileIndexes.includes(getTileIndex(tile))),
+      finalWaitTileCount: targets && calculateFinalWait(targets, tileIndexes, liveCounts),
+    };
+  }
+
+  if (tileCount % TILES_PER_SET === 1) {
+    return {
+      kind: 'acceptance',
+      shanten,
+      ...createAcceptance(listAcceptedTiles(products), oneShantenTargets),
+    };
+  }
+  const discardOptions = listDiscards(products).map(({ tileIndex, acceptedTileIndexes }) => {
+    const targets = oneShantenTargets && discardFromTargets(oneShantenTargets, tileIndex);
+    return { tileIndex, ...createAcceptance(acceptedTileIndexes, targets) };
+  });
+  return { kind: 'discard', shanten, discardOptions };
+}

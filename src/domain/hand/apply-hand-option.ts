@@ -1,0 +1,59 @@
+import { clamp } from 'remeda';
+
+import { analyzeHand, canAnalyzeHand } from './analyze-hand';
+import { type Hand, isOpenHand } from './hand';
+import { listHandOptions, type UnratedHandOption } from './hand-option';
+import { INPUT_RANGES } from '../situation/input-ranges';
+import { applyHandStatus, type HandStatus } from '../situation/push-fold-inputs';
+import { DEFAULT_INPUTS, type Mode, type SituationInputs } from '../situation/situation-inputs';
+import { getModeTileCount, TILE_COUNT_FIELDS } from '../situation/tile-counts';
+
+function getOptionMode({ shanten }: UnratedHandOption): Mode {
+  if (shanten === 0) return 'tenpai';
+  return shanten === 1 ? 'iishanten' : 'target';
+}
+
+/** A short hand's implied melds are not subtracted, so its live tiles can exceed the input's range. */
+function getOptionTileCount(option: UnratedHandOption): number {
+  return clamp(option.liveTileCount, INPUT_RANGES[TILE_COUNT_FIELDS[getOptionMode(option)]]);
+}
+
+/** A closed hand keeps the player's choice between riichi and dama. */
+function selectHandStatus(hand: Hand, currentStatus: HandStatus): HandStatus {
+  if (isOpenHand(hand)) return 'open';
+  return currentStatus === 'open' ? DEFAULT_INPUTS.pushFoldInputs.handStatus : currentStatus;
+}
+
+/** Copies `option` into the calculator's inputs and attaches `hand`. Other modes keep their tile counts. */
+export function applyHandOption(
+  inputs: SituationInputs,
+  hand: Hand,
+  option: UnratedHandOption,
+): SituationInputs {
+  const mode = getOptionMode(option);
+  const handStatus = selectHandStatus(hand, inputs.pushFoldInputs.handStatus);
+  return {
+    ...inputs,
+    mode,
+    [TILE_COUNT_FIELDS[mode]]: getOptionTileCount(option),
+    finalWaitTileCount: Math.round(option.finalWaitTileCount ?? inputs.finalWaitTileCount),
+    requiredTileCount: mode === 'target' ? 1 : inputs.requiredTileCount,
+    isTsumoOnly: option.isFuriten,
+    pushFoldInputs: {
+      ...applyHandStatus(inputs.pushFoldInputs, handStatus),
+      discardClass: DEFAULT_INPUTS.pushFoldInputs.discardClass,
+    },
+    hand,
+  };
+}
+
+/** Whether `inputs` has a hand, and none of the hand's options gives the mode and tile count of `inputs`. */
+export function hasEditedCounts(inputs: SituationInputs): boolean {
+  const { hand } = inputs;
+  if (hand === null) return false;
+  if (!canAnalyzeHand(hand)) return true;
+  return !listHandOptions(hand, analyzeHand(hand, { skipFinalWaits: true })).some(
+    (option) =>
+      getOptionMode(option) === inputs.mode && getOptionTileCount(option) === getModeTileCount(inputs),
+  );
+}
