@@ -1,4 +1,4 @@
-import type { ErrorSummary } from './measure-errors';
+import type { ErrorSummary } from './summarize-errors';
 
 /** The fraction `rate` as a number of percentage points, without a unit. */
 export function formatPercent(rate: number, fractionDigitCount = 1): string {

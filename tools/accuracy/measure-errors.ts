@@ -5,12 +5,10 @@ import { type Seat, SEATS } from '@/domain/situation/seats';
 
 import { type OutcomeRates, predictNetRate, predictRoundRates, type TenpaiSituation } from './predict-rates';
 import publishedOutcomes from './published-outcomes.json';
+import { type ErrorSummary, summarizeErrors } from './summarize-errors';
 
 export const PUBLISHED_ROWS = publishedOutcomes.rows;
 export type PublishedRow = (typeof PUBLISHED_ROWS)[number];
-
-/** `bias` is the mean of predicted − published. */
-export type ErrorSummary = { meanAbsoluteError: number; bias: number };
 
 /** Riichi opponents are assigned from the left; the others are Normal. */
 function createSituation(row: PublishedRow, seat: Seat): TenpaiSituation {
@@ -27,13 +25,13 @@ function createSituation(row: PublishedRow, seat: Seat): TenpaiSituation {
   };
 }
 
-function summarizeErrors(errors: readonly number[]): ErrorSummary {
-  return { meanAbsoluteError: meanBy(errors, Math.abs), bias: meanBy(errors, (error) => error) };
+function summarizeRowErrors(errors: readonly number[]): ErrorSummary {
+  return summarizeErrors(errors.map((error) => ({ error, weight: 1 })));
 }
 
 /** The error of Net, for the default non-dealer seat, against the published win rates. */
 export function measureNetError(rows: readonly PublishedRow[]): ErrorSummary {
-  return summarizeErrors(rows.map((row) => predictNetRate(createSituation(row, 'west')) - row.winRate));
+  return summarizeRowErrors(rows.map((row) => predictNetRate(createSituation(row, 'west')) - row.winRate));
 }
 
 /** The error of one rate of the round model. A published row pools all seats, so the prediction does too. */
@@ -43,5 +41,5 @@ export function measureRoundModelError(
 ): ErrorSummary {
   const predictRate = (row: PublishedRow) =>
     meanBy(SEATS, (seat) => predictRoundRates(createSituation(row, seat))[rateName]);
-  return summarizeErrors(rows.map((row) => predictRate(row) - row[rateName]));
+  return summarizeRowErrors(rows.map((row) => predictRate(row) - row[rateName]));
 }

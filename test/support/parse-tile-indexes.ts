@@ -1,0 +1,7 @@
+import { parseHand } from '@/domain/hand/parse-hand';
+import { getTileIndex } from '@/domain/hand/tile';
+
+/** The `tileIndex` of each of up to 14 tiles in mpsz `notation`, in written order. */
+export function parseTileIndexes(notation) {
+  return parseHand(notation).hand.concealedTiles.map(getTileIndex);
+}

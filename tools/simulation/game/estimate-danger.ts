@@ -1,0 +1,28 @@
+/** The players' own reading of danger. It is independent of the danger weights of the round model. */
+import { sumBy } from 'remeda';
+
+import type { Player } from './player';
+import { isFuritenTile } from './win-rules';
+import { getCount, getSequenceShapes } from '../tiles';
+
+/** Players keep two-sided shapes by choice, so each counts as this many other shapes. */
+const TWO_SIDED_WEIGHT = 4;
+
+/** The weighted number of ways in which the unseen tiles can form a wait of `opponent` on `tile`. */
+function countWaitCombinations(unseenCounts: readonly number[], opponent: Player, tile: number): number {
+  if (isFuritenTile(opponent, tile)) return 0;
+
+  const singleWaitCount = getCount(unseenCounts, tile);
+  const pairWaitCount = (singleWaitCount * (singleWaitCount - 1)) / 2;
+  const sequenceWaitCount = sumBy(getSequenceShapes(tile), ({ tiles: [first, second], otherWait }) => {
+    const combinationCount = getCount(unseenCounts, first) * getCount(unseenCounts, second);
+    if (otherWait === null) return combinationCount;
+    return isFuritenTile(opponent, otherWait) ? 0 : TWO_SIDED_WEIGHT * combinationCount;
+  });
+  return singleWaitCount + pairWaitCount + sequenceWaitCount;
+}
+
+/** A score that orders the discards of `player` by their risk against `threats`; 0 is safe. */
+export function estimateDanger(player: Player, threats: readonly Player[], tile: number): number {
+  return sumBy(threats, (opponent) => countWaitCombinations(player.unseenCounts, opponent, tile));
+}
