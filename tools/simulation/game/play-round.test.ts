@@ -67,18 +67,21 @@ function findWinnerWait({ turns, win }) {
   return findPeerWait(turns.findLast((turn) => turn.player === win.winner).concealedTiles);
 }
 
-/** The winner's discards, and every discard since the winner's riichi or, without one, last turn. */
-function listFuritenTiles({ turns, win }) {
+/** The opponents' discards since the winner's riichi or, without one, since the winner's last turn. */
+function listPassedTiles({ turns, win }) {
   const ownTurns = turns.filter((turn) => turn.player === win.winner);
   const startTurn = ownTurns.find((turn) => turn.status === 'riichi') ?? ownTurns.at(-1);
-  return [...ownTurns, ...turns.slice(turns.indexOf(startTurn))].map((turn) =>
-    convertToPeerTile(turn.discardedTile),
-  );
+  return turns
+    .slice(turns.indexOf(startTurn))
+    .filter((turn) => turn.player !== win.winner)
+    .map((turn) => turn.discardedTile);
 }
 
 function isWinnerFuriten(round) {
   const wait = findWinnerWait(round);
-  return listFuritenTiles(round).some((tile) => wait.includes(tile));
+  const ownTurns = round.turns.filter((turn) => turn.player === round.win.winner);
+  const furitenTiles = [...ownTurns.map((turn) => turn.discardedTile), ...listPassedTiles(round)];
+  return furitenTiles.some((tile) => wait.includes(convertToPeerTile(tile)));
 }
 
 function hasOpenYaku({ winner, winType, tile }) {
@@ -139,6 +142,10 @@ describe('playRound', () => {
     const furitenRounds = wonRounds.filter(isWinnerFuriten);
 
     expect(collectValues(furitenRounds, ({ win }) => win.winType)).toEqual(new Set(['tsumo']));
+  });
+
+  it('keeps passed tiles until the next turn, and permanently in riichi', () => {
+    expect(wonRounds.map(({ win }) => win.winner.passedTiles)).toEqual(wonRounds.map(listPassedTiles));
   });
 
   it('lets an open hand win only with yakuhai or all simples', () => {
