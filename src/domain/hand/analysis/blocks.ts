@@ -1,9 +1,10 @@
 import { range } from 'remeda';
 
+import { TILES_PER_SET } from '../hand';
 import { RANKS_PER_SUIT, type Suit, SUITS, TILE_KINDS } from '../tile';
 
-/** The tile indexes of a set (a sequence or a triplet) or of a pair. */
-export type Block = readonly number[];
+/** A sequence, a triplet or a pair: `copyCount` copies of each kind from `firstIndex` to `lastIndex`. */
+export type Block = { firstIndex: number; lastIndex: number; copyCount: number };
 
 export const TILES_PER_PAIR = 2;
 
@@ -22,11 +23,13 @@ function createSuitBlocks(suit: Suit, suitIndex: number): SuitBlocks {
   const tileIndexes = range(startIndex, endIndex);
   const sequenceStartIndexes = suit === 'z' ? [] : tileIndexes.slice(0, -2);
   const allBlocks = [
-    ...sequenceStartIndexes.map((tileIndex) => [tileIndex, tileIndex + 1, tileIndex + 2]),
-    ...tileIndexes.map((tileIndex) => [tileIndex, tileIndex, tileIndex]),
-    ...tileIndexes.map((tileIndex) => [tileIndex, tileIndex]),
+    ...sequenceStartIndexes.map((index) => ({ firstIndex: index, lastIndex: index + 2, copyCount: 1 })),
+    ...tileIndexes.map((index) => ({ firstIndex: index, lastIndex: index, copyCount: TILES_PER_SET })),
+    ...tileIndexes.map((index) => ({ firstIndex: index, lastIndex: index, copyCount: TILES_PER_PAIR })),
   ];
-  const blocksByKind = tileIndexes.map((tileIndex) => allBlocks.filter((block) => block.includes(tileIndex)));
+  const blocksByKind = tileIndexes.map((index) =>
+    allBlocks.filter(({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex),
+  );
   return { startIndex, endIndex, allBlocks, blocksByKind };
 }
 

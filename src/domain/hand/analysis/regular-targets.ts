@@ -1,8 +1,9 @@
 import { SUIT_BLOCKS } from './blocks';
 import { SuitSearch } from './suit-search';
 import type { NearestTargets, TileCounts } from './target';
+import { COPIES_PER_KIND } from '../tile';
 
-/** The sets and the pair that a target has in one suit, linked to those of the preceding suit. */
+/** The sets and the pair that a target has in one suit. */
 type Allocation = { search: SuitSearch; setCount: number; pairCount: 0 | 1 };
 
 /** The nearest targets of `totalSetCount` sets and a pair. Tries each division of these among the suits. */
@@ -11,7 +12,10 @@ export function findRegularTargets(
   meldCounts: TileCounts,
   totalSetCount: number,
 ): NearestTargets {
-  const searches = SUIT_BLOCKS.map((suit) => new SuitSearch(suit, concealedCounts, meldCounts));
+  const drawableCounts = concealedCounts.map(
+    (count, tileIndex) => COPIES_PER_KIND - count - (meldCounts[tileIndex] ?? 0),
+  );
+  const searches = SUIT_BLOCKS.map((suit) => new SuitSearch(suit, concealedCounts, drawableCounts));
   const division: Allocation[] = [];
   let bestDivisions: Allocation[][] = [];
   let minDistance = Infinity;

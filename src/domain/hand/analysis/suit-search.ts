@@ -1,7 +1,8 @@
 import { type Block, type SuitBlocks, TILES_PER_PAIR } from './blocks';
 import { createTarget, type Target, type TileCounts } from './target';
-import { TILES_PER_SET } from '../hand';
-import { COPIES_PER_KIND } from '../tile';
+import { MAX_HAND_TILE_COUNT, TILES_PER_SET } from '../hand';
+
+const UNREACHABLE_DISTANCE = MAX_HAND_TILE_COUNT + 1;
 
 /** Finds the nearest targets within one suit, for any number of sets and pairs. */
 export class SuitSearch {
@@ -13,12 +14,13 @@ export class SuitSearch {
   private readonly nearestTargets: [Target[][], Target[][]] = [[], []];
 
   private foundTargets: Target[] = [];
-  private maxTargetCount = 0;
+  private stopsAtFirstTarget = false;
 
+  /** `drawableCounts` are the copies of each kind outside the hand and its melds. */
   constructor(
     private readonly suit: SuitBlocks,
-    private readonly concealedCounts: TileCounts,
-    private readonly meldCounts: TileCounts,
+    concealedCounts: TileCounts,
+    private readonly drawableCounts: TileCounts,
   ) {
     this.surplusCounts = concealedCounts.slice();
     for (let tileIndex = suit.startIndex; tileIndex < suit.endIndex; tileIndex += 1) {
@@ -34,35 +36,42 @@ export class SuitSearch {
   /** Every target at the distance of `findDistance`. The list may contain duplicates. */
   listNearestTargets(setCount: number, pairCount: 0 | 1): Target[] {
     const distance = this.findDistance(setCount, pairCount);
-    return (this.nearestTargets[pairCount][setCount] ??= this.searchTargets(
-      setCount,
-      pairCount,
-      distance,
-      Infinity,
-    ));
+    const targetsBySetCount = this.nearestTargets[pairCount];
+    return (targetsBySetCount[setCount] ??= this.searchTargets('all', setCount, pairCount, distance));
   }
 
-  /** Iterative deepening. One more set never lowers the distance, and raises it by at most its size. */
+  /** Iterative deepening. One more block never lowers the distance, and raises it by at most its size. */
   private searchDistance(setCount: number, pairCount: 0 | 1): number {
-    const targetTileCount = TILES_PER_SET * setCount + TILES_PER_PAIR * pairCount;
-    const previousDistance = setCount === 0 ? 0 : this.findDistance(setCount - 1, pairCount);
-    const maxDistance = Math.min(targetTileCount, previousDistance + TILES_PER_SET);
-    let distance = Math.max(previousDistance, targetTileCount - this.tileCount);
-    while (distance < maxDistance && this.searchTargets(setCount, pairCount, distance, 1).length === 0) {
+    let maxDistance = TILES_PER_SET * setCount + TILES_PER_PAIR * pairCount;
+    let distance = Math.max(0, maxDistance - this.tileCount);
+    if (setCount > 0) {
+      const distanceWithoutSet = this.findDistance(setCount - 1, pairCount);
+      distance = Math.max(distance, distanceWithoutSet);
+      maxDistance = Math.min(maxDistance, distanceWithoutSet + TILES_PER_SET);
+    }
+    if (pairCount > 0) {
+      const distanceWithoutPair = this.findDistance(setCount, 0);
+      distance = Math.max(distance, distanceWithoutPair);
+      maxDistance = Math.min(maxDistance, distanceWithoutPair + TILES_PER_PAIR);
+    }
+    while (
+      distance < maxDistance &&
+      this.searchTargets('first', setCount, pairCount, distance).length === 0
+    ) {
       distance += 1;
     }
     return distance;
   }
 
   private searchTargets(
+    extent: 'first' | 'all',
     setCount: number,
     pairCount: number,
     distance: number,
-    maxTargetCount: number,
   ): Target[] {
     const keptTileCount = TILES_PER_SET * setCount + TILES_PER_PAIR * pairCount - distance;
     this.foundTargets = [];
-    this.maxTargetCount = maxTargetCount;
+    this.stopsAtFirstTarget = extent === 'first';
     this.placeBlocks(this.suit.startIndex, 0, setCount, pairCount, distance, this.tileCount - keptTileCount);
     return this.foundTargets;
   }
@@ -91,31 +100,27 @@ export class SuitSearch {
     while (tileIndex < suit.endIndex && (surplusCounts[tileIndex] ?? 0) <= 0) tileIndex += 1;
     // With no tile left, the remaining blocks consist of drawn tiles only and may be anywhere.
     const blocks = suit.blocksByKind[tileIndex - suit.startIndex] ?? suit.allBlocks;
+    const firstBlockIndex = tileIndex === startTileIndex ? startBlockIndex : 0;
 
-    for (
-      let blockIndex = tileIndex === startTileIndex ? startBlockIndex : 0;
-      blockIndex < blocks.length;
-      blockIndex += 1
-    ) {
-      const block = blocks[blockIndex] ?? [];
-      const isPair = block.length === TILES_PER_PAIR;
+    for (let blockIndex = firstBlockIndex; blockIndex < blocks.length; blockIndex += 1) {
+      const block = blocks[blockIndex];
+      if (block === undefined) break;
+      const isPair = block.copyCount === TILES_PER_PAIR;
       if ((isPair ? pairCount : setCount) === 0) continue;
+      const missingCount = this.countMissingTiles(block);
+      if (missingCount > missingBudget) continue;
 
-      const missingCount = this.addBlock(block);
-      if (missingCount <= missingBudget) {
-        const nextSetCount = isPair ? setCount : setCount - 1;
-        const nextPairCount = isPair ? pairCount - 1 : pairCount;
-        this.placeBlocks(
-          tileIndex,
-          blockIndex,
-          nextSetCount,
-          nextPairCount,
-          missingBudget - missingCount,
-          unusedBudget,
-        );
-      }
-      this.removeBlock(block);
-      if (this.foundTargets.length >= this.maxTargetCount) return;
+      this.addToSurplus(block, -block.copyCount);
+      this.placeBlocks(
+        tileIndex,
+        blockIndex,
+        isPair ? setCount : setCount - 1,
+        isPair ? pairCount - 1 : pairCount,
+        missingBudget - missingCount,
+        unusedBudget,
+      );
+      this.addToSurplus(block, block.copyCount);
+      if (this.stopsAtFirstTarget && this.foundTargets.length > 0) return;
     }
 
     if (tileIndex === suit.endIndex) return;
@@ -125,27 +130,23 @@ export class SuitSearch {
     }
   }
 
-  /** Returns how many tiles of `block` must be drawn, or `Infinity` if one would be a fifth copy. */
-  private addBlock(block: Block): number {
-    const { surplusCounts } = this;
+  /** How many tiles of `block` must be drawn, or `UNREACHABLE_DISTANCE` if one would be a fifth copy. */
+  private countMissingTiles({ firstIndex, lastIndex, copyCount }: Block): number {
     let missingCount = 0;
-    for (let position = 0; position < block.length; position += 1) {
-      const tileIndex = block[position] ?? 0;
-      const surplusCount = (surplusCounts[tileIndex] ?? 0) - 1;
-      surplusCounts[tileIndex] = surplusCount;
-      if (surplusCount < 0) {
-        const ownCount = (this.concealedCounts[tileIndex] ?? 0) + (this.meldCounts[tileIndex] ?? 0);
-        missingCount += ownCount - surplusCount > COPIES_PER_KIND ? Infinity : 1;
-      }
+    for (let tileIndex = firstIndex; tileIndex <= lastIndex; tileIndex += 1) {
+      const drawCount = copyCount - (this.surplusCounts[tileIndex] ?? 0);
+      if (drawCount <= 0) continue;
+      if (drawCount > (this.drawableCounts[tileIndex] ?? 0)) return UNREACHABLE_DISTANCE;
+      // `drawCount` includes the copies that earlier blocks draw.
+      missingCount += drawCount < copyCount ? drawCount : copyCount;
     }
     return missingCount;
   }
 
-  private removeBlock(block: Block): void {
+  private addToSurplus({ firstIndex, lastIndex }: Block, change: number): void {
     const { surplusCounts } = this;
-    for (let position = 0; position < block.length; position += 1) {
-      const tileIndex = block[position] ?? 0;
-      surplusCounts[tileIndex] = (surplusCounts[tileIndex] ?? 0) + 1;
+    for (let tileIndex = firstIndex; tileIndex <= lastIndex; tileIndex += 1) {
+      surplusCounts[tileIndex] = (surplusCounts[tileIndex] ?? 0) + change;
     }
   }
 }
