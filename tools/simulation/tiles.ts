@@ -15,12 +15,12 @@ export function createTileSet(): number[] {
   return ALL_KINDS.flatMap((tile) => new Array<number>(COPIES_PER_KIND).fill(tile));
 }
 
-export function isHonor(tile: number): boolean {
+function isHonor(tile: number): boolean {
   return tile >= EAST_WIND;
 }
 
 /** The tile `rankOffset` ranks above `tile` in its suit, or `null` if there is none. */
-export function findNeighbor(tile: number, rankOffset: number): number | null {
+function findNeighbor(tile: number, rankOffset: number): number | null {
   const rankIndex = (tile % RANKS_PER_SUIT) + rankOffset;
   return isHonor(tile) || rankIndex < 0 || rankIndex >= RANKS_PER_SUIT ? null : tile + rankOffset;
 }
