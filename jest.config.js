@@ -14,7 +14,7 @@ const TRANSFORMED_PACKAGES = [
 
 const untransformedPattern = `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`;
 const pathAliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
-const modulePathIgnorePatterns = ['<rootDir>/build/'];
+const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dev/dist/'];
 
 /** `*.test.ts`: no React Native, so one run in Node is enough. */
 const unitProject = {

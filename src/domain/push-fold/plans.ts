@@ -8,18 +8,12 @@ import {
 import { applyEvents, createRoundState, finishRound, type PlanResult, type RoundState } from './round-state';
 import { countRemainingDraws } from '../situation/draw-count';
 import type { SituationInputs } from '../situation/situation-inputs';
-import { advanceTurns, countUnseenTiles, getModeTileCount } from '../situation/tile-counts';
+import { advanceTurns, getTileRate } from '../situation/tile-counts';
 
 const NOTEN_PLAYER = { isInRiichi: false, ronTileRate: 0 };
 
 /** A part of the round that starts with a discard of `dangerWeight` and is reached with `probability`. */
 type Branch = { probability: number; dangerWeight: number; drawCount: number };
-
-/** Probability that one unseen tile is among the mode's tiles: K / N or A / N, at most 1. */
-function getTileRate(inputs: SituationInputs): number {
-  const tileCount = getModeTileCount(inputs);
-  return tileCount === 0 ? 0 : Math.min(1, tileCount / countUnseenTiles(inputs));
-}
 
 function pushFromTenpai(state: RoundState, inputs: SituationInputs, branch: Branch): void {
   const opponents = createOpponentModels(inputs);

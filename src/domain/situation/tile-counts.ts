@@ -32,6 +32,12 @@ export function countUnseenTiles(inputs: SituationInputs): number {
   return inputs.unseenOverride ?? countAutoUnseenTiles(inputs);
 }
 
+/** Probability that one unseen tile is among the mode's tiles: K / N or A / N, at most 1. */
+export function getTileRate(inputs: SituationInputs): number {
+  const tileCount = getModeTileCount(inputs);
+  return tileCount === 0 ? 0 : Math.min(1, tileCount / countUnseenTiles(inputs));
+}
+
 /** Whether the mode's tile count exceeds the unseen tile count, which describes no possible table. */
 export function hasTileCountConflict(inputs: SituationInputs): boolean {
   return getModeTileCount(inputs) > countUnseenTiles(inputs);
