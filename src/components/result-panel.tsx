@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { Pressable } from '@/ui/pressable';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { type ColorName, GAP, MIN_TOUCH_SIZE, RADII } from '@/ui/theme';
+import { createStylesHook, useColors } from '@/ui/themed-styles';
+import { useWindowLayout } from '@/ui/use-window-layout';
+
+type ResultPanelProps = { footer: ReactNode; style?: StyleProp<ViewStyle>; children: ReactNode };
+
+/** The jade card that holds a screen's main result. */
+export function ResultPanel({ footer, style, children }: ResultPanelProps) {
+  const styles = useStyles();
+  const { isCompact } = useWindowLayout();
+  return (
+    <View style={[styles.panel, style]}>
+      <View style={[styles.body, isCompact && styles.compactBody]}>{children}</View>
+      {footer}
+    </View>
+  );
+}
+
+export function ResultFooterMessage({ message }: { message: string }) {
+  return (
+    <View style={useFooterStyle()}>
+      <Text size="label" weight="semibold" color="resultText">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+type ResultFooterButtonProps = { accessibilityLabel: string; onPress: () => void; children: ReactNode };
+
+export function ResultFooterButton(props: ResultFooterButtonProps) {
+  return <Pressable style={useFooterStyle()} {...props} />;
+}
+
+function useFooterStyle() {
+  const styles = useStyles();
+  const { isCompact, isStacked } = useWindowLayout();
+  return [styles.footer, isCompact && styles.compactFooter, isStacked && styles.stackedFooter];
+}
+
+export function ResultStatRow({ children }: { children: ReactNode }) {
+  return (
+    <Row isSpread canWrap style={useStyles().statRow}>
+      {children}
+    </Row>
+  );
+}
+
+type ResultStatProps = {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  /** The color of this value's segment in the bar. */
+  legendColor?: ColorName;
+  align?: 'right';
+};
+
+export function ResultStat({ label, value, valueColor = 'resultText', legendColor, align }: ResultStatProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { isCompact } = useWindowLayout();
+  return (
+    <View accessible accessibilityLabel={`${label}: ${value}`} style={align && styles.rightAligned}>
+      <Row gap={4}>
+        {legendColor && <View style={[styles.legend, { backgroundColor: colors[legendColor] }]} />}
+        <Text size={isCompact ? 'footnote' : 'caption'} weight="semibold" color="resultMuted">
+          {label}
+        </Text>
+      </Row>
+      <Text size={isCompact ? 'body' : 'subtitle'} weight="bold" color={valueColor}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: { overflow: 'hidden', borderRadius: RADII.resultCard, backgroundColor: colors.resultBackground },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 6,
+    paddingHorizontal: 16,
+    paddingTop: 14,
+    paddingBottom: 12,
+  },
+  compactBody: { gap: 4, paddingHorizontal: 14, paddingTop: 10, paddingBottom: 6 },
+  footer: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: 16,
+    paddingVertical: 5,
+    backgroundColor: colors.resultFooter,
+  },
+  compactFooter: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14 },
+  stackedFooter: { paddingVertical: 12 },
+  statRow: { columnGap: 6, rowGap: 2 },
+  rightAligned: { alignItems: 'flex-end' },
+  legend: { width: 7, height: 7, borderRadius: RADII.pill },
+}));

@@ -1,0 +1,65 @@
+import { type ReactNode, use } from 'react';
+import {
+  type AccessibilityProps,
+  Pressable as NativePressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { Pressable as GesturePressable } from 'react-native-gesture-handler';
+
+import { useHaptic } from './haptics';
+import { SheetContext } from './sheet-context';
+import { MIN_TOUCH_SIZE } from './theme';
+
+type PressableProps = AccessibilityProps &
+  Pick<ViewProps, 'onAccessibilityAction' | 'onLayout' | 'testID'> & {
+    accessibilityLabel: string;
+    isDisabled?: boolean;
+    style?: StyleProp<ViewStyle>;
+    onPress: () => void;
+    onLongPress?: () => void;
+    onPressOut?: () => void;
+    children: ReactNode;
+  };
+
+const LONG_PRESS_DELAY_MS = 350;
+
+/** The base of every control: minimum touch size, label, haptic, and pressed and disabled states. */
+export function Pressable({
+  isDisabled = false,
+  accessibilityState,
+  style,
+  onPress,
+  ...props
+}: PressableProps) {
+  const playHaptic = useHaptic();
+  // Core touchables can miss taps inside a bottom sheet on Android.
+  const PressableComponent = use(SheetContext) === null ? NativePressable : GesturePressable;
+  return (
+    <PressableComponent
+      accessibilityRole="button"
+      accessibilityState={{ ...accessibilityState, disabled: isDisabled }}
+      disabled={isDisabled}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      style={({ pressed }: { pressed: boolean }) => [
+        styles.touchTarget,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+      onPress={() => {
+        playHaptic();
+        onPress();
+      }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.38 },
+});

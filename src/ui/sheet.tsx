@@ -1,0 +1,220 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {
+  type ComponentType,
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { doNothing } from 'remeda';
+
+import { Button, MIN_BUTTON_HEIGHT } from './button';
+import { type CloseSheet, SheetContext, useCloseSheet } from './sheet-context';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { ANIMATION_TIMING, GAP, MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING } from './theme';
+import { createStylesHook } from './themed-styles';
+
+const OpenSheetCountContext = createContext<(countChange: number) => void>(doNothing());
+
+/** Hosts the sheets, and hides `children` from screen readers while one is open. */
+export function SheetProvider({ children }: { children: ReactNode }) {
+  const [openSheetCount, changeOpenSheetCount] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
+  return (
+    <OpenSheetCountContext value={changeOpenSheetCount}>
+      <BottomSheetModalProvider>
+        <Column isFlexible collapsable={false} aria-hidden={openSheetCount > 0}>
+          {children}
+        </Column>
+      </BottomSheetModalProvider>
+    </OpenSheetCountContext>
+  );
+}
+
+type SheetBodyProps = { title: string; titleAccessory?: ReactNode; children: ReactNode };
+
+type SheetProps = SheetBodyProps & {
+  closeAction?: 'done' | 'cancel';
+  /** Controls that stay above the close button while the content scrolls. */
+  PinnedControls?: ComponentType;
+  onDismiss: () => void;
+};
+
+/**
+ * A modal bottom sheet that opens when it mounts; unmount it in `onDismiss`.
+ *
+ * `dismiss()` on a modal that is not presented stops it from reopening. Here each opening has its own modal,
+ * and only presented content can close it.
+ */
+export function Sheet({ closeAction = 'done', PinnedControls, onDismiss, ...bodyProps }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  const onClosedRef = useRef<() => void>(undefined);
+  const bottomPadding = Math.max(insets.bottom, SCREEN_PADDING);
+  const [footerHeight, setFooterHeight] = useState(GAP + MIN_BUTTON_HEIGHT + bottomPadding);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  const closeSheet = useCallback<CloseSheet>((onClosed) => {
+    onClosedRef.current = onClosed;
+    modalRef.current?.dismiss();
+  }, []);
+
+  const renderFooter = useCallback(
+    (props: BottomSheetFooterProps) => (
+      <BottomSheetFooter {...props}>
+        <SheetContext value={closeSheet}>
+          <View
+            style={[styles.footer, { paddingBottom: bottomPadding }]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {PinnedControls && <PinnedControls />}
+            <Button
+              label={t(`common.${closeAction}`)}
+              tone={closeAction === 'done' ? 'primary' : 'neutral'}
+              onPress={() => closeSheet()}
+            />
+          </View>
+        </SheetContext>
+      </BottomSheetFooter>
+    ),
+    [PinnedControls, closeAction, closeSheet, bottomPadding, styles.footer, t],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // By default the sheet is one accessibility element with an English label, which hides its children.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_TIMING}
+      topInset={insets.top + GAP}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      footerComponent={renderFooter}
+      onDismiss={() => {
+        onDismiss();
+        onClosedRef.current?.();
+        onClosedRef.current = undefined;
+      }}
+    >
+      <BottomSheetScrollView>
+        <SheetContext value={closeSheet}>
+          <SheetBody {...bodyProps} />
+        </SheetContext>
+        <View style={{ height: footerHeight }} />
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBody({ title, titleAccessory, children }: SheetBodyProps) {
+  const styles = useStyles();
+  const closeSheet = useCloseSheet();
+  const changeOpenSheetCount = use(OpenSheetCountContext);
+
+  useEffect(() => {
+    changeOpenSheetCount(1);
+    return () => changeOpenSheetCount(-1);
+  }, [changeOpenSheetCount]);
+
+  // The library ignores the Android Back button.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [closeSheet]);
+
+  return (
+    <Column accessibilityViewIsModal style={styles.body} onAccessibilityEscape={() => closeSheet()}>
+      <Row isSpread canWrap style={styles.titleRow}>
+        <Text accessibilityRole="header" size="headline" weight="bold">
+          {title}
+        </Text>
+        {titleAccessory}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
+  );
+}
+
+/** The library's background and handle are accessibility elements with English labels. */
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: {
+    pointerEvents: 'none',
+    borderTopLeftRadius: RADII.resultCard,
+    borderTopRightRadius: RADII.resultCard,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: GAP,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
+  body: { paddingHorizontal: SCREEN_PADDING },
+  titleRow: { paddingHorizontal: 2, paddingVertical: 4 },
+  footer: {
+    gap: GAP,
+    paddingTop: GAP,
+    paddingHorizontal: SCREEN_PADDING,
+    backgroundColor: colors.background,
+  },
+}));

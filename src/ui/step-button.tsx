@@ -1,0 +1,63 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHaptic } from './haptics';
+import { Icon } from './icon';
+import { Pressable } from './pressable';
+import { RADII } from './theme';
+import { createStylesHook } from './themed-styles';
+
+type StepButtonProps = {
+  direction: 'decrease' | 'increase';
+  /** The name of the value that the button changes. */
+  valueLabel: string;
+  isDisabled: boolean;
+  onStep: () => void;
+};
+
+const REPEAT_INTERVAL_MS = 90;
+
+/** Steps once on a tap and repeatedly while held. */
+export function StepButton({ direction, valueLabel, isDisabled, onStep }: StepButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const playHaptic = useHaptic();
+  const [isHeld, setIsHeld] = useState(false);
+  // A button that becomes disabled while held may never report the release.
+  if (isHeld && isDisabled) setIsHeld(false);
+
+  const repeatStep = useEffectEvent(() => {
+    playHaptic();
+    onStep();
+  });
+  useEffect(() => {
+    if (!isHeld) return;
+    const intervalId = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isHeld]);
+
+  return (
+    <Pressable
+      accessibilityLabel={t(`stepper.${direction}`, { label: valueLabel })}
+      isDisabled={isDisabled}
+      style={styles.button}
+      onPress={onStep}
+      onLongPress={() => setIsHeld(true)}
+      onPressOut={() => setIsHeld(false)}
+    >
+      <Icon icon={direction === 'increase' ? Plus : Minus} size={24} color="primary" />
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LabelWithCaption } from './label-with-caption';
+import { NumberGridSheet } from './number-grid-sheet';
+import { Pressable } from './pressable';
+import { Column, Row } from './stack';
+import { StepButton } from './step-button';
+import { Text } from './text';
+import { useWindowLayout } from './use-window-layout';
+
+type StepperProps = {
+  label: string;
+  value: number;
+  /** Inclusive. */
+  range: { min: number; max: number };
+  unit?: string;
+  /** Shows the value as derived rather than entered. */
+  isMuted?: boolean;
+  onChange: (value: number) => void;
+};
+
+const MAX_WIDTH = 164;
+const MAX_CONTENT_WIDTH_SHARE = 0.47;
+
+/** An integer input. Tapping the value opens a grid with the whole range. */
+export function Stepper({ label, value, range, unit = '', isMuted, onChange }: StepperProps) {
+  const { t } = useTranslation();
+  const { contentWidth, isStacked } = useWindowLayout();
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  const valueText = `${value}${unit}`;
+  const canDecrease = value > range.min;
+  const canIncrease = value < range.max;
+  const width = isStacked ? '100%' : Math.min(MAX_WIDTH, contentWidth * MAX_CONTENT_WIDTH_SHARE);
+
+  return (
+    <View style={[styles.stepper, { minWidth: width }]}>
+      <StepButton
+        direction="decrease"
+        valueLabel={label}
+        isDisabled={!canDecrease}
+        onStep={() => onChange(value - 1)}
+      />
+      <Pressable
+        accessibilityRole="adjustable"
+        accessibilityLabel={label}
+        accessibilityHint={t('stepper.gridHint')}
+        accessibilityValue={{ ...range, now: value, text: valueText }}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        style={styles.value}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          if (actionName === 'increment' && canIncrease) onChange(value + 1);
+          if (actionName === 'decrement' && canDecrease) onChange(value - 1);
+        }}
+        onPress={() => setIsGridOpen(true)}
+      >
+        <Text
+          size={isMuted || valueText.length > 2 ? 'headline' : 'numeral'}
+          weight="bold"
+          color={isMuted ? 'textMuted' : 'text'}
+        >
+          {valueText}
+        </Text>
+      </Pressable>
+      <StepButton
+        direction="increase"
+        valueLabel={label}
+        isDisabled={!canIncrease}
+        onStep={() => onChange(value + 1)}
+      />
+      {isGridOpen && (
+        <NumberGridSheet
+          title={label}
+          value={value}
+          range={range}
+          onSelect={onChange}
+          onDismiss={() => setIsGridOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A stepper beside its label and caption, or beside `children` in their place. */
+export function StepperRow({
+  caption,
+  children,
+  ...props
+}: StepperProps & { caption?: string; children?: ReactNode }) {
+  const { isStacked } = useWindowLayout();
+  const Container = isStacked ? Column : Row;
+  return (
+    <Container>
+      <Column gap={0} isFlexible={!isStacked}>
+        {children ?? <LabelWithCaption label={props.label} caption={caption} />}
+      </Column>
+      <Stepper {...props} />
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { minHeight: 48, flexDirection: 'row' },
+  value: { minWidth: 50, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
+});

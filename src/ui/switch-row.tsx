@@ -1,0 +1,54 @@
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { LabelWithCaption } from './label-with-caption';
+import { Pressable } from './pressable';
+import { ANIMATION_TIMING, GAP, RADII } from './theme';
+import { createStylesHook } from './themed-styles';
+
+type SwitchRowProps = {
+  label: string;
+  caption?: string;
+  isOn: boolean;
+  style?: StyleProp<ViewStyle>;
+  onChange: (isOn: boolean) => void;
+};
+
+const THUMB_TRAVEL = 20;
+
+export function SwitchRow({ label, caption, isOn, style, onChange }: SwitchRowProps) {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, ANIMATION_TIMING) }],
+  }));
+  return (
+    <Pressable
+      accessibilityRole="switch"
+      accessibilityLabel={label}
+      accessibilityHint={caption}
+      accessibilityState={{ checked: isOn }}
+      style={[styles.row, style]}
+      onPress={() => onChange(!isOn)}
+    >
+      <LabelWithCaption label={label} caption={caption} />
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: GAP,
+  },
+
+  track: { width: 50, padding: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
+  trackOn: { backgroundColor: colors.primary },
+  thumb: { width: 22, height: 22, borderRadius: RADII.pill, backgroundColor: colors.textMuted },
+  thumbOn: { backgroundColor: colors.onPrimary },
+}));
