@@ -50,7 +50,7 @@ function restrictWrappedPackages(allowedPackageName) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'android', 'ios', '**/.expo', '**/expo-env.d.ts']),
+  globalIgnores(['build', 'dev/dist', 'android', 'ios', '**/.expo', '**/expo-env.d.ts']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@(test)?/' },

@@ -1,0 +1,14 @@
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments } =
+  require('../app.json').expo;
+
+// Expo Go applies no native configuration, so the plugins and platform sections are left out.
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+  platforms: ['ios', 'android', 'web'],
+};

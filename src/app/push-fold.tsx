@@ -1,0 +1,1 @@
+export { PushFoldScreen as default } from '@/features/push-fold/push-fold-screen';

@@ -1,0 +1,67 @@
+import Constants from 'expo-constants';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Heart from 'lucide-react-native/icons/heart';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sigma from 'lucide-react-native/icons/sigma';
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+
+import { ResultFooterMessage, ResultPanel } from '@/components/result-panel';
+import { Tile } from '@/components/tile';
+import { StackHeader } from '@/ui/header';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { ExpandableSection } from './expandable-section';
+import { FormulaExplainer } from './formula-explainer';
+
+const TEXT_SECTIONS = [
+  { name: 'roundModel', icon: Scale },
+  { name: 'surprises', icon: Lightbulb },
+  { name: 'accuracy', icon: Target },
+  { name: 'limits', icon: CircleSlash },
+  { name: 'glossary', icon: BookOpen },
+  { name: 'privacy', icon: ShieldCheck },
+  { name: 'credits', icon: Heart },
+] as const;
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t('about.title')} />
+      <ScreenScrollView>
+        <ResultPanel footer={<ResultFooterMessage message={t('about.tagline')} />}>
+          <Row gap={14}>
+            <Tile tile="7z" width={44} isDecorative />
+            <Column gap={0} isFlexible>
+              <Text size="subtitle" weight="bold" color="resultText">
+                {t('about.appName')}
+              </Text>
+              <Text size="label" color="resultMuted">
+                {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
+              </Text>
+            </Column>
+          </Row>
+        </ResultPanel>
+        <ExpandableSection icon={Sigma} title={t('about.formulas.title')}>
+          <FormulaExplainer />
+        </ExpandableSection>
+        {TEXT_SECTIONS.map(({ name, icon }) => (
+          <ExpandableSection key={name} icon={icon} title={t(`about.${name}.title`)}>
+            {t(`about.${name}.entries`, { returnObjects: true }).map(({ title, text }) => (
+              <Column key={title} accessible gap={0}>
+                <Text weight="bold">{title}</Text>
+                <Text color="textMuted">{text}</Text>
+              </Column>
+            ))}
+          </ExpandableSection>
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calculateWinSteps, type WinStep } from '@/domain/odds/win-steps';
+import { MODES } from '@/domain/situation/situation-inputs';
+import { getModeTileCount, hasTileCountConflict } from '@/domain/situation/tile-counts';
+import { useStores } from '@/stores/stores-context';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Column, Row } from '@/ui/stack';
+import { TableScrollView } from '@/ui/table-scroll-view';
+import { Text } from '@/ui/text';
+import { RADII } from '@/ui/theme';
+import { createStylesHook } from '@/ui/themed-styles';
+
+import { buildFormulaSteps, FORMULAS, type FormulaStep } from './formula-steps';
+
+/** Each formula with the calculator's current numbers. The mode switch here changes no input. */
+export const FormulaExplainer = observer(function FormulaExplainer() {
+  const { t } = useTranslation();
+  const { calculator, settings } = useStores();
+  const [mode, setMode] = useState(calculator.fields.mode);
+  const inputs = { ...calculator.inputs, mode };
+  const { coefficients } = settings.values;
+
+  return (
+    <>
+      <Text color="textMuted">{t('about.formulas.intro')}</Text>
+      <SegmentedControl
+        label={t('calculator.mode')}
+        values={MODES}
+        selectedValue={mode}
+        getValueLabel={(value) => t(`modes.${value}`)}
+        onChange={setMode}
+      />
+      {hasTileCountConflict(inputs) ? (
+        <Notice
+          tone="warning"
+          message={t('result.conflictMessage', {
+            tileCount: getModeTileCount(inputs),
+            unseenTileCount: calculator.unseenTileCount,
+          })}
+        />
+      ) : (
+        buildFormulaSteps(inputs, coefficients).map((step) => (
+          <StepCard key={step.name} step={step}>
+            {step.name === 'net' && <WinStepTable steps={calculateWinSteps(inputs, coefficients)} />}
+          </StepCard>
+        ))
+      )}
+    </>
+  );
+});
+
+function StepCard({
+  step: { name, calculation, result },
+  children,
+}: {
+  step: FormulaStep;
+  children: ReactNode;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card isPadded>
+      <Row accessible accessibilityRole="header" isSpread canWrap>
+        <Text weight="bold">{t(`about.formulas.steps.${name}.title`)}</Text>
+        <Text size="subtitle" weight="bold" color="primary">
+          {result}
+        </Text>
+      </Row>
+      <Text size="label" color="textMuted">
+        {t(`about.formulas.steps.${name}.text`)}
+      </Text>
+      <Column gap={2} style={styles.formula}>
+        <Text size="label" color="textMuted">
+          {FORMULAS[name]}
+        </Text>
+        <Text size="label" weight="bold">
+          {calculation}
+        </Text>
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+const WIN_STEP_HEADERS = ['i', 'm(i)', 'hit(i)', 'S(i − 1)', '+'];
+
+/** Four decimals, so that the last column adds up to the displayed Net. */
+function formatWinStep(step: WinStep): string[] {
+  const probabilities = [step.hitProbability, step.survivalProbability, step.winProbability];
+  return [
+    String(step.turnNumber),
+    String(step.effectiveDrawCount),
+    ...probabilities.map((probability) => probability.toFixed(4)),
+  ];
+}
+
+function WinStepTable({ steps }: { steps: WinStep[] }) {
+  const styles = useStyles();
+  if (steps.length === 0) return null;
+  return (
+    <TableScrollView minWidth={250}>
+      {[WIN_STEP_HEADERS, ...steps.map(formatWinStep)].map((cells, rowIndex) => (
+        <Row key={rowIndex} accessible gap={0} style={rowIndex > 0 && styles.bodyRow}>
+          {cells.map((cell, columnIndex) => (
+            <Text
+              key={columnIndex}
+              size="caption"
+              weight={rowIndex === 0 ? 'bold' : 'medium'}
+              align="right"
+              style={[styles.cell, columnIndex === 0 && styles.indexCell]}
+            >
+              {cell}
+            </Text>
+          ))}
+        </Row>
+      ))}
+    </TableScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  formula: { padding: 12, borderRadius: RADII.control, backgroundColor: colors.background },
+  bodyRow: { borderTopWidth: 1, borderColor: colors.border },
+  cell: { flex: 1, paddingVertical: 5 },
+  indexCell: { flex: 0.4 },
+}));

@@ -1,0 +1,147 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import {
+  CALL_KINDS,
+  type CallEvent,
+  type CallKind,
+  findCallLimit,
+  MAX_CALL_COUNT,
+  MAX_KAN_COUNT,
+} from '@/domain/situation/calls';
+import { useStores } from '@/stores/stores-context';
+import { Divider } from '@/ui/card';
+import { Grid } from '@/ui/grid';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { LabelWithCaption } from '@/ui/label-with-caption';
+import { Notice } from '@/ui/notice';
+import { Pressable } from '@/ui/pressable';
+import { Sheet } from '@/ui/sheet';
+import { Row } from '@/ui/stack';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { ANIMATION_TIMING, GAP, RADII } from '@/ui/theme';
+import { createStylesHook } from '@/ui/themed-styles';
+import { useWindowLayout } from '@/ui/use-window-layout';
+
+const CALL_ICONS = { skippedTurn: SkipForward, extraTurn: Repeat, ownKan: LayoutGrid, opponentKan: Users };
+
+export const CallsSheet = observer(function CallsSheet({ onDismiss }: { onDismiss: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { calculator, results } = useStores();
+  const { canPinPanels } = useWindowLayout();
+  const { calls } = calculator.fields;
+
+  return (
+    <Sheet
+      title={t('calls.title')}
+      titleAccessory={
+        <Text weight="semibold">{t('counts.drawsLeft', { count: results.odds.drawCount })}</Text>
+      }
+      PinnedControls={canPinPanels ? CallButtons : undefined}
+      onDismiss={onDismiss}
+    >
+      <Text size="label" color="textMuted" style={styles.inset}>
+        {t('calls.help')}
+      </Text>
+      <View style={styles.inset}>
+        {calls.map((call) => (
+          <CallRow key={call.id} call={call} onUndo={() => calculator.removeCall(call.id)} />
+        ))}
+      </View>
+      {!canPinPanels && <CallButtons />}
+    </Sheet>
+  );
+});
+
+const CallButtons = observer(function CallButtons() {
+  const { t } = useTranslation();
+  const { calculator } = useStores();
+  const { isStacked } = useWindowLayout();
+  const { calls } = calculator.fields;
+  // A kan is subject to both limits.
+  const reachedLimit = findCallLimit(calls, 'ownKan');
+  return (
+    <>
+      {reachedLimit === 'callCount' && (
+        <Notice tone="warning" message={t('calls.callLimit', { max: MAX_CALL_COUNT })} />
+      )}
+      {reachedLimit === 'kanCount' && (
+        <Notice tone="warning" message={t('calls.kanLimit', { max: MAX_KAN_COUNT })} />
+      )}
+      <Grid
+        items={CALL_KINDS}
+        columnCount={isStacked ? 1 : 2}
+        renderItem={(kind) => (
+          <CallButton
+            kind={kind}
+            isDisabled={findCallLimit(calls, kind) !== null}
+            onPress={() => calculator.addCall(kind)}
+          />
+        )}
+      />
+    </>
+  );
+});
+
+function CallRow({ call: { kind }, onUndo }: { call: CallEvent; onUndo: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`calls.kinds.${kind}`);
+  return (
+    <Animated.View entering={FadeIn.duration(ANIMATION_TIMING.duration)}>
+      <Divider />
+      <Row isSpread style={styles.callRow}>
+        <LabelWithCaption label={label} caption={t(`calls.effects.${kind}`)} />
+        <IconButton
+          icon={Undo2}
+          label={t('common.undo')}
+          accessibilityLabel={`${t('common.undo')}: ${label}`}
+          labelPosition="beside"
+          color="primary"
+          onPress={onUndo}
+        />
+      </Row>
+    </Animated.View>
+  );
+}
+
+function CallButton({ kind, ...props }: { kind: CallKind; isDisabled: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`calls.kinds.${kind}`);
+  const effect = t(`calls.effects.${kind}`);
+  return (
+    <Pressable accessibilityLabel={label} accessibilityHint={effect} style={styles.button} {...props}>
+      <Row isSpread>
+        <Icon icon={CALL_ICONS[kind]} size={22} color="primary" />
+        <Tag label={effect} tone="secondary" />
+      </Row>
+      <Text weight="semibold">{label}</Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  inset: { paddingHorizontal: 2 },
+  callRow: { paddingVertical: 5 },
+  button: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: GAP,
+    padding: 12,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,139 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isDeepEqual } from 'remeda';
+
+import { COEFFICIENT_NAMES, type CoefficientName, DEFAULT_COEFFICIENTS } from '@/domain/odds/coefficients';
+import { OPPONENT_STATES, type OpponentState } from '@/domain/situation/opponents';
+import { formatPercent } from '@/i18n/format';
+import { useStores } from '@/stores/stores-context';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Choice } from '@/ui/choice';
+import { ConfirmationSheet } from '@/ui/confirmation-sheet';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useWindowLayout } from '@/ui/use-window-layout';
+
+import { CoefficientEditor } from './coefficient-editor';
+
+const CELL_GAP = 6;
+
+export const CoefficientTable = observer(function CoefficientTable() {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  const { isStacked } = useWindowLayout();
+  const [selectedCell, setSelectedCell] = useState<{ state: OpponentState; name: CoefficientName } | null>(
+    null,
+  );
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+
+  function restoreDefaults() {
+    setSelectedCell(null);
+    settings.updateSettings({ coefficients: DEFAULT_COEFFICIENTS });
+  }
+
+  return (
+    <Card isPadded>
+      <Text size="label" color="textMuted">
+        {t('settings.coefficientsCaption')}
+      </Text>
+      <Column gap={CELL_GAP}>
+        <Row aria-hidden gap={CELL_GAP}>
+          {!isStacked && <Column style={styles.stateName} />}
+          {COEFFICIENT_NAMES.map((name) => (
+            <Text
+              key={name}
+              size="footnote"
+              weight="bold"
+              color="textMuted"
+              align="center"
+              style={styles.cell}
+            >
+              {t(`coefficients.names.${name}`)}
+            </Text>
+          ))}
+        </Row>
+        {OPPONENT_STATES.map((state) => (
+          <StateRow
+            key={state}
+            state={state}
+            selectedName={selectedCell?.state === state ? selectedCell.name : null}
+            onSelect={(name) => setSelectedCell(name && { state, name })}
+          />
+        ))}
+      </Column>
+      <Button
+        label={t('settings.restoreDefaults')}
+        icon={RotateCcw}
+        tone="secondary"
+        isDisabled={isDeepEqual(settings.values.coefficients, DEFAULT_COEFFICIENTS)}
+        onPress={() => setIsConfirmationOpen(true)}
+      />
+      {isConfirmationOpen && (
+        <ConfirmationSheet
+          title={t('settings.restoreTitle')}
+          message={t('settings.restoreMessage')}
+          confirmLabel={t('settings.restoreDefaults')}
+          onConfirm={restoreDefaults}
+          onDismiss={() => setIsConfirmationOpen(false)}
+        />
+      )}
+    </Card>
+  );
+});
+
+type StateRowProps = {
+  state: OpponentState;
+  selectedName: CoefficientName | null;
+  onSelect: (name: CoefficientName | null) => void;
+};
+
+/** The three coefficients of one state, and below them the editor of the selected one. */
+const StateRow = observer(function StateRow({ state, selectedName, onSelect }: StateRowProps) {
+  const { t } = useTranslation();
+  const { isStacked } = useWindowLayout();
+  const coefficients = useStores().settings.values.coefficients[state];
+  const stateName = t(`opponents.states.${state}`);
+  return (
+    <>
+      <Row gap={CELL_GAP} canWrap={isStacked}>
+        <Text size="label" weight="bold" style={isStacked ? styles.stackedStateName : styles.stateName}>
+          {stateName}
+        </Text>
+        {COEFFICIENT_NAMES.map((name) => {
+          const isSelected = name === selectedName;
+          const isDefault = coefficients[name] === DEFAULT_COEFFICIENTS[state][name];
+          const unselectedColor = isDefault ? 'text' : 'primary';
+          return (
+            <Choice
+              key={name}
+              accessibilityLabel={`${stateName}, ${t(`coefficients.names.${name}`)}: ${formatPercent(coefficients[name])}`}
+              isSelected={isSelected}
+              style={styles.cell}
+              onPress={() => onSelect(isSelected ? null : name)}
+            >
+              <Text
+                size="label"
+                weight={isDefault ? 'semibold' : 'bold'}
+                color={isSelected ? 'onPrimary' : unselectedColor}
+                align="center"
+              >
+                {formatPercent(coefficients[name])}
+              </Text>
+            </Choice>
+          );
+        })}
+      </Row>
+      {selectedName !== null && <CoefficientEditor key={selectedName} state={state} name={selectedName} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  stateName: { width: '29%' },
+  stackedStateName: { width: '100%' },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Percent from 'lucide-react-native/icons/percent';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { Icon } from '@/ui/icon';
+import { Pressable } from '@/ui/pressable';
+import { Text } from '@/ui/text';
+import { CONTENT_COLUMN_STYLE, RADII } from '@/ui/theme';
+import { createStylesHook } from '@/ui/themed-styles';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tabs.calculator', icon: Percent },
+  { routeName: 'saved', labelKey: 'tabs.saved', icon: Bookmark },
+  { routeName: 'settings', labelKey: 'tabs.settings', icon: SlidersHorizontal },
+] as const;
+
+/** Replaces the router's tab bar, whose fixed height clips large text. */
+export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
+      <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const tab = TABS.find(({ routeName }) => routeName === route.name);
+          if (tab === undefined) throw new Error(`TABS has no entry for route "${route.name}"`);
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary' : 'textMuted';
+          return (
+            <Pressable
+              key={route.key}
+              accessibilityRole="tab"
+              accessibilityLabel={t(tab.labelKey)}
+              accessibilityState={{ selected: isSelected }}
+              style={styles.tab}
+              onPress={() => navigateToTab(route.key)}
+            >
+              <View collapsable={false} style={[styles.icon, isSelected && styles.selectedIcon]}>
+                <Icon icon={tab.icon} color={color} />
+              </View>
+              <Text size="footnote" weight={isSelected ? 'bold' : 'semibold'} color={color}>
+                {t(tab.labelKey)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  tabs: { ...CONTENT_COLUMN_STYLE, flexDirection: 'row', justifyContent: 'space-around' },
+  tab: {
+    minWidth: '30%',
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingTop: 4,
+  },
+  icon: { paddingHorizontal: 16, paddingVertical: 3, overflow: 'hidden', borderRadius: RADII.pill },
+  selectedIcon: { backgroundColor: colors.primaryContainer },
+}));

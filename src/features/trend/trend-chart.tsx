@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
+import type { TrendRow } from '@/domain/odds/calculate-trend';
+import { Card } from '@/ui/card';
+import { LineChart } from '@/ui/line-chart';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SCREEN_PADDING } from '@/ui/theme';
+import { createStylesHook } from '@/ui/themed-styles';
+
+type TrendChartProps = {
+  title: string;
+  rows: TrendRow[];
+  highlightedRow: TrendRow | undefined;
+  threshold: number | null;
+};
+
+export function TrendChart({ title, rows, highlightedRow, threshold }: TrendChartProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const points = rows.map((row) => ({
+    label: String(row.discardCount),
+    percent: getPrimaryProbability(row) * 100,
+    isHighlighted: row === highlightedRow,
+  }));
+  return (
+    <Card style={styles.card}>
+      <Row isSpread canWrap style={styles.legend}>
+        <Text size="caption" weight="semibold" color="textMuted">
+          {title}
+        </Text>
+        {threshold !== null && (
+          <Row gap={3} style={styles.thresholdLegend}>
+            <View style={styles.dash} />
+            <View style={styles.dash} />
+            <Text size="caption" weight="semibold" color="danger">
+              {`${t('settings.foldThreshold')} ${threshold}%`}
+            </Text>
+          </Row>
+        )}
+      </Row>
+      <LineChart summary={t('trend.chartSummary', { title })} points={points} thresholdPercent={threshold} />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { gap: 6, paddingTop: 12, paddingBottom: 4, paddingLeft: 6, paddingRight: SCREEN_PADDING },
+  legend: { paddingLeft: 8, rowGap: 0 },
+  thresholdLegend: { flexShrink: 1 },
+  dash: { width: 5, height: 1.5, backgroundColor: colors.danger },
+}));
