@@ -1,10 +1,16 @@
-import { range } from 'remeda';
+import { range, sortBy } from 'remeda';
 
 import { TILES_PER_SET } from '../hand';
 import { RANKS_PER_SUIT, type Suit, SUITS, TILE_KINDS } from '../tile';
 
 /** A sequence, a triplet or a pair: `copyCount` copies of each kind from `firstIndex` to `lastIndex`. */
-export type Block = { firstIndex: number; lastIndex: number; copyCount: number };
+export type Block = {
+  firstIndex: number;
+  lastIndex: number;
+  copyCount: number;
+  /** The block's index among those of its suit, which are sorted by `firstIndex`. */
+  order: number;
+};
 
 export const TILES_PER_PAIR = 2;
 
@@ -22,11 +28,12 @@ function createSuitBlocks(suit: Suit, suitIndex: number): SuitBlocks {
   const endIndex = Math.min(startIndex + RANKS_PER_SUIT, TILE_KINDS.length);
   const tileIndexes = range(startIndex, endIndex);
   const sequenceStartIndexes = suit === 'z' ? [] : tileIndexes.slice(0, -2);
-  const allBlocks = [
+  const shapes = [
     ...sequenceStartIndexes.map((index) => ({ firstIndex: index, lastIndex: index + 2, copyCount: 1 })),
     ...tileIndexes.map((index) => ({ firstIndex: index, lastIndex: index, copyCount: TILES_PER_SET })),
     ...tileIndexes.map((index) => ({ firstIndex: index, lastIndex: index, copyCount: TILES_PER_PAIR })),
   ];
+  const allBlocks = sortBy(shapes, (shape) => shape.firstIndex).map((shape, order) => ({ ...shape, order }));
   const blocksByKind = tileIndexes.map((index) =>
     allBlocks.filter(({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex),
   );

@@ -79,12 +79,11 @@ export class SuitSearch {
   /**
    * Places `setCount` sets and `pairCount` pairs that lack at most `missingBudget` tiles and leave at most
    * `unusedBudget` tiles unused. The lowest tile from `startTileIndex` that is in no block yet either joins
-   * one or stays unused. Blocks on one kind are placed in list order, from `startBlockIndex`, which skips
-   * their permutations.
+   * one or stays unused. Blocks are placed in ascending `order` from `startOrder`, which skips permutations.
    */
   private placeBlocks(
     startTileIndex: number,
-    startBlockIndex: number,
+    startOrder: number,
     setCount: number,
     pairCount: number,
     missingBudget: number,
@@ -100,11 +99,12 @@ export class SuitSearch {
     while (tileIndex < suit.endIndex && (surplusCounts[tileIndex] ?? 0) <= 0) tileIndex += 1;
     // With no tile left, the remaining blocks consist of drawn tiles only and may be anywhere.
     const blocks = suit.blocksByKind[tileIndex - suit.startIndex] ?? suit.allBlocks;
-    const firstBlockIndex = tileIndex === startTileIndex ? startBlockIndex : 0;
+    const minOrder = tileIndex === suit.endIndex ? 0 : startOrder;
 
-    for (let blockIndex = firstBlockIndex; blockIndex < blocks.length; blockIndex += 1) {
+    // Without a JIT, an indexed loop is faster than `for...of`.
+    for (let blockIndex = 0; blockIndex < blocks.length; blockIndex += 1) {
       const block = blocks[blockIndex];
-      if (block === undefined) break;
+      if (block === undefined || block.order < minOrder) continue;
       const isPair = block.copyCount === TILES_PER_PAIR;
       if ((isPair ? pairCount : setCount) === 0) continue;
       const missingCount = this.countMissingTiles(block);
@@ -113,7 +113,7 @@ export class SuitSearch {
       this.addToSurplus(block, -block.copyCount);
       this.placeBlocks(
         tileIndex,
-        blockIndex,
+        block.order,
         isPair ? setCount : setCount - 1,
         isPair ? pairCount - 1 : pairCount,
         missingBudget - missingCount,
@@ -126,7 +126,16 @@ export class SuitSearch {
     if (tileIndex === suit.endIndex) return;
     const unusedCount = surplusCounts[tileIndex] ?? 0;
     if (unusedCount <= unusedBudget) {
-      this.placeBlocks(tileIndex + 1, 0, setCount, pairCount, missingBudget, unusedBudget - unusedCount);
+      // Continue after the last block that contains the unused tile.
+      const nextOrder = (blocks.at(-1)?.order ?? 0) + 1;
+      this.placeBlocks(
+        tileIndex + 1,
+        nextOrder,
+        setCount,
+        pairCount,
+        missingBudget,
+        unusedBudget - unusedCount,
+      );
     }
   }
 
