@@ -5,6 +5,7 @@ import {
   countAutoUnseenTiles,
   countUnseenTiles,
   getModeTileCount,
+  getTileRate,
   hasTileCountConflict,
 } from './tile-counts';
 
@@ -45,6 +46,16 @@ describe('countUnseenTiles', () => {
 
   it('prefers the override', () => {
     expect(countUnseenTiles(createInputs({ discardCount: 10, unseenOverride: 50 }))).toBe(50);
+  });
+});
+
+describe('getTileRate', () => {
+  it.each([
+    ['is 0 without tiles', 0, 0],
+    ['divides the tile count by the unseen count', 5, 0.25],
+    ['is at most 1', 30, 1],
+  ])('%s', (_title, winningTileCount, expected) => {
+    expect(getTileRate(createInputs({ winningTileCount, unseenOverride: 20 }))).toBe(expected);
   });
 });
 

@@ -1,0 +1,29 @@
+import { countCodePoints, findNameError, findNoteError } from './saved-situation';
+
+describe('countCodePoints', () => {
+  it('counts a surrogate pair once', () => {
+    expect(countCodePoints('a🀄東')).toBe(3);
+  });
+});
+
+describe('findNameError', () => {
+  it.each([
+    ['rejects only whitespace', ' \u3000\n', 'empty'],
+    ['accepts 40 letters between spaces', ` ${'a'.repeat(40)} `, null],
+    ['rejects 41 letters', 'a'.repeat(41), 'tooLong'],
+    ['accepts 40 surrogate pairs', '🀄'.repeat(40), null],
+    ['rejects 41 surrogate pairs', '🀄'.repeat(41), 'tooLong'],
+  ])('%s', (_title, name, expected) => {
+    expect(findNameError(name)).toBe(expected);
+  });
+});
+
+describe('findNoteError', () => {
+  it.each([
+    ['accepts an empty note', '', null],
+    ['accepts 500 surrogate pairs', '🀄'.repeat(500), null],
+    ['rejects 501 letters', 'a'.repeat(501), 'tooLong'],
+  ])('%s', (_title, note, expected) => {
+    expect(findNoteError(note)).toBe(expected);
+  });
+});
