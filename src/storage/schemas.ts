@@ -4,7 +4,7 @@ import './configure-arktype';
 import { type } from 'arktype';
 
 import { countHandTiles, MAX_HAND_TILE_COUNT, MELD_KINDS, TILES_PER_SET } from '@/domain/hand/hand';
-import { ALL_TILES } from '@/domain/hand/tile';
+import { ALL_TILES, type Tile } from '@/domain/hand/tile';
 import { findHandError } from '@/domain/hand/validate-hand';
 import { COEFFICIENT_SCALE, convertToThousandths } from '@/domain/odds/coefficients';
 import { FOLD_THRESHOLD_RANGE, LANGUAGE_SETTINGS, THEME_SETTINGS } from '@/domain/settings/settings';
@@ -27,7 +27,11 @@ const timestampSchema = type(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/).na
   (text) => !Number.isNaN(Date.parse(text)),
 );
 
-const tilesSchema = type.enumerated(...ALL_TILES).array();
+// A record can hold over 100 tiles, and a Set checks them faster than a union of 37 literals.
+const VALID_TILES = new Set<unknown>(ALL_TILES);
+const tilesSchema = type('unknown[]').narrow((tiles): tiles is Tile[] =>
+  tiles.every((tile) => VALID_TILES.has(tile)),
+);
 
 const handSchema = type({
   concealedTiles: tilesSchema,

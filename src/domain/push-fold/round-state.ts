@@ -36,6 +36,24 @@ export function applyEvents(state: RoundState, events: RoundEvent[], startProbab
   return survivalProbability;
 }
 
+/** Equals `turnCount` successive calls of `applyEvents`, at the cost of one. */
+export function applyTurns(
+  state: RoundState,
+  turnEvents: RoundEvent[],
+  { startProbability, turnCount }: { startProbability: number; turnCount: number },
+): number {
+  const turnSurvivalRate = turnEvents.reduce((product, { rate }) => product * (1 - rate), 1);
+  let survivalProbability = startProbability;
+  let turnProbabilitySum = 0;
+  for (let turnIndex = 0; turnIndex < turnCount; turnIndex += 1) {
+    turnProbabilitySum += survivalProbability;
+    survivalProbability *= turnSurvivalRate;
+  }
+  // What a turn adds is proportional to the probability of reaching it, so the turns can be summed first.
+  applyEvents(state, turnEvents, turnProbabilitySum);
+  return survivalProbability;
+}
+
 /** Ends the `notenProbability` that is left in a draw without tenpai, and adds all draw payments. */
 export function finishRound(state: RoundState, opponents: Opponents, notenProbability: number): PlanResult {
   const drawPoints =

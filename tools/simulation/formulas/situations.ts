@@ -1,6 +1,6 @@
 import { DEFAULT_INPUTS, type SituationInputs } from '@/domain/situation/situation-inputs';
 
-import { createCalls } from '../create-calls';
+import { createCalls } from '../../create-calls';
 
 const OVERRIDES_BY_NAME: Record<string, Partial<SituationInputs>> = {
   'Tenpai, all Normal': { discardCount: 10, winningTileCount: 4 },

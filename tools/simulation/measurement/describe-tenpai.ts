@@ -5,7 +5,7 @@ import { countBaseDraws } from '@/domain/situation/draw-count';
 
 import { classifyPlayer } from './classify-player';
 import type { TenpaiSituation } from '../../accuracy/predict-rates';
-import { createCalls } from '../create-calls';
+import { createCalls } from '../../create-calls';
 import { countLiveTiles, type Player } from '../game/player';
 import { countDrawsLeft, listOpponents, type Table } from '../game/table';
 import { listRonTiles, listTsumoTiles } from '../game/win-rules';
