@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Pressable } from '@/ui/pressable';
-import { Row } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { type ColorName, GAP, MIN_TOUCH_SIZE, RADII } from '@/ui/theme';
 import { createStylesHook, useColors } from '@/ui/themed-styles';
@@ -22,12 +22,19 @@ export function ResultPanel({ footer, style, children }: ResultPanelProps) {
   );
 }
 
-export function ResultFooterMessage({ message }: { message: string }) {
+export function ResultFooterMessage({ message, caption }: { message: string; caption?: string }) {
   return (
     <View style={useFooterStyle()}>
-      <Text size="label" weight="semibold" color="resultText">
-        {message}
-      </Text>
+      <Column gap={0} isFlexible>
+        <Text size="label" weight="semibold" color="resultText">
+          {message}
+        </Text>
+        {caption !== undefined && (
+          <Text size="footnote" color="resultMuted">
+            {caption}
+          </Text>
+        )}
+      </Column>
     </View>
   );
 }

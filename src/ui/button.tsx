@@ -6,6 +6,7 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 import { GAP, RADII, type Tone, TONES } from './theme';
 import { useColors } from './themed-styles';
+import { useWindowLayout } from './use-window-layout';
 
 export const MIN_BUTTON_HEIGHT = 52;
 
@@ -20,6 +21,7 @@ type ButtonProps = {
 
 export function Button({ label, icon, tone = 'primary', style, ...props }: ButtonProps) {
   const colors = useColors();
+  const { isStacked } = useWindowLayout();
   const { background, text } = TONES[tone];
   return (
     <Pressable
@@ -28,7 +30,12 @@ export function Button({ label, icon, tone = 'primary', style, ...props }: Butto
       {...props}
     >
       {icon && <Icon icon={icon} color={text} />}
-      <Text size={tone === 'primary' ? 'subtitle' : 'body'} weight="bold" color={text} align="center">
+      <Text
+        size={tone === 'primary' && !isStacked ? 'subtitle' : 'body'}
+        weight="bold"
+        color={text}
+        align="center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -52,6 +52,8 @@ export function buildLineChartProps(
     endSpacing: 0,
     overflowBottom: HIGHLIGHTED_POINT_RADIUS + 2,
     disableScroll: true,
+    // Axis labels have fixed boxes; the table below the chart has the values at the user's text size.
+    allowFontScaling: false,
     maxValue: sectionSize * sectionCount,
     noOfSections: sectionCount,
     color: colors.primary,

@@ -8,6 +8,10 @@ import { useCloseSheet } from './sheet-context';
 import { Text } from './text';
 import { useWindowLayout } from './use-window-layout';
 
+const CELL_HEIGHT = 50;
+const CELL_GAP = 5;
+const ROWS_ABOVE_SELECTION = 5;
+
 type NumberGridProps = {
   value: number;
   range: { min: number; max: number };
@@ -19,21 +23,24 @@ export function NumberGridSheet({
   onDismiss,
   ...gridProps
 }: NumberGridProps & { title: string; onDismiss: () => void }) {
+  const columnCount = useWindowLayout().isStacked ? 3 : 6;
+  const selectedRowIndex = Math.floor((gridProps.value - gridProps.range.min) / columnCount);
+  const scrollOffset = Math.max(0, selectedRowIndex - ROWS_ABOVE_SELECTION) * (CELL_HEIGHT + CELL_GAP);
   return (
-    <Sheet title={title} onDismiss={onDismiss}>
-      <NumberGrid {...gridProps} />
+    <Sheet title={title} initialScrollOffset={scrollOffset} onDismiss={onDismiss}>
+      <NumberGrid {...gridProps} columnCount={columnCount} />
     </Sheet>
   );
 }
 
-function NumberGrid({ value, range, onSelect }: NumberGridProps) {
+function NumberGrid({ value, range, columnCount, onSelect }: NumberGridProps & { columnCount: number }) {
   const closeSheet = useCloseSheet();
-  const { isStacked } = useWindowLayout();
+
   return (
     <Grid
       items={createRange(range.min, range.max + 1)}
-      columnCount={isStacked ? 3 : 6}
-      gap={5}
+      columnCount={columnCount}
+      gap={CELL_GAP}
       renderItem={(cellValue) => (
         <Choice
           accessibilityLabel={String(cellValue)}
@@ -58,4 +65,4 @@ function NumberGrid({ value, range, onSelect }: NumberGridProps) {
   );
 }
 
-const styles = StyleSheet.create({ cell: { minHeight: 50 } });
+const styles = StyleSheet.create({ cell: { minHeight: CELL_HEIGHT } });

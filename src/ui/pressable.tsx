@@ -14,9 +14,11 @@ import { SheetContext } from './sheet-context';
 import { MIN_TOUCH_SIZE } from './theme';
 
 type PressableProps = AccessibilityProps &
-  Pick<ViewProps, 'onAccessibilityAction' | 'onLayout' | 'testID'> & {
+  Pick<ViewProps, 'onAccessibilityAction' | 'onLayout' | 'needsOffscreenAlphaCompositing'> & {
     accessibilityLabel: string;
     isDisabled?: boolean;
+    /** The control lies on a draggable surface, whose drag must cancel the press. */
+    isInsideGesture?: boolean;
     style?: StyleProp<ViewStyle>;
     onPress: () => void;
     onLongPress?: () => void;
@@ -29,6 +31,7 @@ const LONG_PRESS_DELAY_MS = 350;
 /** The base of every control: minimum touch size, label, haptic, and pressed and disabled states. */
 export function Pressable({
   isDisabled = false,
+  isInsideGesture = false,
   accessibilityState,
   style,
   onPress,
@@ -36,7 +39,8 @@ export function Pressable({
 }: PressableProps) {
   const playHaptic = useHaptic();
   // Core touchables can miss taps inside a bottom sheet on Android.
-  const PressableComponent = use(SheetContext) === null ? NativePressable : GesturePressable;
+  const isInsideSheet = use(SheetContext) !== null;
+  const PressableComponent = isInsideSheet || isInsideGesture ? GesturePressable : NativePressable;
   return (
     <PressableComponent
       accessibilityRole="button"

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type LayoutRectangle, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Pressable } from './pressable';
@@ -12,7 +12,8 @@ type SegmentedControlProps<Value> = {
   values: readonly Value[];
   selectedValue: Value;
   getValueLabel: (value: Value) => string;
-  style?: StyleProp<ViewStyle>;
+  /** For a control that shares a row: with growing segments, Yoga would give it the whole width. */
+  isContentSized?: boolean;
   onChange: (value: Value) => void;
 };
 
@@ -24,7 +25,7 @@ export function SegmentedControl<Value extends string | number>({
   values,
   selectedValue,
   getValueLabel,
-  style,
+  isContentSized,
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
@@ -32,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
   const selectedLayout = segmentLayouts[selectedValue];
 
   return (
-    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={[styles.track, style]}>
+    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.track}>
       {selectedLayout && <Indicator layout={selectedLayout} />}
       {values.map((value) => {
         const isSelected = value === selectedValue;
@@ -42,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             accessibilityRole="radio"
             accessibilityLabel={getValueLabel(value)}
             accessibilityState={{ checked: isSelected }}
-            style={styles.segment}
+            style={[styles.segment, isContentSized ? styles.contentSized : styles.growing]}
             onLayout={({ nativeEvent: { layout } }) =>
               setSegmentLayouts((layouts) => ({ ...layouts, [value]: layout }))
             }
@@ -84,12 +85,13 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   segment: {
-    flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: 10,
+
     paddingVertical: 4,
   },
+  growing: { flexGrow: 1, paddingHorizontal: 10 },
+  contentSized: { minWidth: 48, paddingHorizontal: 14 },
   indicator: {
     position: 'absolute',
     borderRadius: RADII.control - INDICATOR_INSET,

@@ -7,6 +7,7 @@ import {
   BottomSheetModal,
   BottomSheetModalProvider,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   type ComponentType,
@@ -56,6 +57,8 @@ type SheetProps = SheetBodyProps & {
   closeAction?: 'done' | 'cancel';
   /** Controls that stay above the close button while the content scrolls. */
   PinnedControls?: ComponentType;
+  /** Applied once the sheet is open, because the library locks scrolling until then. */
+  initialScrollOffset?: number;
   onDismiss: () => void;
 };
 
@@ -65,13 +68,20 @@ type SheetProps = SheetBodyProps & {
  * `dismiss()` on a modal that is not presented stops it from reopening. Here each opening has its own modal,
  * and only presented content can close it.
  */
-export function Sheet({ closeAction = 'done', PinnedControls, onDismiss, ...bodyProps }: SheetProps) {
+export function Sheet({
+  closeAction = 'done',
+  PinnedControls,
+  initialScrollOffset,
+  onDismiss,
+  ...bodyProps
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
 
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const onClosedRef = useRef<() => void>(undefined);
   const bottomPadding = Math.max(insets.bottom, SCREEN_PADDING);
   const [footerHeight, setFooterHeight] = useState(GAP + MIN_BUTTON_HEIGHT + bottomPadding);
@@ -121,13 +131,17 @@ export function Sheet({ closeAction = 'done', PinnedControls, onDismiss, ...body
       backgroundComponent={Background}
       handleComponent={Handle}
       footerComponent={renderFooter}
+      onChange={(index) => {
+        if (index === 0 && initialScrollOffset !== undefined)
+          scrollViewRef.current?.scrollTo({ y: initialScrollOffset, animated: false });
+      }}
       onDismiss={() => {
         onDismiss();
         onClosedRef.current?.();
         onClosedRef.current = undefined;
       }}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView ref={scrollViewRef}>
         <SheetContext value={closeSheet}>
           <SheetBody {...bodyProps} />
         </SheetContext>

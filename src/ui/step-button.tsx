@@ -13,6 +13,8 @@ type StepButtonProps = {
   direction: 'decrease' | 'increase';
   /** The name of the value that the button changes. */
   valueLabel: string;
+  /** Without it, the button shares the free width of its row. */
+  width?: number;
   isDisabled: boolean;
   onStep: () => void;
 };
@@ -20,7 +22,7 @@ type StepButtonProps = {
 const REPEAT_INTERVAL_MS = 90;
 
 /** Steps once on a tap and repeatedly while held. */
-export function StepButton({ direction, valueLabel, isDisabled, onStep }: StepButtonProps) {
+export function StepButton({ direction, valueLabel, width, isDisabled, onStep }: StepButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const playHaptic = useHaptic();
@@ -42,7 +44,7 @@ export function StepButton({ direction, valueLabel, isDisabled, onStep }: StepBu
     <Pressable
       accessibilityLabel={t(`stepper.${direction}`, { label: valueLabel })}
       isDisabled={isDisabled}
-      style={styles.button}
+      style={[styles.button, width === undefined ? styles.flexible : { width }]}
       onPress={onStep}
       onLongPress={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
@@ -53,8 +55,8 @@ export function StepButton({ direction, valueLabel, isDisabled, onStep }: StepBu
 }
 
 const useStyles = createStylesHook((colors) => ({
+  flexible: { flex: 1 },
   button: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,

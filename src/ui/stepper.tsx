@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'remeda';
 
 import { LabelWithCaption } from './label-with-caption';
 import { NumberGridSheet } from './number-grid-sheet';
@@ -8,6 +9,7 @@ import { Pressable } from './pressable';
 import { Column, Row } from './stack';
 import { StepButton } from './step-button';
 import { Text } from './text';
+import { MIN_TOUCH_SIZE } from './theme';
 import { useWindowLayout } from './use-window-layout';
 
 type StepperProps = {
@@ -21,8 +23,8 @@ type StepperProps = {
   onChange: (value: number) => void;
 };
 
-const MAX_WIDTH = 164;
-const MAX_CONTENT_WIDTH_SHARE = 0.47;
+const BUTTON_WIDTH_RANGE = { min: MIN_TOUCH_SIZE, max: 56 };
+const BUTTON_WIDTH_SHARE = 0.15;
 
 /** An integer input. Tapping the value opens a grid with the whole range. */
 export function Stepper({ label, value, range, unit = '', isMuted, onChange }: StepperProps) {
@@ -32,12 +34,16 @@ export function Stepper({ label, value, range, unit = '', isMuted, onChange }: S
   const valueText = `${value}${unit}`;
   const canDecrease = value > range.min;
   const canIncrease = value < range.max;
-  const width = isStacked ? '100%' : Math.min(MAX_WIDTH, contentWidth * MAX_CONTENT_WIDTH_SHARE);
+  // Beside a label the buttons need a fixed width: with flexible ones, Yoga gives the stepper the whole row.
+  const buttonWidth = isStacked
+    ? undefined
+    : clamp(Math.round(contentWidth * BUTTON_WIDTH_SHARE), BUTTON_WIDTH_RANGE);
 
   return (
-    <View style={[styles.stepper, { minWidth: width }]}>
+    <View style={styles.stepper}>
       <StepButton
         direction="decrease"
+        width={buttonWidth}
         valueLabel={label}
         isDisabled={!canDecrease}
         onStep={() => onChange(value - 1)}
@@ -65,6 +71,7 @@ export function Stepper({ label, value, range, unit = '', isMuted, onChange }: S
       </Pressable>
       <StepButton
         direction="increase"
+        width={buttonWidth}
         valueLabel={label}
         isDisabled={!canIncrease}
         onStep={() => onChange(value + 1)}
@@ -102,5 +109,5 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   stepper: { minHeight: 48, flexDirection: 'row' },
-  value: { minWidth: 50, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
+  value: { minWidth: 52, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
 });

@@ -33,6 +33,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
       style={[
         styles.text,

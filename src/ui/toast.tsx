@@ -98,5 +98,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.25)',
   },
-  message: { flexGrow: 1, flexBasis: 100, paddingVertical: 4 },
+  message: { flexGrow: 1, flexShrink: 0, flexBasis: 100, paddingVertical: 4 },
 }));

@@ -46,8 +46,8 @@ export const CallsChip = observer(function CallsChip() {
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
-    flexGrow: 2,
-    flexBasis: 110,
+    flexGrow: 1,
+    flexBasis: 96,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

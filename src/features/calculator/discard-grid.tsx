@@ -9,6 +9,7 @@ import { INPUT_RANGES } from '@/domain/situation/input-ranges';
 import { useStores } from '@/stores/stores-context';
 import { useHaptic } from '@/ui/haptics';
 import { Pressable } from '@/ui/pressable';
+import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { createStylesHook } from '@/ui/themed-styles';
 import { useWindowLayout } from '@/ui/use-window-layout';
@@ -34,7 +35,7 @@ function getCellIndex(offset: number, length: number, cellCount: number): number
 export const DiscardGrid = observer(function DiscardGrid() {
   const styles = useStyles();
   const playHaptic = useHaptic();
-  const { isCompact } = useWindowLayout();
+  const { isCompact, isStacked } = useWindowLayout();
   const { calculator } = useStores();
   const { discardCount } = calculator.fields;
   const [size, setSize] = useState({ width: 1, height: 1 });
@@ -59,7 +60,7 @@ export const DiscardGrid = observer(function DiscardGrid() {
   });
 
   return (
-    <View style={styles.container}>
+    <Column isFlexible={!isStacked}>
       <GestureDetector gesture={dragGesture}>
         <View
           testID="discard-grid"
@@ -80,7 +81,7 @@ export const DiscardGrid = observer(function DiscardGrid() {
           ))}
         </View>
       </GestureDetector>
-    </View>
+    </Column>
   );
 });
 
@@ -93,6 +94,7 @@ const Cell = memo(function Cell({ cellNumber, state, onSelect }: CellProps) {
     <Pressable
       accessibilityLabel={t('counts.discards', { count: cellNumber })}
       accessibilityState={{ selected: state === 'current' }}
+      isInsideGesture
       style={styles.cell}
       onPress={() => onSelect(cellNumber)}
     >
@@ -110,13 +112,15 @@ const Cell = memo(function Cell({ cellNumber, state, onSelect }: CellProps) {
 });
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row' },
   cell: { flex: 1, minWidth: 0, minHeight: 30, padding: 1.5 },
   face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
   past: {
     backgroundColor: colors.tileFace,
-    boxShadow: `inset 0 -2px 0 ${colors.tileEdge}, inset 0 0 0 1px ${colors.tileOutline}`,
+    borderWidth: 1,
+    borderBottomWidth: 2,
+    borderColor: colors.tileOutline,
+    borderBottomColor: colors.tileEdge,
   },
   current: { backgroundColor: colors.primary },
   future: { backgroundColor: colors.surfaceVariant },

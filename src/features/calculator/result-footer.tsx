@@ -19,7 +19,8 @@ export const ResultFooter = observer(function ResultFooter() {
   const { isCompact, isStacked } = useWindowLayout();
 
   if (results.hasConflict) return <ResultFooterMessage message={t('result.conflictAdvice')} />;
-  if (!calculator.hasCalculated) return <ResultFooterMessage message={t('result.prompt')} />;
+  if (!calculator.hasCalculated)
+    return <ResultFooterMessage message={t('result.prompt')} caption={t('result.promptCaption')} />;
   const result = results.pushFold;
   if (result === null) return <ResultFooterMessage message={t('result.targetNote')} />;
 

@@ -52,7 +52,7 @@ export const TableControls = observer(function TableControls() {
           values={SEAT_ROLES}
           selectedValue={isDealerSeat(seat) ? 'dealer' : 'nonDealer'}
           getValueLabel={(role) => t(`calculator.${role}`)}
-          style={styles.seat}
+          isContentSized
           onChange={(role) =>
             calculator.updateInputs({ seat: role === 'dealer' ? 'east' : DEFAULT_INPUTS.seat })
           }
@@ -75,6 +75,7 @@ const RequiredTileCountControl = observer(function RequiredTileCountControl() {
           values={REQUIRED_TILE_COUNTS}
           selectedValue={calculator.fields.requiredTileCount}
           getValueLabel={String}
+          isContentSized
           onChange={(requiredTileCount) => calculator.updateInputs({ requiredTileCount })}
         />
       </Row>
@@ -84,6 +85,6 @@ const RequiredTileCountControl = observer(function RequiredTileCountControl() {
 
 const styles = StyleSheet.create({
   stretch: { alignItems: 'stretch' },
-  seat: { flexGrow: 1 },
+
   requiredCard: { padding: 3, paddingLeft: SCREEN_PADDING },
 });

@@ -9,7 +9,7 @@ import { removeMeld, removeTile, type TileArea } from '@/domain/hand/edit-hand';
 import { sortTiles, type Tile as TileValue } from '@/domain/hand/tile';
 import { useStores } from '@/stores/stores-context';
 import { Pressable } from '@/ui/pressable';
-import { Column, Row } from '@/ui/stack';
+import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { createStylesHook } from '@/ui/themed-styles';
 import { useWindowLayout } from '@/ui/use-window-layout';
@@ -74,21 +74,19 @@ export const VisibleTiles = observer(function VisibleTiles({
   const { hand } = handEditor;
   const tileWidth = useTileWidth(0);
   return (
-    <Column gap={3}>
+    <Row canWrap gap={TILE_GAP} style={styles.tileRow}>
       <Text size="caption" weight="semibold" color="resultMuted" style={styles.areaLabel}>
         {hand[area].length === 0 ? t(`hand.areaHints.${area}`) : t(`hand.areas.${area}`)}
       </Text>
-      <Row canWrap gap={TILE_GAP} style={styles.tileRow}>
-        {hand[area].map((tile, index) => (
-          <RemovableTiles
-            key={index}
-            tiles={[tile]}
-            tileWidth={tileWidth}
-            onRemove={() => handEditor.setHand(removeTile(hand, area, index))}
-          />
-        ))}
-      </Row>
-    </Column>
+      {hand[area].map((tile, index) => (
+        <RemovableTiles
+          key={index}
+          tiles={[tile]}
+          tileWidth={tileWidth}
+          onRemove={() => handEditor.setHand(removeTile(hand, area, index))}
+        />
+      ))}
+    </Row>
   );
 });
 
@@ -121,6 +119,6 @@ const useStyles = createStylesHook((colors) => ({
   tileRow: { rowGap: 4 },
   emptySlot: { borderRadius: 4, backgroundColor: colors.resultFooter },
   meld: { marginLeft: MELD_GAP },
-  areaLabel: { paddingHorizontal: 2 },
+  areaLabel: { minWidth: 78, paddingLeft: 2, paddingRight: 4 },
   removable: { minWidth: 0, minHeight: 0 },
 }));

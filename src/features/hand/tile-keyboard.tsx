@@ -107,6 +107,8 @@ const TileKey = memo(function TileKey({ isDisabled, onEnterTile, ...tileProps }:
     <Pressable
       accessibilityLabel={getTileName(t, tile)}
       isDisabled={isDisabled}
+      // Otherwise Android fades each layer alone, and the gold edge shows through a disabled key's face.
+      needsOffscreenAlphaCompositing
       style={styles.key}
       onPress={() => onEnterTile(tile)}
     >

@@ -63,6 +63,7 @@ export const HandValueControls = observer(function HandValueControls() {
           <SegmentedControl
             label={t('pushFold.fu')}
             values={FU_VALUES}
+            isContentSized
             selectedValue={fu}
             getValueLabel={(value) => t('counts.fu', { fu: value })}
 

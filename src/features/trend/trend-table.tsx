@@ -20,6 +20,9 @@ type TrendTableProps = {
   highlightedRow: TrendRow | undefined;
 };
 
+/** Discards and draws left. */
+const COUNT_COLUMN_COUNT = 2;
+
 /** The cells after the discard count. */
 function formatCells(row: TrendRow): string[] {
   const partialRates = row.mode === 'tenpai' ? [row.tsumoProbability, row.ronProbability] : [];
@@ -40,11 +43,11 @@ export function TrendTable({ mode, primaryLabel, rows, highlightedRow }: TrendTa
           {[t('trend.discards'), ...columnLabels].map((label, index) => (
             <Text
               key={label}
-              size="caption"
+              size="footnote"
               weight="semibold"
               color="textMuted"
               align={index === 0 ? 'left' : 'right'}
-              style={styles.cell}
+              style={index < COUNT_COLUMN_COUNT ? styles.countCell : styles.rateCell}
             >
               {label}
             </Text>
@@ -84,7 +87,7 @@ function TableRow({ row, columnLabels, isCurrent, isHighlighted }: TableRowProps
       gap={0}
       style={[styles.row, styles.bodyRow, isHighlighted && styles.highlighted]}
     >
-      <Row gap={4} style={styles.cell}>
+      <Row gap={4} style={styles.countCell}>
         <Text weight="bold" color={color}>
           {row.discardCount}
         </Text>
@@ -101,7 +104,7 @@ function TableRow({ row, columnLabels, isCurrent, isHighlighted }: TableRowProps
           weight={index === cells.length - 1 ? 'bold' : 'medium'}
           color={color}
           align="right"
-          style={styles.cell}
+          style={index === 0 ? styles.countCell : styles.rateCell}
         >
           {value}
         </Text>
@@ -114,5 +117,7 @@ const useStyles = createStylesHook((colors) => ({
   row: { minHeight: 42, paddingHorizontal: 12 },
   bodyRow: { borderTopWidth: 1, borderColor: colors.border },
   highlighted: { backgroundColor: colors.dangerContainer },
-  cell: { flex: 1 },
+  countCell: { flex: 1 },
+  // Fits `100.0%` at the table's minimum width.
+  rateCell: { width: '22%' },
 }));

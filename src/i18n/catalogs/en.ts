@@ -71,6 +71,7 @@ export const en = {
     dealIn: 'Deal-in / discard',
     nextDraw: 'Next draw',
     prompt: 'Set your discards, then tap Calculate.',
+    promptCaption: 'Tap an opponent to change; hold for details.',
     targetNote: 'Counts your own draws only, to the end of the wall.',
     pushRates: 'Win {{win}} · deal in {{dealIn}}',
     conflictTitle: 'These counts don’t fit',

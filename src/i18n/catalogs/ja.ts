@@ -69,6 +69,7 @@ export const ja: Catalog = {
     dealIn: '放銃率 / 1打',
     nextDraw: '次のツモ',
     prompt: '捨て牌の数を入れて「計算」をタップ。',
+    promptCaption: '相手はタップで切り替え、長押しで詳細。',
     targetNote: '流局までの自分のツモだけを数えます。',
     pushRates: '和了{{win}}・放銃{{dealIn}}',
     conflictTitle: '枚数が合いません',

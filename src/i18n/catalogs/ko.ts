@@ -61,6 +61,7 @@ export const ko: Catalog = {
     dealIn: '방총률 / 1타',
     nextDraw: '다음 쯔모',
     prompt: '버림패 수를 정하고 계산을 누르세요.',
+    promptCaption: '상대를 누르면 전환, 길게 누르면 자세히.',
     targetNote: '유국까지 내가 뽑는 패만 셉니다.',
     pushRates: '화료 {{win}} · 방총 {{dealIn}}',
     conflictTitle: '장수가 맞지 않습니다',

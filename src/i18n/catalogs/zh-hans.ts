@@ -69,6 +69,7 @@ export const zhHans: Catalog = {
     dealIn: '放铳率 / 每打',
     nextDraw: '下一次摸牌',
     prompt: '设好舍牌数，再点“计算”。',
+    promptCaption: '点按对手可切换状态，长按查看详情。',
     targetNote: '只计算到流局为止自己摸的牌。',
     pushRates: '和牌{{win}} · 放铳{{dealIn}}',
     conflictTitle: '张数对不上',

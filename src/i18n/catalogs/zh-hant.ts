@@ -69,6 +69,7 @@ export const zhHant: Catalog = {
     dealIn: '放銃率 / 每打',
     nextDraw: '下一次摸牌',
     prompt: '設好捨牌數，再點「計算」。',
+    promptCaption: '點按對手可切換狀態，長按查看詳情。',
     targetNote: '只計算到流局為止自己摸的牌。',
     pushRates: '和牌{{win}} · 放銃{{dealIn}}',
     conflictTitle: '張數對不上',
@@ -394,7 +395,7 @@ export const zhHant: Catalog = {
         },
         {
           title: '換算成點數',
-          text: '每種結局按收支加權：含裡寶牌和一發的自家打點、對手的平均打點、立直棒和流局罰符。',
+          text: '每種結局按收支加權：含裏寶牌和一發的自家打點、對手的平均打點、立直棒和流局罰符。',
         },
         {
           title: '結論',
