@@ -1,0 +1,23 @@
+import { test } from '@playwright/test';
+
+import { DEVICES, openScene } from './support/open-app';
+import { SCENES } from './support/scenes';
+
+const VARIANTS = {
+  light: { theme: 'light' },
+  dark: { theme: 'dark' },
+  'small-light': { device: DEVICES.small, theme: 'light' },
+  'small-dark-ja': { device: DEVICES.small, theme: 'dark', language: 'ja' },
+  'narrow-ko': { device: DEVICES.narrow, language: 'ko' },
+  'tablet-zh': { device: DEVICES.tablet, language: 'zh-Hans' },
+  'large-text': { fontScale: 2 },
+};
+
+for (const [variantName, options] of Object.entries(VARIANTS)) {
+  for (const [sceneName, scene] of Object.entries(SCENES)) {
+    test(`${variantName}/${sceneName}`, async ({ page }) => {
+      await openScene(page, scene, options);
+      await page.screenshot({ path: `build/screenshots/${variantName}/${sceneName}.png` });
+    });
+  }
+}

@@ -1,0 +1,26 @@
+import { waitUntilIdle } from './open-app';
+
+/** Taps the control named `name`, or else the first whose name contains it. */
+export async function tapControl(page, name, { role = 'button', holdMs = 0 } = {}) {
+  const exactMatches = page.getByRole(role, { name, exact: true });
+  const matches = (await exactMatches.count()) > 0 ? exactMatches : page.getByRole(role, { name });
+  await matches.first().click({ delay: holdMs });
+  await waitUntilIdle(page);
+}
+
+export async function fillField(page, name, text) {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function dragFromCenter(page, locator, { deltaX, deltaY = 0 }) {
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
+  await page.mouse.up();
+  await waitUntilIdle(page);
+}
+
+export async function swipeRowLeft(page, name) {
+  await dragFromCenter(page, page.getByText(name, { exact: true }), { deltaX: -70 });
+}

@@ -1,0 +1,100 @@
+import { createI18n } from '@/i18n/create-i18n';
+
+import { createSettingsRecord, serializeRecords } from '../../test/support/stored-records';
+
+export const DEVICES = {
+  narrow: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  small: { width: 360, height: 640, insets: { top: 24, bottom: 24 } },
+  regular: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
+};
+
+const sessionsByPage = new WeakMap();
+
+export async function emulateDevice(page, { width, height, insets }) {
+  if (!sessionsByPage.has(page)) sessionsByPage.set(page, await page.context().newCDPSession(page));
+  await page.setViewportSize({ width, height });
+  await sessionsByPage.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Resolves once the document has not changed for longer than one animation. */
+export async function waitUntilIdle(page) {
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const IDLE_MS = 250;
+        let timeoutId = setTimeout(resolve, IDLE_MS);
+        new MutationObserver(() => {
+          clearTimeout(timeoutId);
+          timeoutId = setTimeout(resolve, IDLE_MS);
+        }).observe(document.body, { subtree: true, childList: true, attributes: true });
+      }),
+  );
+}
+
+/** Runs in the page: scales each text as a phone would, within the limits that its React props set. */
+function scaleTextElements(fontScale) {
+  function getMaxScale(element) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    for (let depth = 0; fiber && depth < 5; depth += 1, fiber = fiber.return) {
+      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
+    }
+    return Infinity;
+  }
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(
+    '[data-scaled] { font-size: var(--size) !important; line-height: var(--height) !important }',
+  );
+  document.adoptedStyleSheets.push(styleSheet);
+
+  new MutationObserver(() => {
+    for (const element of document.querySelectorAll('[style*="font-size"]')) {
+      const { fontSize, lineHeight } = element.style;
+      if (element.dataset.scaled === fontSize) continue;
+      const scale = Math.min(fontScale, getMaxScale(element));
+      element.dataset.scaled = fontSize;
+      element.style.setProperty('--size', `calc(${fontSize} * ${scale})`);
+      element.style.setProperty('--height', lineHeight ? `calc(${lineHeight} * ${scale})` : 'normal');
+    }
+  }).observe(document, { subtree: true, childList: true, attributeFilter: ['style'] });
+}
+
+/** react-native-web reports a constant `fontScale` of 1 and never scales text. */
+async function emulateFontScale(page, fontScale) {
+  await page.route('**/*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`),
+    });
+  });
+  await page.addInitScript(scaleTextElements, fontScale);
+}
+
+/** Opens `scene` and runs its steps. A scene is `{ path, records, act(page, t) }`, all optional. */
+export async function openScene(
+  page,
+  scene,
+  { device = DEVICES.regular, language = 'en', theme = 'light', fontScale = 1 } = {},
+) {
+  const settings = createSettingsRecord({ language, theme, ...scene.records?.settings });
+  await emulateDevice(page, device);
+  if (fontScale !== 1) await emulateFontScale(page, fontScale);
+  // A static file of the same origin gives access to the storage before the app starts.
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (entries) => {
+      localStorage.clear();
+      for (const [key, text] of entries) localStorage.setItem(key, text);
+    },
+    serializeRecords({ ...scene.records, settings }),
+  );
+
+  await page.goto(scene.path ?? '/');
+  await page.getByRole('button').first().waitFor();
+  await waitUntilIdle(page);
+  if (scene.act === undefined) return;
+  await scene.act(page, createI18n(language).t);
+  await waitUntilIdle(page);
+}

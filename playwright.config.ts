@@ -1,0 +1,34 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+const PORT = 4173;
+
+function findChromiumPath(): string {
+  const command = 'command -v chromium || command -v chromium-browser';
+  return execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim();
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: 'build/e2e-results',
+  fullyParallel: true,
+  workers: '100%',
+  reporter: 'dot',
+  timeout: 120_000,
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath(),
+      // Phones place glyphs at fractional positions; hinting would change text widths.
+      args: ['--font-render-hinting=none'],
+    },
+    actionTimeout: 15_000,
+    timezoneId: 'UTC',
+  },
+  projects: [
+    { name: 'checks', testIgnore: 'screenshots.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+});
