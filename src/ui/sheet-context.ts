@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { doNothing } from 'remeda';
 
 /** Closes the enclosing sheet. `onClosed` runs once the sheet is gone. */
 export type CloseSheet = (onClosed?: () => void) => void;
@@ -11,3 +12,6 @@ export function useCloseSheet(): CloseSheet {
   if (closeSheet === null) throw new Error('useCloseSheet requires an enclosing Sheet');
   return closeSheet;
 }
+
+/** Reports +1 when a sheet opens and −1 when it closes. */
+export const OpenSheetCountContext = createContext<(countChange: number) => void>(doNothing());

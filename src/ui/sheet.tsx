@@ -11,9 +11,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {
   type ComponentType,
-  createContext,
   type ReactNode,
-  use,
   useCallback,
   useEffect,
   useReducer,
@@ -21,18 +19,15 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { doNothing } from 'remeda';
 
 import { Button, MIN_BUTTON_HEIGHT } from './button';
-import { type CloseSheet, SheetContext, useCloseSheet } from './sheet-context';
-import { Column, Row } from './stack';
-import { Text } from './text';
+import { SheetBody, type SheetBodyProps } from './sheet-body';
+import { type CloseSheet, OpenSheetCountContext, SheetContext } from './sheet-context';
+import { Column } from './stack';
 import { ANIMATION_TIMING, GAP, MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING } from './theme';
 import { createStylesHook } from './themed-styles';
-
-const OpenSheetCountContext = createContext<(countChange: number) => void>(doNothing());
 
 /** Hosts the sheets, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }) {
@@ -50,8 +45,6 @@ export function SheetProvider({ children }: { children: ReactNode }) {
     </OpenSheetCountContext>
   );
 }
-
-type SheetBodyProps = { title: string; titleAccessory?: ReactNode; children: ReactNode };
 
 type SheetProps = SheetBodyProps & {
   closeAction?: 'done' | 'cancel';
@@ -80,7 +73,6 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const onClosedRef = useRef<() => void>(undefined);
   const bottomPadding = Math.max(insets.bottom, SCREEN_PADDING);
@@ -151,38 +143,6 @@ export function Sheet({
   );
 }
 
-function SheetBody({ title, titleAccessory, children }: SheetBodyProps) {
-  const styles = useStyles();
-  const closeSheet = useCloseSheet();
-  const changeOpenSheetCount = use(OpenSheetCountContext);
-
-  useEffect(() => {
-    changeOpenSheetCount(1);
-    return () => changeOpenSheetCount(-1);
-  }, [changeOpenSheetCount]);
-
-  // The library ignores the Android Back button.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [closeSheet]);
-
-  return (
-    <Column accessibilityViewIsModal style={styles.body} onAccessibilityEscape={() => closeSheet()}>
-      <Row isSpread canWrap style={styles.titleRow}>
-        <Text accessibilityRole="header" size="headline" weight="bold">
-          {title}
-        </Text>
-        {titleAccessory}
-      </Row>
-      {children}
-    </Column>
-  );
-}
-
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -223,8 +183,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.border,
   },
-  body: { paddingHorizontal: SCREEN_PADDING },
-  titleRow: { paddingHorizontal: 2, paddingVertical: 4 },
   footer: {
     gap: GAP,
     paddingTop: GAP,

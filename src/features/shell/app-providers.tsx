@@ -17,7 +17,7 @@ import { SheetProvider } from '@/ui/sheet';
 import { COLOR_SCHEMES, type ColorScheme } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
 
-/** Turns the settings into the contexts that views read.  */
+/** Turns the settings into the contexts that views read. */
 export const AppProviders = observer(function AppProviders({ children }: { children: ReactNode }) {
   const settings = useStores().settings.values;
   const { theme, haptics } = settings;
