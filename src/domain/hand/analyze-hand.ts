@@ -1,12 +1,13 @@
-import { listAcceptedTiles, listDiscards } from './analysis/accepted-tiles';
+import { type Discard, listAcceptedTiles, listDiscards } from './analysis/accepted-tiles';
 import { calculateFinalWait, discardFromTargets } from './analysis/final-wait';
 import { findNearestTargets } from './analysis/nearest-targets';
-import { expandProduct, type Target } from './analysis/target';
+import { expandProduct, type Target, type TileCounts } from './analysis/target';
+import { findAcceptedTiles } from './analyze-counts';
 import { countHandTiles, countVisibleCopies, type Hand, MAX_HAND_TILE_COUNT, TILES_PER_SET } from './hand';
 import { COPIES_PER_KIND, countCopies, getTileIndex } from './tile';
 
 /** `liveCount` is the copies that the player cannot see. It is 0 if all the others are discarded or seen. */
-export type AcceptedTile = { tileIndex: number; liveCount: number };
+type AcceptedTile = { tileIndex: number; liveCount: number };
 
 /** The draws that lower shanten; at tenpai, the winning tiles. */
 export type Acceptance = {
@@ -19,11 +20,11 @@ export type Acceptance = {
   finalWaitTileCount: number | null;
 };
 
-export type DiscardOption = Acceptance & { tileIndex: number };
+type DiscardOption = Acceptance & { tileIndex: number };
 
 /** Shanten is the number of draws that the hand needs to reach tenpai. */
 export type HandAnalysis =
-  | { kind: 'complete'; shanten: -1 }
+  | { kind: 'complete'; shanten: -1; discardOptions: DiscardOption[] }
   | ({ kind: 'acceptance'; shanten: number } & Acceptance)
   | { kind: 'discard'; shanten: number; discardOptions: DiscardOption[] };
 
@@ -33,8 +34,18 @@ export function canAnalyzeHand(hand: Hand): boolean {
   return tileCount <= MAX_HAND_TILE_COUNT && tileCount % TILES_PER_SET !== 0;
 }
 
+/** A complete hand without a yaku cannot win and must discard. Every discard leaves it tenpai. */
+function listCompleteHandDiscards(concealedCounts: TileCounts, meldCounts: TileCounts): Discard[] {
+  return concealedCounts.flatMap((copyCount, tileIndex) => {
+    if (copyCount === 0) return [];
+    const remainingCounts = concealedCounts.map((count, index) => (index === tileIndex ? count - 1 : count));
+    const { acceptedTileIndexes } = findAcceptedTiles(remainingCounts, meldCounts);
+    return [{ tileIndex, acceptedTileIndexes }];
+  });
+}
+
 /**
- * The accepted tiles of a 3n + 1 hand, or each discard that keeps the shanten of a 3n + 2 hand.
+ * The accepted tiles of a 3n + 1 hand, or each discard that leaves a 3n + 2 hand with its best shanten.
  * `skipFinalWaits` leaves every `finalWaitTileCount` `null`. Throws a `RangeError` for any other size.
  */
 export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAnalysis {
@@ -45,11 +56,11 @@ export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAn
     );
   }
 
+  const concealedCounts = countCopies(hand.concealedTiles);
   const meldCounts = countCopies(...hand.melds.map((meld) => meld.tiles));
-  const { distance, listProducts } = findNearestTargets(countCopies(hand.concealedTiles), meldCounts);
-  if (distance === 0) return { kind: 'complete', shanten: -1 };
-
+  const { distance, listProducts } = findNearestTargets(concealedCounts, meldCounts);
   const shanten = distance - 1;
+  const isComplete = distance === 0;
   const products = listProducts();
   const oneShantenTargets = shanten === 1 && !skipFinalWaits ? products.flatMap(expandProduct) : null;
   // A discard stays visible, so the live counts are the same for every option.
@@ -63,9 +74,10 @@ export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAn
     return {
       acceptedTiles,
       liveTileCount: acceptedTiles.reduce((sum, tile) => sum + tile.liveCount, 0),
-      // The tile being discarded needs no check: only a complete hand would wait on its own discard.
+      // Only a complete hand waits on the tile being discarded, and it always does.
       isFuriten:
-        shanten === 0 && hand.discardedTiles.some((tile) => tileIndexes.includes(getTileIndex(tile))),
+        isComplete ||
+        (shanten === 0 && hand.discardedTiles.some((tile) => tileIndexes.includes(getTileIndex(tile)))),
       finalWaitTileCount: targets && calculateFinalWait(targets, tileIndexes, liveCounts),
     };
   }
@@ -77,9 +89,13 @@ export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAn
       ...createAcceptance(listAcceptedTiles(products), oneShantenTargets),
     };
   }
-  const discardOptions = listDiscards(products).map(({ tileIndex, acceptedTileIndexes }) => {
+  const discards = isComplete
+    ? listCompleteHandDiscards(concealedCounts, meldCounts)
+    : listDiscards(products);
+  const discardOptions = discards.map(({ tileIndex, acceptedTileIndexes }) => {
     const targets = oneShantenTargets && discardFromTargets(oneShantenTargets, tileIndex);
     return { tileIndex, ...createAcceptance(acceptedTileIndexes, targets) };
   });
+  if (isComplete) return { kind: 'complete', shanten: -1, discardOptions };
   return { kind: 'discard', shanten, discardOptions };
 }

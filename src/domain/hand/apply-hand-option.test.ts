@@ -91,7 +91,7 @@ describe('hasEditedCounts', () => {
     );
   });
 
-  it.each(['123m', '123m456p789s11222z'])('is true for %s, which has no option', (text) => {
-    expect(hasEditedCounts(createInputs({ hand: createHand(text) }))).toBe(true);
+  it('is true for a hand that cannot be analyzed', () => {
+    expect(hasEditedCounts(createInputs({ hand: createHand('123m') }))).toBe(true);
   });
 });

@@ -22,18 +22,12 @@ function selectDiscardTile({ concealedTiles }: Hand, tileIndex: number): Tile {
   return concealedTiles.find((tile) => getTileIndex(tile) === tileIndex) ?? plainTile;
 }
 
-/** One option for each discard, a single one for a 3n + 1 hand, and none for a complete hand. */
+/** One option for each discard, or a single one for a 3n + 1 hand. */
 export function listHandOptions(hand: Hand, analysis: HandAnalysis): UnratedHandOption[] {
-  switch (analysis.kind) {
-    case 'complete':
-      return [];
-    case 'acceptance':
-      return [{ ...omit(analysis, ['kind']), discardTile: null }];
-    case 'discard':
-      return analysis.discardOptions.map(({ tileIndex, ...acceptance }) => ({
-        ...acceptance,
-        shanten: analysis.shanten,
-        discardTile: selectDiscardTile(hand, tileIndex),
-      }));
-  }
+  if (analysis.kind === 'acceptance') return [{ ...omit(analysis, ['kind']), discardTile: null }];
+  return analysis.discardOptions.map(({ tileIndex, ...acceptance }) => ({
+    ...acceptance,
+    shanten: analysis.kind === 'complete' ? 0 : analysis.shanten,
+    discardTile: selectDiscardTile(hand, tileIndex),
+  }));
 }

@@ -8,7 +8,7 @@ import { findHandError } from './validate-hand';
 export type { ParseError };
 
 /** In code points. */
-export const MAX_NOTATION_LENGTH = 500;
+const MAX_NOTATION_LENGTH = 500;
 
 type ParseResult = { ok: true; hand: Hand } | { ok: false; error: ParseError };
 

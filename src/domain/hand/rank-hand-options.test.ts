@@ -14,8 +14,10 @@ function rankHand(hand, overrides = {}) {
 
 const listDiscardTiles = (options) => options.map((option) => option.discardTile);
 
-it('has no option for a complete hand', () => {
-  expect(rankHand(createHand('123m456p789s11222z'))).toEqual([]);
+it('ranks the widest furiten wait of a complete hand first', () => {
+  const [bestOption] = rankHand(createHand('123m11z [123p] [456p] [789s]'));
+
+  expect(bestOption).toMatchObject({ discardTile: '1m', shanten: 0, liveTileCount: 7, isFuriten: true });
 });
 
 it('has one option without a discard for 13 tiles', () => {

@@ -9,7 +9,7 @@ export const TILE_KINDS = [
   '1z', '2z', '3z', '4z', '5z', '6z', '7z',
 ] as const;
 
-export const RED_FIVES = ['0m', '0p', '0s'] as const;
+const RED_FIVES = ['0m', '0p', '0s'] as const;
 
 export const ALL_TILES = [...TILE_KINDS, ...RED_FIVES] as const;
 

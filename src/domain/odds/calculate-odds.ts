@@ -9,7 +9,7 @@ import { countUnseenTiles, getModeTileCount } from '../situation/tile-counts';
 
 type OddsCounts = { drawCount: number; unseenTileCount: number };
 
-export type TenpaiOdds = OddsCounts & {
+type TenpaiOdds = OddsCounts & {
   mode: 'tenpai';
   tsumoProbability: number;
   ronProbability: number;

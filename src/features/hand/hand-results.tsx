@@ -24,9 +24,7 @@ export const HandResults = observer(function HandResults() {
       )}
       {analysis === null && <StatusMessage status={isEmptyHand(hand) ? 'empty' : 'incomplete'} />}
       {analysis?.kind === 'complete' && <StatusMessage status="complete" />}
-      {analysis !== null && analysis.kind !== 'complete' && (
-        <OptionList kind={analysis.kind} shanten={analysis.shanten} />
-      )}
+      <OptionList />
     </>
   );
 });
@@ -48,15 +46,14 @@ function StatusMessage({ status }: { status: 'empty' | 'incomplete' | 'complete'
 /** Indexed by shanten; hands further from tenpai are ranked by tile count. */
 const RANKING_LABEL_KEYS = ['result.titles.tenpai', 'hand.winRate'] as const;
 
-const OptionList = observer(function OptionList({
-  kind,
-  shanten,
-}: {
-  kind: 'acceptance' | 'discard';
-  shanten: number;
-}) {
+const OptionList = observer(function OptionList() {
   const { t } = useTranslation();
   const { calculator, handEditor } = useStores();
+  const [bestOption] = handEditor.options;
+  if (bestOption === undefined) return null;
+
+  const { shanten } = bestOption;
+  const kind = bestOption.discardTile === null ? 'acceptance' : 'discard';
   return (
     <>
       <Row isSpread canWrap style={styles.listHeader}>

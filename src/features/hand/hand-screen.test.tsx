@@ -126,11 +126,16 @@ describe('analysis', () => {
     expect(screen.getByText('Furiten')).toBeOnTheScreen();
   });
 
-  it('offers nothing to use for a complete hand', async () => {
+  it('says that a complete hand is complete', async () => {
     await renderHand('123m456p789s11222z');
 
     expect(screen.getByText('This hand is already complete')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Use this hand' })).toBeDisabled();
+  });
+
+  it('marks a discard from a complete hand as furiten', async () => {
+    await renderHand('123m456p789s11222z');
+
+    expect(screen.getByRole('radio', { name: /^Discard 1 man, .*7 tiles, Furiten/ })).toBeOnTheScreen();
   });
 });
 

@@ -272,7 +272,7 @@ export const en = {
       },
       complete: {
         title: 'This hand is already complete',
-        text: 'With a yaku, you can win with it. Tap a tile to remove it and see the waits.',
+        text: 'With a yaku, you can win with it. If you discard instead, you’ll be furiten.',
       },
     },
     listTitles: {

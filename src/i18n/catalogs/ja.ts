@@ -249,7 +249,7 @@ export const ja: Catalog = {
       },
       complete: {
         title: 'すでに和了形です',
-        text: '役があれば和了れます。牌を1枚外すと待ちを確認できます。',
+        text: '役があれば和了れます。和了らずに打牌するとフリテンになります。',
       },
     },
     listTitles: {

@@ -249,7 +249,7 @@ export const ko: Catalog = {
       },
       complete: {
         title: '이미 화료형입니다',
-        text: '역이 있으면 화료할 수 있습니다. 한 장을 빼면 대기를 볼 수 있습니다.',
+        text: '역이 있으면 화료할 수 있습니다. 화료하지 않고 버리면 후리텐이 됩니다.',
       },
     },
     listTitles: {

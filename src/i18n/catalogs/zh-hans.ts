@@ -241,7 +241,7 @@ export const zhHans: Catalog = {
     statuses: {
       empty: { title: '点选你的牌', text: '13张显示听牌，14张比较各种打法。' },
       incomplete: { title: '继续输入', text: '满13或14张就有结果，副露算3张。点上方的牌可以移除。' },
-      complete: { title: '已经是和牌形', text: '有役就能和牌。移除一张即可查看听牌。' },
+      complete: { title: '已经是和牌形', text: '有役就能和牌。不和而打牌则会振听。' },
     },
     listTitles: {
       acceptance: { tenpai: '听的牌', beforeTenpai: '进张' },

@@ -241,7 +241,7 @@ export const zhHant: Catalog = {
     statuses: {
       empty: { title: '點選你的牌', text: '13張顯示聽牌，14張比較各種打法。' },
       incomplete: { title: '繼續輸入', text: '滿13或14張就有結果，副露算3張。點上方的牌可以移除。' },
-      complete: { title: '已經是和牌形', text: '有役就能和牌。移除一張即可查看聽牌。' },
+      complete: { title: '已經是和牌形', text: '有役就能和牌。不和而打牌則會振聽。' },
     },
     listTitles: {
       acceptance: { tenpai: '聽的牌', beforeTenpai: '進張' },
