@@ -15,26 +15,41 @@ const TRANSFORMED_PACKAGES = [
 const untransformedPattern = `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`;
 const pathAliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/dev/dist/'];
+// MobX disposes garbage-collected reactions after a test file ends, so its global state must stay intact.
+const testEnvironmentOptions = { globalsCleanup: 'off' };
 
 /** `*.test.ts`: no React Native, so one run in Node is enough. */
 const unitProject = {
   displayName: 'unit',
   testMatch: ['<rootDir>/**/*.test.ts'],
   modulePathIgnorePatterns,
+  testEnvironmentOptions,
   moduleNameMapper: pathAliases,
   setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console.ts'],
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [untransformedPattern],
 };
 
+/** jest-expo 58 warns about the `transformIgnorePatterns` of React Native 0.89, which this file replaces. */
+function loadPreset(platform) {
+  const { warn } = console;
+  console.warn = (message) => {
+    if (!String(message).includes('different transformIgnorePatterns')) warn(message);
+  };
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  console.warn = warn;
+  return preset;
+}
+
 /** `*.test.tsx`: runs once for each phone platform. */
 function createPlatformProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const preset = loadPreset(platform);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns,
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, ...testEnvironmentOptions },
     // Selects Reanimated's JavaScript implementation instead of the native one.
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: [
