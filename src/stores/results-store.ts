@@ -1,7 +1,7 @@
 import { makeAutoObservable } from 'mobx';
 import { fromKeys } from 'remeda';
 
-import { hasEditedCounts } from '@/domain/hand/apply-hand-option';
+import { hasEditedCounts, listOptionCounts, type ModeTileCount } from '@/domain/hand/apply-hand-option';
 import { calculateOdds, type Odds } from '@/domain/odds/calculate-odds';
 import { calculateTrend, type TrendRow } from '@/domain/odds/calculate-trend';
 import {
@@ -30,7 +30,7 @@ export class ResultsStore {
   }
 
   get hasEditedCounts(): boolean {
-    return hasEditedCounts(this.draft.inputFields);
+    return hasEditedCounts(this.draft.inputFields, this.handOptionCounts);
   }
 
   get odds(): Odds {
@@ -51,6 +51,10 @@ export class ResultsStore {
 
   get discardRisks(): Record<DiscardClass, number> {
     return fromKeys(DISCARD_CLASSES, (discardClass) => calculateDiscardRisk(this.draft.inputs, discardClass));
+  }
+
+  private get handOptionCounts(): ModeTileCount[] {
+    return listOptionCounts(this.draft.inputFields.hand);
   }
 
   private get hasVerdict(): boolean {

@@ -47,13 +47,27 @@ export function applyHandOption(
   };
 }
 
-/** Whether `inputs` has a hand, and none of the hand's options gives the mode and tile count of `inputs`. */
-export function hasEditedCounts(inputs: SituationInputs): boolean {
-  const { hand } = inputs;
-  if (hand === null) return false;
-  if (!canAnalyzeHand(hand)) return true;
-  return !listHandOptions(hand, analyzeHand(hand, { skipFinalWaits: true })).some(
-    (option) =>
-      getOptionMode(option) === inputs.mode && getOptionTileCount(option) === getModeTileCount(inputs),
+export type ModeTileCount = { mode: Mode; tileCount: number };
+
+/** The mode and tile count that each option of `hand` gives. */
+export function listOptionCounts(hand: Hand | null): ModeTileCount[] {
+  if (hand === null || !canAnalyzeHand(hand)) return [];
+  return listHandOptions(hand, analyzeHand(hand, { skipFinalWaits: true })).map((option) => ({
+    mode: getOptionMode(option),
+    tileCount: getOptionTileCount(option),
+  }));
+}
+
+/**
+ * Whether `inputs` has a hand, and none of the hand's options gives the mode and tile count of `inputs`.
+ * Pass `optionCounts` to avoid analyzing an unchanged hand again.
+ */
+export function hasEditedCounts(
+  inputs: SituationInputs,
+  optionCounts = listOptionCounts(inputs.hand),
+): boolean {
+  if (inputs.hand === null) return false;
+  return !optionCounts.some(
+    ({ mode, tileCount }) => mode === inputs.mode && tileCount === getModeTileCount(inputs),
   );
 }
