@@ -35,6 +35,14 @@ export function findLayoutFaults() {
     return false;
   }
 
+  /** The tile keyboard extends into the screen padding on purpose. */
+  function overflowsHorizontally(element) {
+    return (
+      !element.closest('[data-testid=tile-keyboard]') &&
+      overflowsAncestor(element, ['left', 'right'], 'overflowX')
+    );
+  }
+
   function findTextFault(textNode) {
     const element = textNode.parentElement;
     const style = getComputedStyle(element);
@@ -55,18 +63,13 @@ export function findLayoutFaults() {
   }
 
   function findOverflowFault(element) {
-    if (overflowsAncestor(element, ['left', 'right'], 'overflowX')) return 'overflows horizontally';
+    if (overflowsHorizontally(element)) return 'overflows horizontally';
     if (overflowsAncestor(element, ['top', 'bottom'], 'overflowY')) return 'overflows vertically';
     return null;
   }
 
   function findControlFault(control) {
-    if (
-      overflowsAncestor(control, ['left', 'right'], 'overflowX') &&
-      !control.closest('[data-testid=tile-keyboard]')
-    ) {
-      return 'overflows horizontally';
-    }
+    if (overflowsHorizontally(control)) return 'overflows horizontally';
     const isTileSized = control.closest(
       '[data-testid=discard-grid], [data-testid=tile-keyboard], [data-testid=entered-tiles]',
     );

@@ -11,7 +11,8 @@ import { createStylesHook } from './themed-styles';
 const ERROR_CLEARANCE = 56;
 
 type FormScrollViewProps = {
-  /** Buttons that stay above the keyboard. */ footer?: ReactNode;
+  /** Buttons that stay above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 

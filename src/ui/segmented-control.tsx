@@ -55,6 +55,7 @@ export function SegmentedControl<Value extends string | number>({
               weight={isSelected ? 'bold' : 'semibold'}
               color={isSelected ? 'text' : 'textMuted'}
               align="center"
+              style={styles.label}
             >
               {getValueLabel(value)}
             </Text>
@@ -80,18 +81,15 @@ const useStyles = createStylesHook((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'stretch',
     maxWidth: '100%',
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceVariant,
   },
-  segment: {
-    maxWidth: '100%',
-    justifyContent: 'center',
-
-    paddingVertical: 4,
-  },
+  segment: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 4 },
+  label: { minWidth: 24 },
   growing: { flexGrow: 1, paddingHorizontal: 10 },
-  contentSized: { minWidth: 48, paddingHorizontal: 14 },
+  contentSized: { paddingHorizontal: 13 },
   indicator: {
     position: 'absolute',
     borderRadius: RADII.control - INDICATOR_INSET,

@@ -4,7 +4,8 @@ import { GAP } from './theme';
 
 type ColumnProps = ViewProps & {
   gap?: number;
-  /** Takes the free space of the parent. */ isFlexible?: boolean;
+  /** Takes the free space of the parent. */
+  isFlexible?: boolean;
 };
 
 type RowProps = ColumnProps & {

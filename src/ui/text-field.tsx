@@ -22,7 +22,6 @@ export function TextField({ defaultValue, hasError, style, ...props }: TextField
   return (
     <TextInput
       defaultValue={initialText}
-
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       style={[

@@ -19,7 +19,8 @@ type ToastContent = { message: string; kind: keyof typeof DURATIONS_MS };
 
 type ToastProps = ToastContent & {
   onTimeout: () => void;
-  /** Buttons after the message. */ children?: ReactNode;
+  /** Buttons after the message. */
+  children?: ReactNode;
 };
 
 export function Toast({ message, kind, onTimeout, children }: ToastProps) {

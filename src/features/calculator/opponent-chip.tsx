@@ -73,6 +73,7 @@ export const OpponentChip = observer(function OpponentChip({ position }: { posit
 const useStyles = createStylesHook((colors) => ({
   chip: {
     flexGrow: 1,
+    minWidth: 0,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

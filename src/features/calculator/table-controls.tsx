@@ -85,6 +85,5 @@ const RequiredTileCountControl = observer(function RequiredTileCountControl() {
 
 const styles = StyleSheet.create({
   stretch: { alignItems: 'stretch' },
-
   requiredCard: { padding: 3, paddingLeft: SCREEN_PADDING },
 });

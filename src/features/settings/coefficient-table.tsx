@@ -41,21 +41,7 @@ export const CoefficientTable = observer(function CoefficientTable() {
         {t('settings.coefficientsCaption')}
       </Text>
       <Column gap={CELL_GAP}>
-        <Row aria-hidden gap={CELL_GAP}>
-          {!isStacked && <Column style={styles.stateName} />}
-          {COEFFICIENT_NAMES.map((name) => (
-            <Text
-              key={name}
-              size="footnote"
-              weight="bold"
-              color="textMuted"
-              align="center"
-              style={styles.cell}
-            >
-              {t(`coefficients.names.${name}`)}
-            </Text>
-          ))}
-        </Row>
+        {!isStacked && <HeaderRow />}
         {OPPONENT_STATES.map((state) => (
           <StateRow
             key={state}
@@ -85,6 +71,20 @@ export const CoefficientTable = observer(function CoefficientTable() {
   );
 });
 
+function HeaderRow() {
+  const { t } = useTranslation();
+  return (
+    <Row aria-hidden gap={CELL_GAP}>
+      <Column style={styles.stateName} />
+      {COEFFICIENT_NAMES.map((name) => (
+        <Text key={name} size="footnote" weight="bold" color="textMuted" align="center" style={styles.cell}>
+          {t(`coefficients.names.${name}`)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
 type StateRowProps = {
   state: OpponentState;
   selectedName: CoefficientName | null;
@@ -112,9 +112,14 @@ const StateRow = observer(function StateRow({ state, selectedName, onSelect }: S
               key={name}
               accessibilityLabel={`${stateName}, ${t(`coefficients.names.${name}`)}: ${formatPercent(coefficients[name])}`}
               isSelected={isSelected}
-              style={styles.cell}
+              style={isStacked ? styles.stackedCell : styles.cell}
               onPress={() => onSelect(isSelected ? null : name)}
             >
+              {isStacked && (
+                <Text size="label" color={isSelected ? 'onPrimary' : 'textMuted'}>
+                  {t(`coefficients.names.${name}`)}
+                </Text>
+              )}
               <Text
                 size="label"
                 weight={isDefault ? 'semibold' : 'bold'}
@@ -136,4 +141,13 @@ const styles = StyleSheet.create({
   stateName: { width: '29%' },
   stackedStateName: { width: '100%' },
   cell: { flex: 1 },
+  stackedCell: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 12,
+  },
 });

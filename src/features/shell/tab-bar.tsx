@@ -10,6 +10,7 @@ import { Pressable } from '@/ui/pressable';
 import { Text } from '@/ui/text';
 import { CONTENT_COLUMN_STYLE, RADII } from '@/ui/theme';
 import { createStylesHook } from '@/ui/themed-styles';
+import { useWindowLayout } from '@/ui/use-window-layout';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.calculator', icon: Percent },
@@ -17,10 +18,14 @@ const TABS = [
   { routeName: 'settings', labelKey: 'tabs.settings', icon: SlidersHorizontal },
 ] as const;
 
+const MIN_TAB_WIDTH_SHARE = 0.32;
+
 /** Replaces the router's tab bar, whose fixed height clips large text. */
 export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Yoga would resolve a percentage against the window, not against the centered column.
+  const minTabWidth = useWindowLayout().contentWidth * MIN_TAB_WIDTH_SHARE;
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
       <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
@@ -35,7 +40,7 @@ export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps) {
               accessibilityRole="tab"
               accessibilityLabel={t(tab.labelKey)}
               accessibilityState={{ selected: isSelected }}
-              style={styles.tab}
+              style={[styles.tab, { minWidth: minTabWidth }]}
               onPress={() => navigateToTab(route.key)}
             >
               <View collapsable={false} style={[styles.icon, isSelected && styles.selectedIcon]}>
@@ -56,7 +61,6 @@ const useStyles = createStylesHook((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   tabs: { ...CONTENT_COLUMN_STYLE, flexDirection: 'row', justifyContent: 'space-around' },
   tab: {
-    minWidth: '30%',
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

@@ -20,8 +20,8 @@ type TrendTableProps = {
   highlightedRow: TrendRow | undefined;
 };
 
-/** Discards and draws left. */
-const COUNT_COLUMN_COUNT = 2;
+/** Every later column is a rate. */
+const COUNT_COLUMN_STYLES = ['discardCell', 'drawCell'] as const;
 
 /** The cells after the discard count. */
 function formatCells(row: TrendRow): string[] {
@@ -47,7 +47,7 @@ export function TrendTable({ mode, primaryLabel, rows, highlightedRow }: TrendTa
               weight="semibold"
               color="textMuted"
               align={index === 0 ? 'left' : 'right'}
-              style={index < COUNT_COLUMN_COUNT ? styles.countCell : styles.rateCell}
+              style={styles[COUNT_COLUMN_STYLES[index] ?? 'rateCell']}
             >
               {label}
             </Text>
@@ -87,7 +87,7 @@ function TableRow({ row, columnLabels, isCurrent, isHighlighted }: TableRowProps
       gap={0}
       style={[styles.row, styles.bodyRow, isHighlighted && styles.highlighted]}
     >
-      <Row gap={4} style={styles.countCell}>
+      <Row gap={4} style={styles.discardCell}>
         <Text weight="bold" color={color}>
           {row.discardCount}
         </Text>
@@ -104,7 +104,7 @@ function TableRow({ row, columnLabels, isCurrent, isHighlighted }: TableRowProps
           weight={index === cells.length - 1 ? 'bold' : 'medium'}
           color={color}
           align="right"
-          style={index === 0 ? styles.countCell : styles.rateCell}
+          style={index === 0 ? styles.drawCell : styles.rateCell}
         >
           {value}
         </Text>
@@ -117,7 +117,8 @@ const useStyles = createStylesHook((colors) => ({
   row: { minHeight: 42, paddingHorizontal: 12 },
   bodyRow: { borderTopWidth: 1, borderColor: colors.border },
   highlighted: { backgroundColor: colors.dangerContainer },
-  countCell: { flex: 1 },
+  discardCell: { flex: 1.1 },
+  drawCell: { flex: 1 },
   // Fits `100.0%` at the table's minimum width.
   rateCell: { width: '22%' },
 }));
