@@ -11,6 +11,10 @@ const MIN_ROW_WIDTH = 300;
 type WindowLayout = {
   /** Width inside the screen padding. */
   contentWidth: number;
+  /** The window is wider than the content column. */
+  isTablet: boolean;
+  /** The system's text scale, at least 1. */
+  textScale: number;
   /** The full-size result card and the controls do not fit together. */
   isCompact: boolean;
   /** False if pinning a large panel would leave too little room to scroll in. */
@@ -28,6 +32,8 @@ export function useWindowLayout(): WindowLayout {
   const scaledHeight = (height - insets.top - insets.bottom) / textScale;
   return {
     contentWidth: columnWidth - 2 * SCREEN_PADDING,
+    isTablet: width > MAX_CONTENT_WIDTH,
+    textScale,
     isCompact: scaledHeight < MIN_REGULAR_HEIGHT,
     canPinPanels: scaledHeight >= MIN_PINNING_HEIGHT,
     isStacked: columnWidth / textScale < MIN_ROW_WIDTH,

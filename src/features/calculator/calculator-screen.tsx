@@ -12,8 +12,11 @@ import { ResultCard } from './result-card';
 import { TableControls } from './table-controls';
 import { UndoToast } from './undo-toast';
 
+/** Centers the calculator on a tablet instead of stretching the card. */
+const MAX_TABLET_HEIGHT = 730;
+
 export function CalculatorScreen() {
-  const { canPinPanels } = useWindowLayout();
+  const { canPinPanels, isTablet, textScale } = useWindowLayout();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
 
   // The most used steppers are last, so controls that overflow start scrolled to the end.
@@ -23,7 +26,7 @@ export function CalculatorScreen() {
 
   return (
     <Screen isTab>
-      <View style={styles.layout}>
+      <View style={[styles.layout, isTablet && { maxHeight: MAX_TABLET_HEIGHT * textScale }]}>
         {canPinPanels && (
           <View style={styles.pinnedCard}>
             <ResultCard />
@@ -52,8 +55,7 @@ export function CalculatorScreen() {
 }
 
 const styles = StyleSheet.create({
-  // The height limit centers the calculator on a tablet instead of stretching the card.
-  layout: { flex: 1, maxHeight: 830, marginVertical: 'auto', paddingTop: 4 },
+  layout: { flex: 1, marginVertical: 'auto', paddingTop: 4 },
   pinnedCard: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: GAP },
   scrollView: { flexGrow: 0 },
   controls: { gap: GAP, paddingHorizontal: SCREEN_PADDING },
