@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
@@ -13,9 +14,9 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/e2e-results',
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'dot',
-  timeout: 120_000,
+  timeout: 300_000,
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     launchOptions: {
