@@ -46,7 +46,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'space-between',
     gap: GAP,
   },
-
   track: { width: 50, padding: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
   trackOn: { backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: RADII.pill, backgroundColor: colors.textMuted },

@@ -66,7 +66,6 @@ export const HandValueControls = observer(function HandValueControls() {
             isContentSized
             selectedValue={fu}
             getValueLabel={(value) => t('counts.fu', { fu: value })}
-
             onChange={(value) => calculator.updatePushFoldInputs({ fu: value })}
           />
           <SwitchRow
