@@ -32,16 +32,19 @@ type Summary = {
 export function useSituationSummary(situation: SavedSituation, coefficients: Coefficients): Summary {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { name, inputs, createdAt } = situation;
+  // These cost most and ignore `coefficients`, which change on every step in Settings.
+  const pushFold = useMemo(() => (inputs.mode === 'target' ? null : calculatePushFold(inputs)), [inputs]);
+  const areCountsEdited = useMemo(() => hasEditedCounts(inputs), [inputs]);
+
   return useMemo(() => {
-    const { name, inputs, createdAt } = situation;
     const subtitle = `${t(`modes.${inputs.mode}`)} · ${formatDate(createdAt, language)}`;
     const rate = formatPercent(getPrimaryProbability(calculateOdds(inputs, coefficients)));
     const rateLabel = t(`result.shortTitles.${inputs.mode}`, { required: inputs.requiredTileCount });
-    const pushFold = inputs.mode === 'target' ? null : calculatePushFold(inputs);
     const verdictParts = pushFold === null ? [] : [formatVerdict(t, pushFold)];
     const spokenLabel = [name, `${rateLabel} ${rate}`, ...verdictParts, subtitle].join(', ');
-    return { subtitle, rate, rateLabel, pushFold, areCountsEdited: hasEditedCounts(inputs), spokenLabel };
-  }, [situation, coefficients, language, t]);
+    return { subtitle, rate, rateLabel, pushFold, areCountsEdited, spokenLabel };
+  }, [name, inputs, createdAt, pushFold, areCountsEdited, coefficients, language, t]);
 }
 
 export function SituationSummary({ situation, summary }: { situation: SavedSituation; summary: Summary }) {
