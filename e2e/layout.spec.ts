@@ -93,6 +93,13 @@ test.describe('the layout checks', () => {
     );
   });
 
+  test('report a tile key outside the window', async ({ page }) => {
+    await page.setContent(`<div id="root"><div data-testid="tile-keyboard">
+      <div role="button" aria-label="East" style="margin-left: -20px"></div></div></div>`);
+
+    expect(await page.evaluate(findLayoutFaults)).toEqual(['Control "East" overflows horizontally']);
+  });
+
   test('report an undersized control', async ({ page }) => {
     await page.setContent(
       '<div id="root"><div role="button" aria-label="Undo" style="width: 44px; height: 40px"></div></div>',

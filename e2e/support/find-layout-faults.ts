@@ -35,12 +35,13 @@ export function findLayoutFaults() {
     return false;
   }
 
-  /** The tile keyboard extends into the screen padding on purpose. */
+  /** The tile keyboard extends into the screen padding on purpose, so its limit is the window. */
   function overflowsHorizontally(element) {
-    return (
-      !element.closest('[data-testid=tile-keyboard]') &&
-      overflowsAncestor(element, ['left', 'right'], 'overflowX')
-    );
+    if (!element.closest('[data-testid=tile-keyboard]')) {
+      return overflowsAncestor(element, ['left', 'right'], 'overflowX');
+    }
+    const { left, right } = element.getBoundingClientRect();
+    return left < -TOLERANCE || right > innerWidth + TOLERANCE;
   }
 
   function findTextFault(textNode) {
