@@ -72,7 +72,7 @@ async function emulateFontScale(page, fontScale) {
   await page.addInitScript(scaleTextElements, fontScale);
 }
 
-/** Opens `scene` and runs its steps. A scene is `{ path, records, act(page, t) }`, all optional. */
+/** Opens `scene` and runs its steps. A scene is `{ path, records, runSteps(page, t) }`, all optional. */
 export async function openScene(
   page,
   scene,
@@ -94,7 +94,7 @@ export async function openScene(
   await page.goto(scene.path ?? '/');
   await page.getByRole('button').first().waitFor();
   await waitUntilIdle(page);
-  if (scene.act === undefined) return;
-  await scene.act(page, createI18n(language).t);
+  if (scene.runSteps === undefined) return;
+  await scene.runSteps(page, createI18n(language).t);
   await waitUntilIdle(page);
 }

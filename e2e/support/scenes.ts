@@ -1,9 +1,9 @@
 import { fillField, swipeRowLeft, tapControl } from './actions';
 import { createCall } from '../../test/support/create-inputs';
+import { createHand } from '../../test/support/hand-notation';
 import {
   createDraftRecord,
   createEditorDraftRecord,
-  createHand,
   createSituationRecord,
   createSituationRecords,
 } from '../../test/support/stored-records';
@@ -58,16 +58,16 @@ const LONGEST_RECORDS = {
   draft: createDraftRecord(LONGEST_INPUTS, { loadedSituationId: 'situation-1' }),
 };
 
-function createScene(path, inputs, act) {
-  return { path, records: { draft: createDraftRecord(inputs) }, act };
+function createScene(path, inputs, runSteps) {
+  return { path, records: { draft: createDraftRecord(inputs) }, runSteps };
 }
 
-function createHandScene(hand, act) {
-  return { path: '/hand', records: { draft: createEditorDraftRecord(hand, AGAINST_RIICHI) }, act };
+function createHandScene(hand, runSteps) {
+  return { path: '/hand', records: { draft: createEditorDraftRecord(hand, AGAINST_RIICHI) }, runSteps };
 }
 
-function createSavedScene(act) {
-  return { path: '/saved', records: { situations: SITUATIONS }, act };
+function createSavedScene(runSteps) {
+  return { path: '/saved', records: { situations: SITUATIONS }, runSteps };
 }
 
 const ABOUT_SECTIONS = [
@@ -147,10 +147,7 @@ export const SCENES = {
   'hand-iishanten': createHandScene(createHand('23478m4067p3455s1z')),
   'hand-far': createHandScene(createHand('359m267p13558s456z')),
   'hand-furiten': createHandScene(
-    createHand('23m456p11z [789s] (2222p)', {
-      discardedTiles: ['9p', '4z', '1m'],
-      seenTiles: ['4m', '4m', '4m', '4m'],
-    }),
+    createHand('23m456p11z [789s] (2222p)', { discarded: '9p4z1m', seen: '4444m' }),
   ),
   'hand-complete': createHandScene(createHand('123m456p789s11222z')),
   'hand-implied-melds': {
@@ -161,7 +158,7 @@ export const SCENES = {
   },
   'hand-notation-error': {
     path: '/hand-notation',
-    async act(page, t) {
+    async runSteps(page, t) {
       await fillField(page, t('notation.field'), '234m r5p');
       await tapControl(page, t('notation.apply'));
     },
@@ -200,12 +197,12 @@ export const SCENES = {
   settings: { path: '/settings' },
   'settings-end': {
     path: '/settings',
-    act: (page, t) =>
+    runSteps: (page, t) =>
       page.getByRole('button', { name: t('about.title'), exact: true }).scrollIntoViewIfNeeded(),
   },
   'settings-coefficient-error': {
     path: '/settings',
-    async act(page, t) {
+    async runSteps(page, t) {
       await tapControl(page, `${t('opponents.states.normal')}, `, { role: 'radio' });
       await page.getByRole('textbox').fill('150');
     },
@@ -213,7 +210,7 @@ export const SCENES = {
   'settings-restore': {
     path: '/settings',
     records: { settings: { coefficients: { riichi: { hazard: 1 } } } },
-    act: (page, t) => tapControl(page, t('settings.restoreDefaults')),
+    runSteps: (page, t) => tapControl(page, t('settings.restoreDefaults')),
   },
   about: { path: '/about' },
   ...Object.fromEntries(

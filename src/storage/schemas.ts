@@ -3,7 +3,7 @@ import './configure-arktype';
 
 import { type } from 'arktype';
 
-import { countHandTiles, MAX_HAND_TILE_COUNT, MELD_KINDS, TILES_PER_SET } from '@/domain/hand/hand';
+import { countHandTiles, MAX_HAND_TILE_COUNT, MELD_KINDS } from '@/domain/hand/hand';
 import { ALL_TILES, type Tile } from '@/domain/hand/tile';
 import { findHandError } from '@/domain/hand/validate-hand';
 import { COEFFICIENT_SCALE, convertToThousandths } from '@/domain/odds/coefficients';
@@ -85,8 +85,7 @@ export const draftRecordSchema = type({
   hasCalculated: 'boolean',
   loadedSituationId: 'string | null',
   handEditor: type({ hand: handSchema, impliedMeldCount: 'number.integer >= 0' }).narrow(
-    ({ hand, impliedMeldCount }) =>
-      countHandTiles(hand) + TILES_PER_SET * impliedMeldCount <= MAX_HAND_TILE_COUNT,
+    ({ hand, impliedMeldCount }) => countHandTiles(hand, impliedMeldCount) <= MAX_HAND_TILE_COUNT,
   ),
 });
 

@@ -11,18 +11,14 @@ export function createHandEditorState(hand: Hand): HandEditorState {
   return { hand, impliedMeldCount };
 }
 
-function countEditorTiles({ hand, impliedMeldCount }: HandEditorState): number {
-  return countHandTiles(hand) + TILES_PER_SET * impliedMeldCount;
-}
-
 /** The state after a keyboard edit. Implied melds last until the hand is emptied or needs their room. */
-export function applyHandEdit(state: HandEditorState, hand: Hand): HandEditorState {
-  const editedState = { ...state, hand };
-  const keepsImpliedMelds = countHandTiles(hand) > 0 && countEditorTiles(editedState) <= MAX_HAND_TILE_COUNT;
-  return keepsImpliedMelds ? editedState : { hand, impliedMeldCount: 0 };
+export function applyHandEdit({ impliedMeldCount }: HandEditorState, hand: Hand): HandEditorState {
+  const keepsImpliedMelds =
+    countHandTiles(hand) > 0 && countHandTiles(hand, impliedMeldCount) <= MAX_HAND_TILE_COUNT;
+  return { hand, impliedMeldCount: keepsImpliedMelds ? impliedMeldCount : 0 };
 }
 
 /** The tiles to enter before the hand can be analyzed. */
-export function countMissingTiles(state: HandEditorState): number {
-  return Math.max(0, MIN_HAND_TILE_COUNT - countEditorTiles(state));
+export function countMissingTiles({ hand, impliedMeldCount }: HandEditorState): number {
+  return Math.max(0, MIN_HAND_TILE_COUNT - countHandTiles(hand, impliedMeldCount));
 }

@@ -1,5 +1,6 @@
+import { createHand } from '@test/support/hand-notation';
 import { createTestStores } from '@test/support/memory-storage';
-import { createHand, createSituationRecord } from '@test/support/stored-records';
+import { createSituationRecord } from '@test/support/stored-records';
 
 describe('HandEditorStore', () => {
   it('implies no melds for a short hand from the keyboard', () => {
@@ -24,7 +25,7 @@ describe('HandEditorStore', () => {
 
   it('refuses notation that makes a fifth copy with the seen tiles', () => {
     const { handEditor } = createTestStores();
-    handEditor.setHand(createHand('9s', { seenTiles: ['1m', '1m'] }));
+    handEditor.setHand(createHand('9s', { seen: '11m' }));
 
     expect(handEditor.importNotation('111m')).toEqual({ code: 'fifthCopy', tile: '1m' });
   });

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-const SETTLE_DELAY_MS = 800;
+const DEBOUNCE_DELAY_MS = 800;
 
 /** Speaks `message` when it appears or changes. Live regions would do so on Android only. */
 export function useAnnouncement(message: string | null): void {
@@ -18,7 +18,7 @@ export function useDebouncedAnnouncement(message: string | null): void {
     const timeoutId = setTimeout(() => {
       lastMessageRef.current = message;
       AccessibilityInfo.announceForAccessibility(message);
-    }, SETTLE_DELAY_MS);
+    }, DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [message]);
 }

@@ -8,7 +8,7 @@ import { GAP, SCREEN_PADDING } from './theme';
 import { createStylesHook } from './themed-styles';
 
 /** Room below the focused field for its error message. */
-const ERROR_CLEARANCE = 56;
+const ERROR_MESSAGE_HEIGHT = 56;
 
 type FormScrollViewProps = {
   /** Buttons that stay above the keyboard. */
@@ -24,7 +24,7 @@ export function FormScrollView({ footer, children }: FormScrollViewProps) {
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + ERROR_CLEARANCE}
+        bottomOffset={footerHeight + ERROR_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={SCROLL_CONTENT_STYLE}
       >

@@ -1,4 +1,4 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { LabelWithCaption } from './label-with-caption';
@@ -10,16 +10,15 @@ type SwitchRowProps = {
   label: string;
   caption?: string;
   isOn: boolean;
-  style?: StyleProp<ViewStyle>;
   onChange: (isOn: boolean) => void;
 };
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRANSLATE_X = 20;
 
-export function SwitchRow({ label, caption, isOn, style, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, caption, isOn, onChange }: SwitchRowProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, ANIMATION_TIMING) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRANSLATE_X : 0, ANIMATION_TIMING) }],
   }));
   return (
     <Pressable
@@ -27,7 +26,7 @@ export function SwitchRow({ label, caption, isOn, style, onChange }: SwitchRowPr
       accessibilityLabel={label}
       accessibilityHint={caption}
       accessibilityState={{ checked: isOn }}
-      style={[styles.row, style]}
+      style={styles.row}
       onPress={() => onChange(!isOn)}
     >
       <LabelWithCaption label={label} caption={caption} />

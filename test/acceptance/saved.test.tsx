@@ -10,8 +10,9 @@ import {
   swipeRowLeft,
   typeText,
 } from '@test/support/gestures';
+import { createHand } from '@test/support/hand-notation';
 import { renderApp, renderWithInputs, restartApp } from '@test/support/render-app';
-import { createHand, createSituationRecord } from '@test/support/stored-records';
+import { createSituationRecord } from '@test/support/stored-records';
 
 /** Resets before the restart, so that the stored draft cannot supply the inputs. */
 async function saveRestartAndReopen(storage) {

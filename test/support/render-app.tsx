@@ -17,12 +17,12 @@ export async function renderApp({
 } = {}) {
   jest.mocked(useLocales).mockReturnValue([{ languageTag }]);
   const stores = createTestStores(storage);
-  const { getPathname } = await renderRouter('./src/app', {
+  await renderRouter('./src/app', {
     initialUrl: path,
     wrapper: ({ children }) => <StoresContext value={stores}>{children}</StoresContext>,
   });
   await finishAnimations();
-  return { storage, stores, getPathname };
+  return { storage, stores };
 }
 
 /** Starts the app at `path` with a calculated result for `inputOverrides`. */

@@ -1,12 +1,7 @@
 import { EMPTY_HAND } from '@/domain/hand/hand';
-import { parseHand } from '@/domain/hand/parse-hand';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 
 import { createInputs } from './create-inputs';
-
-export function createHand(notation, otherAreas = {}) {
-  return { ...parseHand(notation).hand, ...otherAreas };
-}
 
 /** A stored draft whose result is already shown. */
 export function createDraftRecord(inputOverrides = {}, overrides = {}) {

@@ -2,7 +2,7 @@ import { createHand } from '@test/support/hand-notation';
 import { analyzeHandSlowly } from '@test/support/hand-reference';
 
 import { analyzeHand } from './analyze-hand';
-import { removeTile } from './edit-hand';
+import { removeHandEntry } from './edit-hand';
 import { formatHand } from './format-hand';
 import { generateHands, HAND_FAMILIES } from '../../../tools/benchmark/hand/generate-hands';
 
@@ -12,7 +12,7 @@ const addNotation = (hand) => [formatHand(hand), hand];
 
 describe.each(HAND_FAMILIES)('seeded hands of the %s family', (family) => {
   const fullHands = generateHands({ family, seed: 20_270_108, count: HANDS_PER_FAMILY });
-  const waitingHands = fullHands.map((hand) => removeTile(hand, 'concealedTiles', 0));
+  const waitingHands = fullHands.map((hand) => removeHandEntry(hand, 'concealedTiles', 0));
 
   it.each(fullHands.map(addNotation))('has the discards of the reference for %s', (_text, hand) => {
     expect(analyzeHand(hand)).toEqual(analyzeHandSlowly(hand));

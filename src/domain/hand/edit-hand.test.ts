@@ -1,6 +1,6 @@
 import { createHand, listTiles } from '@test/support/hand-notation';
 
-import { addMeld, addTile, removeMeld, removeTile } from './edit-hand';
+import { addMeld, addTile, removeHandEntry } from './edit-hand';
 import { EMPTY_HAND } from './hand';
 
 describe.each(['concealedTiles', 'discardedTiles', 'seenTiles'])('editing %s', (area) => {
@@ -11,7 +11,7 @@ describe.each(['concealedTiles', 'discardedTiles', 'seenTiles'])('editing %s', (
   });
 
   it('removes only the tile at the index', () => {
-    expect(removeTile(hand, area, 2)).toEqual({ ...EMPTY_HAND, [area]: ['9s', '1m'] });
+    expect(removeHandEntry(hand, area, 2)).toEqual({ ...EMPTY_HAND, [area]: ['9s', '1m'] });
   });
 
   it('refuses a fifth copy across all areas', () => {
@@ -67,5 +67,5 @@ describe('addMeld', () => {
 });
 
 it('removes only the meld at the index', () => {
-  expect(removeMeld(createHand('1m [123p] [777z]'), 0)).toEqual(createHand('1m [777z]'));
+  expect(removeHandEntry(createHand('1m [123p] [777z]'), 'melds', 0)).toEqual(createHand('1m [777z]'));
 });

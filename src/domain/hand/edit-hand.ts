@@ -20,12 +20,7 @@ export function addMeld(hand: Hand, description: MeldDescription): Hand | null {
   return meld && keepValidHand({ ...hand, melds: [...hand.melds, meld] });
 }
 
-/** Removes the element at `index` of `hand[area]`. */
-export function removeTile(hand: Hand, area: TileArea, index: number): Hand {
-  return { ...hand, [area]: hand[area].filter((_tile, otherIndex) => otherIndex !== index) };
-}
-
-/** Removes the element at `index` of `hand.melds`. */
-export function removeMeld(hand: Hand, index: number): Hand {
-  return { ...hand, melds: hand.melds.filter((_meld, otherIndex) => otherIndex !== index) };
+/** Removes the tile or meld at `index` of `hand[area]`. */
+export function removeHandEntry(hand: Hand, area: keyof Hand, index: number): Hand {
+  return { ...hand, [area]: hand[area].filter((_entry, otherIndex) => otherIndex !== index) };
 }

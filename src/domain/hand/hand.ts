@@ -22,8 +22,8 @@ export const MAX_HAND_TILE_COUNT = 14;
 export const TILES_PER_SET = 3;
 
 /** The size of the hand. A meld counts as three tiles, because a kan's fourth is replaced by a draw. */
-export function countHandTiles(hand: Hand): number {
-  return hand.concealedTiles.length + TILES_PER_SET * hand.melds.length;
+export function countHandTiles(hand: Hand, impliedMeldCount = 0): number {
+  return hand.concealedTiles.length + TILES_PER_SET * (hand.melds.length + impliedMeldCount);
 }
 
 /** The copies of each kind in all four areas, indexed by `tileIndex`. */

@@ -34,5 +34,5 @@ export function isValidMeld({ kind, tiles }: Meld): boolean {
 
   const tileIndexes = tiles.map(getTileIndex).sort((first, second) => first - second);
   const lowestIndex = Math.min(...tileIndexes);
-  return tileIndexes.every((tileIndex, position) => tileIndex - lowestIndex === offsets[position]);
+  return tileIndexes.every((tileIndex, index) => tileIndex - lowestIndex === offsets[index]);
 }

@@ -4,6 +4,7 @@ import { NotationError, type ParseError } from './notation/parse-error';
 import { readHand } from './notation/read-hand';
 import { readTokens } from './notation/tokens';
 import { findHandError } from './validate-hand';
+import { exceedsLength } from '../text-length';
 
 export type { ParseError };
 
@@ -12,17 +13,13 @@ const MAX_NOTATION_LENGTH = 500;
 
 type ParseResult = { ok: true; hand: Hand } | { ok: false; error: ParseError };
 
-/** A code point is at most two UTF-16 units, so a much longer `text` is refused without being read. */
-function isTooLong(text: string): boolean {
-  return text.length > 2 * MAX_NOTATION_LENGTH || Array.from(text).length > MAX_NOTATION_LENGTH;
-}
-
 /**
  * Reads a hand of 1 to 14 tiles from mpsz (`234m406p77z` or `m234p406z77`), honor characters, Unicode tiles,
  * Japanese print (`二三四④⑤⑥789`) or a Tenhou hand link. `[345p]` is a called meld and `(2222m)` a closed kan.
  */
 export function parseHand(text: string): ParseResult {
-  if (isTooLong(text)) return { ok: false, error: { code: 'tooLong', maxLength: MAX_NOTATION_LENGTH } };
+  if (exceedsLength(text, MAX_NOTATION_LENGTH))
+    return { ok: false, error: { code: 'tooLong', maxLength: MAX_NOTATION_LENGTH } };
 
   try {
     const hand = readHand(readTokens(readCharacters(text)));

@@ -13,15 +13,15 @@ function calculateDrawPoints(isPlayerTenpai: boolean, tenpaiOpponentCount: numbe
 
 /** The player's mean points at an exhaustive draw, with each opponent tenpai independently. */
 export function calculateMeanDrawPoints(opponents: Opponents, player: { isTenpai: boolean }): number {
-  function averageFrom(opponentIndex: number, tenpaiOpponentCount: number): number {
+  function calculateMeanPoints(opponentIndex: number, tenpaiOpponentCount: number): number {
     const state = opponents[opponentIndex];
     if (state === undefined) return calculateDrawPoints(player.isTenpai, tenpaiOpponentCount);
 
     const tenpaiRate = getTenpaiRate(state, EXHAUSTIVE_DRAW_DISCARD_COUNT);
     return (
-      tenpaiRate * averageFrom(opponentIndex + 1, tenpaiOpponentCount + 1) +
-      (1 - tenpaiRate) * averageFrom(opponentIndex + 1, tenpaiOpponentCount)
+      tenpaiRate * calculateMeanPoints(opponentIndex + 1, tenpaiOpponentCount + 1) +
+      (1 - tenpaiRate) * calculateMeanPoints(opponentIndex + 1, tenpaiOpponentCount)
     );
   }
-  return averageFrom(0, 0);
+  return calculateMeanPoints(0, 0);
 }

@@ -1,10 +1,4 @@
-import { countCodePoints, findNameError, findNoteError } from './saved-situation';
-
-describe('countCodePoints', () => {
-  it('counts a surrogate pair once', () => {
-    expect(countCodePoints('a🀄東')).toBe(3);
-  });
-});
+import { findNameError, findNoteError } from './saved-situation';
 
 describe('findNameError', () => {
   it.each([

@@ -1,4 +1,5 @@
 import type { SituationInputs } from './situation-inputs';
+import { exceedsLength } from '../text-length';
 
 export const MAX_SITUATION_COUNT = 2000;
 
@@ -14,16 +15,6 @@ export type SavedSituation = SituationText & {
   createdAt: string;
   updatedAt: string;
 };
-
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
-
-/** A code point has 1 or 2 UTF-16 units, so `text.length` decides most cases without counting. */
-function exceedsLength(text: string, maxLength: number): boolean {
-  if (text.length <= maxLength) return false;
-  return text.length > 2 * maxLength || countCodePoints(text) > maxLength;
-}
 
 export function findNameError(name: string): 'empty' | 'tooLong' | null {
   const trimmedName = name.trim();

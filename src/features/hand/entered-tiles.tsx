@@ -5,7 +5,7 @@ import { range } from 'remeda';
 
 import { TILE_HEIGHT_RATIO } from '@/components/tile';
 import { formatTileNames, TILE_GAP, TileRow } from '@/components/tile-row';
-import { removeMeld, removeTile, type TileArea } from '@/domain/hand/edit-hand';
+import { removeHandEntry, type TileArea } from '@/domain/hand/edit-hand';
 import { sortTiles, type Tile as TileValue } from '@/domain/hand/tile';
 import { useStores } from '@/stores/stores-context';
 import { Pressable } from '@/ui/pressable';
@@ -38,7 +38,7 @@ export const HandTiles = observer(function HandTiles() {
           tiles={[tile]}
           tileWidth={tileWidth}
           onRemove={() =>
-            handEditor.setHand(removeTile(hand, 'concealedTiles', hand.concealedTiles.lastIndexOf(tile)))
+            handEditor.setHand(removeHandEntry(hand, 'concealedTiles', hand.concealedTiles.lastIndexOf(tile)))
           }
         />
       ))}
@@ -55,7 +55,7 @@ export const HandTiles = observer(function HandTiles() {
           isClosedKan={meld.kind === 'closedKan'}
           tileWidth={tileWidth}
           style={styles.meld}
-          onRemove={() => handEditor.setHand(removeMeld(hand, index))}
+          onRemove={() => handEditor.setHand(removeHandEntry(hand, 'melds', index))}
         />
       ))}
     </Row>
@@ -83,7 +83,7 @@ export const VisibleTiles = observer(function VisibleTiles({
           key={index}
           tiles={[tile]}
           tileWidth={tileWidth}
-          onRemove={() => handEditor.setHand(removeTile(hand, area, index))}
+          onRemove={() => handEditor.setHand(removeHandEntry(hand, area, index))}
         />
       ))}
     </Row>

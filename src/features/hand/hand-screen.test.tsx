@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 import { getStepperValue, pressButton, selectOption, typeText } from '@test/support/gestures';
+import { createHand } from '@test/support/hand-notation';
 import { renderApp, renderWithInputs, restartApp } from '@test/support/render-app';
-import { createEditorDraftRecord, createHand } from '@test/support/stored-records';
+import { createEditorDraftRecord } from '@test/support/stored-records';
 
 const TENPAI_NOTATION = '234m406p3456777s1z';
 
@@ -121,7 +122,7 @@ describe('analysis', () => {
   });
 
   it('marks a furiten wait', async () => {
-    await renderHand('23m456p789s11222z', { discardedTiles: ['1m'] });
+    await renderHand('23m456p789s11222z', { discarded: '1m' });
 
     expect(screen.getByText('Furiten')).toBeOnTheScreen();
   });
@@ -191,12 +192,19 @@ describe('notation', () => {
     expect(getNotation()).toBe(TENPAI_NOTATION);
   });
 
-  it('analyzes a short pasted hand and says that melds are implied', async () => {
+  it('says that a short pasted hand has implied melds', async () => {
     await renderApp({ path: '/hand' });
 
     await pasteText('11223m55p');
 
     expect(screen.getByText('Short hand: read as having 2 more melds.')).toBeOnTheScreen();
+  });
+
+  it('analyzes a short pasted hand', async () => {
+    await renderApp({ path: '/hand' });
+
+    await pasteText('11223m55p');
+
     expect(screen.getByRole('button', { name: 'Use 3 winning tiles' })).toBeEnabled();
   });
 

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addMeld, addTile, removeMeld, removeTile } from '@/domain/hand/edit-hand';
+import { addMeld, addTile, removeHandEntry } from '@/domain/hand/edit-hand';
 import { type Hand, MELD_KINDS, type MeldKind } from '@/domain/hand/hand';
 import type { Tile } from '@/domain/hand/tile';
 import { useStores } from '@/stores/stores-context';
@@ -53,7 +53,7 @@ export const TileInputPanel = observer(function TileInputPanel({
 
   function removeLastEntry() {
     const lastIndex = hand[area].length - 1;
-    handEditor.setHand(area === 'melds' ? removeMeld(hand, lastIndex) : removeTile(hand, area, lastIndex));
+    handEditor.setHand(removeHandEntry(hand, area, lastIndex));
   }
 
   return (

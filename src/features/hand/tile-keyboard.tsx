@@ -15,7 +15,7 @@ const COLUMN_COUNT = 9;
 const KEY_PADDING = 1.5;
 const COMPACT_KEY_HEIGHT = 38;
 /** The keys extend this far into the screen padding on each side. */
-const KEYBOARD_OVERHANG = 8;
+const KEYBOARD_OUTSET = 8;
 const RED_FIVE_KEYS: Partial<Record<TileValue, TileValue>> = { '5m': '0m', '5p': '0p', '5s': '0s' };
 
 type TileKeyboardProps = {
@@ -39,7 +39,7 @@ export function TileKeyboard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { contentWidth, isCompact } = useWindowLayout();
-  const columnWidth = Math.floor((contentWidth + 2 * KEYBOARD_OVERHANG - 1) / COLUMN_COUNT);
+  const columnWidth = Math.floor((contentWidth + 2 * KEYBOARD_OUTSET - 1) / COLUMN_COUNT);
   const width = columnWidth - 2 * KEY_PADDING;
   const keySize = { width, height: isCompact ? COMPACT_KEY_HEIGHT : Math.floor(width * TILE_HEIGHT_RATIO) };
 
@@ -122,7 +122,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    marginHorizontal: -KEYBOARD_OVERHANG,
+    marginHorizontal: -KEYBOARD_OUTSET,
   },
   key: { minWidth: 0, minHeight: 0, paddingHorizontal: KEY_PADDING, paddingVertical: 2 },
   functionKey: {

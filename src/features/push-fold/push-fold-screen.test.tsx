@@ -85,6 +85,14 @@ describe('Push or fold', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Tsumo only')).toBeOnTheScreen();
+  });
+
+  it('zeroes the ron rate after Tsumo only is turned on', async () => {
+    await renderPushFold();
+
+    await pressButton('Tsumo only', 'switch');
+    await pressButton('Back');
+
     expect(screen.getByLabelText('Ron: 0.0%')).toBeOnTheScreen();
   });
 

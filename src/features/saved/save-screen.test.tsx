@@ -68,14 +68,22 @@ describe('Save form', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(screen.getByRole('alert')).toHaveTextContent(/^You have 2,000 saved situations/);
   });
+});
 
-  it('keeps the typed text for another try after a failed write', async () => {
-    const { storage } = await renderApp({ path: '/save' });
+describe('after a failed write', () => {
+  let storage;
+  beforeEach(async () => {
+    ({ storage } = await renderApp({ path: '/save' }));
     storage.failingKeys.add('situations');
     await typeText('Name', 'East 3');
     await pressButton('Save');
-    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
 
+  it('shows the error', () => {
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text for a retry', async () => {
     storage.failingKeys.clear();
     await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 

@@ -10,8 +10,9 @@ import {
   swipeRowLeft,
   typeText,
 } from '@test/support/gestures';
+import { createHand } from '@test/support/hand-notation';
 import { renderApp } from '@test/support/render-app';
-import { createHand, createSituationRecord, createSituationRecords } from '@test/support/stored-records';
+import { createSituationRecord, createSituationRecords } from '@test/support/stored-records';
 
 const SITUATION = createSituationRecord({
   inputs: { discardCount: 9, winningTileCount: 6, opponents: ['riichi', 'normal', 'normal'] },
@@ -47,12 +48,19 @@ describe('Saved list', () => {
     expect(screen.getAllByText(/^Situation \d+$/).length).toBeLessThan(30);
   });
 
-  it('shows the name of a loaded situation on the calculator', async () => {
+  it('loads the inputs of a pressed row', async () => {
     await renderSaved();
 
     await pressButton(/^Test A,/);
 
     expect(getStepperValue('My discards')).toBe(9);
+  });
+
+  it('shows the name of a loaded situation on the calculator', async () => {
+    await renderSaved();
+
+    await pressButton(/^Test A,/);
+
     expect(screen.getByText('Test A')).toBeOnTheScreen();
   });
 
@@ -116,10 +124,15 @@ describe('Saved list', () => {
     expect(screen.queryByText('Test A')).toBeNull();
   });
 
-  it('shows one toast for several corrupt records, and the valid record', async () => {
+  it('shows one toast for several corrupt records', async () => {
     await renderSaved([null, SITUATION, { id: 5 }]);
 
     expect(screen.getAllByText('Some saved situations couldn’t be read and were left out.')).toHaveLength(1);
+  });
+
+  it('lists a valid record among corrupt ones', async () => {
+    await renderSaved([null, SITUATION, { id: 5 }]);
+
     expect(screen.getByText('Test A')).toBeOnTheScreen();
   });
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  countCodePoints,
   findNameError,
   findNoteError,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   type SituationText,
 } from '@/domain/situation/saved-situation';
+import { countCodePoints } from '@/domain/text-length';
 import { Button } from '@/ui/button';
 import { FormScrollView } from '@/ui/form-scroll-view';
 import { StackHeader } from '@/ui/header';

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { findZeroReason } from '@/domain/odds/find-zero-reason';
 import { getStepperValue, pressButton } from '@test/support/gestures';
+import { createHand } from '@test/support/hand-notation';
 import { renderApp } from '@test/support/render-app';
 import {
   createDraftRecord,
   createEditorDraftRecord,
-  createHand,
   createSituationRecord,
 } from '@test/support/stored-records';
 

@@ -10,7 +10,7 @@ type TileSet = boolean[];
 const EMPTY_TILE_SET: TileSet = TILE_KINDS.map(() => false);
 
 function addTiles(tileSet: TileSet, tiles: number[]): void {
-  for (let position = 0; position < tiles.length; position += 1) tileSet[tiles[position] ?? 0] = true;
+  for (let index = 0; index < tiles.length; index += 1) tileSet[tiles[index] ?? 0] = true;
 }
 
 function listTiles(tileSet: TileSet): number[] {
@@ -22,14 +22,14 @@ function listTiles(tileSet: TileSet): number[] {
 }
 
 function appendNewTiles(list: number[], tiles: number[]): void {
-  for (let position = 0; position < tiles.length; position += 1) {
-    const tileIndex = tiles[position] ?? 0;
+  for (let index = 0; index < tiles.length; index += 1) {
+    const tileIndex = tiles[index] ?? 0;
     if (!list.includes(tileIndex)) list.push(tileIndex);
   }
 }
 
 /** The kinds that are missing from, and those that are unused by, any target of `part`. */
-function uniteTargets(part: TargetPart): Target {
+function mergeTargets(part: TargetPart): Target {
   const union: Target = { missingTiles: [], unusedTiles: [] };
   for (const target of part) {
     appendNewTiles(union.missingTiles, target.missingTiles);
@@ -53,15 +53,15 @@ export function listDiscards(products: TargetProduct[]): Discard[] {
   const unionsByPart = new Map<TargetPart, Target>();
 
   function acceptTiles(unusedTiles: number[], missingTiles: number[]): void {
-    for (let position = 0; position < unusedTiles.length; position += 1) {
-      addTiles((acceptedTilesByDiscard[unusedTiles[position] ?? 0] ??= EMPTY_TILE_SET.slice()), missingTiles);
+    for (let index = 0; index < unusedTiles.length; index += 1) {
+      addTiles((acceptedTilesByDiscard[unusedTiles[index] ?? 0] ??= EMPTY_TILE_SET.slice()), missingTiles);
     }
   }
 
   /** Within a part, a discard and a draw must belong to the same target. Products share their parts. */
   function visitPart(part: TargetPart): Target {
     for (const target of part) acceptTiles(target.unusedTiles, target.missingTiles);
-    const union = uniteTargets(part);
+    const union = mergeTargets(part);
     unionsByPart.set(part, union);
     return union;
   }

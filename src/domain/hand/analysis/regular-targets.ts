@@ -20,7 +20,12 @@ export function findRegularTargets(
   let bestDivisions: Allocation[][] = [];
   let minDistance = Infinity;
 
-  function allocateBlocks(suitIndex: number, setsLeft: number, pairsLeft: number, distance: number): void {
+  function allocateBlocks(
+    suitIndex: number,
+    remainingSetCount: number,
+    remainingPairCount: number,
+    distance: number,
+  ): void {
     const search = searches[suitIndex];
     if (search === undefined) {
       if (distance < minDistance) bestDivisions = [];
@@ -30,13 +35,18 @@ export function findRegularTargets(
     }
 
     const isLastSuit = suitIndex === searches.length - 1;
-    for (let pairs = isLastSuit ? pairsLeft : 0; pairs <= pairsLeft; pairs += 1) {
+    for (let pairs = isLastSuit ? remainingPairCount : 0; pairs <= remainingPairCount; pairs += 1) {
       const pairCount = pairs === 0 ? 0 : 1;
-      for (let setCount = isLastSuit ? setsLeft : 0; setCount <= setsLeft; setCount += 1) {
+      for (let setCount = isLastSuit ? remainingSetCount : 0; setCount <= remainingSetCount; setCount += 1) {
         const nextDistance = distance + search.findDistance(setCount, pairCount);
         if (nextDistance > minDistance) break;
         division[suitIndex] = { search, setCount, pairCount };
-        allocateBlocks(suitIndex + 1, setsLeft - setCount, pairsLeft - pairCount, nextDistance);
+        allocateBlocks(
+          suitIndex + 1,
+          remainingSetCount - setCount,
+          remainingPairCount - pairCount,
+          nextDistance,
+        );
       }
     }
   }

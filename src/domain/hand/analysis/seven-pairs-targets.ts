@@ -16,18 +16,18 @@ function choosePairs(singleTiles: number[], pairCount: number): TargetPart {
 function listCombinations(tiles: number[], size: number): number[][] {
   const combinations: number[][] = [];
   const chosenTiles: number[] = [];
-  function chooseFrom(startPosition: number): void {
+  function extendCombination(startIndex: number): void {
     if (chosenTiles.length === size) {
       combinations.push(chosenTiles.slice());
       return;
     }
-    for (let position = startPosition; position + size - chosenTiles.length <= tiles.length; position += 1) {
-      chosenTiles.push(tiles[position] ?? 0);
-      chooseFrom(position + 1);
+    for (let index = startIndex; index + size - chosenTiles.length <= tiles.length; index += 1) {
+      chosenTiles.push(tiles[index] ?? 0);
+      extendCombination(index + 1);
       chosenTiles.pop();
     }
   }
-  chooseFrom(0);
+  extendCombination(0);
   return combinations;
 }
 

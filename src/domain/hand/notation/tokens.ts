@@ -2,20 +2,23 @@ import { type Character, joinSymbols } from './characters';
 import { NotationError } from './parse-error';
 import { type Suit, SUITS } from '../tile';
 
-type Meaning =
+type SymbolDefinition =
   /** `printSuit` is the suit that Japanese print writes in this digit's script. */
   | { kind: 'digit'; digit: number; printSuit: Suit }
   | { kind: 'suit'; suit: Suit }
   | { kind: 'tile'; digit: number; suit: Suit }
   | { kind: 'meldStart' | 'meldEnd'; isClosed: boolean };
 
-export type Token = Character & Meaning;
+export type Token = Character & SymbolDefinition;
 
-function defineSymbols(symbols: string, getMeaning: (index: number) => Meaning): [string, Meaning][] {
-  return Array.from(symbols, (symbol, index) => [symbol, getMeaning(index)]);
+function defineSymbols(
+  symbols: string,
+  getDefinition: (index: number) => SymbolDefinition,
+): [string, SymbolDefinition][] {
+  return Array.from(symbols, (symbol, index) => [symbol, getDefinition(index)]);
 }
 
-const MEANINGS = new Map([
+const SYMBOL_DEFINITIONS = new Map([
   ...defineSymbols('0123456789', (index) => ({ kind: 'digit', digit: index, printSuit: 's' })),
   ...defineSymbols('一二三四五六七八九', (index) => ({ kind: 'digit', digit: index + 1, printSuit: 'm' })),
   ...defineSymbols('伍', () => ({ kind: 'digit', digit: 5, printSuit: 'm' })),
@@ -51,11 +54,11 @@ export function createUnexpectedCharacterError({ character, position }: Characte
   return new NotationError({ code: 'unexpectedCharacter', character, position });
 }
 
-/** One token for each character. Throws a `NotationError` at the first one that has no meaning. */
+/** One token for each character. Throws a `NotationError` at the first one that has no definition. */
 export function readTokens(characters: Character[]): Token[] {
   return characters.map((character) => {
-    const meaning = MEANINGS.get(character.symbol);
-    if (meaning) return { ...character, ...meaning };
+    const definition = SYMBOL_DEFINITIONS.get(character.symbol);
+    if (definition) return { ...character, ...definition };
 
     const suit = character.symbol === 'r' ? findRedFiveSuit(joinSymbols(characters)) : undefined;
     throw suit
