@@ -23,9 +23,9 @@ const ALLOWED_IMPORTS = {
 /** Packages that only one module may import. */
 const WRAPPER_MODULES = {
   'react-native-mmkv': 'src/storage/mmkv-storage.ts',
-  '@gorhom/bottom-sheet': 'src/ui/sheet.tsx',
-  'react-native-gifted-charts': 'src/ui/line-chart.tsx',
-  'expo-haptics': 'src/ui/haptics.ts',
+  '@gorhom/bottom-sheet': 'src/ui/sheet/sheet.tsx',
+  'react-native-gifted-charts': 'src/ui/chart/line-chart.tsx',
+  'expo-haptics': 'src/ui/controls/haptics.ts',
 };
 
 const layerNames = Object.keys(ALLOWED_IMPORTS);

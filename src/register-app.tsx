@@ -8,7 +8,7 @@ import { useEffect } from 'react';
 import type { KeyValueStorage } from '@/storage/key-value-storage';
 import { createStores } from '@/stores/create-stores';
 import { StoresContext } from '@/stores/stores-context';
-import { FONT_SOURCES } from '@/ui/fonts';
+import { FONT_SOURCES } from '@/ui/theme/fonts';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tile as TileValue } from '@/domain/hand/tile';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import type { Tile as TileValue } from '@/domain/tiles/tile';
+import { Text } from '@/ui/content/text';
+import { Column, Row } from '@/ui/layout/stack';
 
 import { Tile } from './tile';
 

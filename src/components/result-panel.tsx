@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { Pressable } from '@/ui/pressable';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { type ColorName, GAP, MIN_TOUCH_SIZE, RADII } from '@/ui/theme';
-import { createStylesHook, useColors } from '@/ui/themed-styles';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { Column, Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { type ColorName, GAP, MIN_TOUCH_SIZE, RADII } from '@/ui/theme/theme';
+import { createStylesHook, useColors } from '@/ui/theme/themed-styles';
 
 type ResultPanelProps = { footer: ReactNode; style?: StyleProp<ViewStyle>; children: ReactNode };
 

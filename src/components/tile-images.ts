@@ -1,6 +1,6 @@
 import type { ImageSourcePropType } from 'react-native';
 
-import type { Tile } from '@/domain/hand/tile';
+import type { Tile } from '@/domain/tiles/tile';
 
 import image0m from '../../assets/tiles/0m.png';
 import image0p from '../../assets/tiles/0p.png';

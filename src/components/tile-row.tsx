@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import type { Tile as TileValue } from '@/domain/hand/tile';
-import { Row } from '@/ui/stack';
+import type { Tile as TileValue } from '@/domain/tiles/tile';
+import { Row } from '@/ui/layout/stack';
 
 import { getTileName, Tile, TileBack } from './tile';
 

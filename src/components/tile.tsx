@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { Image, View } from 'react-native';
 
-import { getTileRank, getTileSuit, isRedFive, type Tile as TileValue } from '@/domain/hand/tile';
-import { usePreferences } from '@/ui/preferences';
-import { Text } from '@/ui/text';
-import { createStylesHook } from '@/ui/themed-styles';
+import { getTileRank, getTileSuit, isRedFive, type Tile as TileValue } from '@/domain/tiles/tile';
+import { Text } from '@/ui/content/text';
+import { usePreferences } from '@/ui/theme/preferences';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { TILE_IMAGES } from './tile-images';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PushFoldResult, Verdict } from '@/domain/push-fold/calculate-push-fold';
 import { formatPoints } from '@/i18n/format';
-import { Tag } from '@/ui/tag';
+import { Tag } from '@/ui/content/tag';
 
 /** Each value names both a color and a tone. */
 export const VERDICT_COLORS = {

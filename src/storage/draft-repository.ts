@@ -1,5 +1,5 @@
-import { EMPTY_HAND, type Hand } from '@/domain/hand/hand';
 import { DEFAULT_INPUTS, type SituationInputs } from '@/domain/situation/situation-inputs';
+import { EMPTY_HAND, type Hand } from '@/domain/tiles/hand';
 
 import { JsonEntry } from './json-entry';
 import type { KeyValueStorage } from './key-value-storage';

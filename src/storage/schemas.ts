@@ -3,9 +3,6 @@ import './configure-arktype';
 
 import { type } from 'arktype';
 
-import { countHandTiles, MAX_HAND_TILE_COUNT, MELD_KINDS } from '@/domain/hand/hand';
-import { ALL_TILES, type Tile } from '@/domain/hand/tile';
-import { findHandError } from '@/domain/hand/validate-hand';
 import { COEFFICIENT_SCALE, convertToThousandths } from '@/domain/odds/coefficients';
 import { FOLD_THRESHOLD_RANGE, LANGUAGE_SETTINGS, THEME_SETTINGS } from '@/domain/settings/settings';
 import { CALL_KINDS, MAX_CALL_COUNT, MAX_KAN_COUNT, summarizeCalls } from '@/domain/situation/calls';
@@ -15,6 +12,9 @@ import { DISCARD_CLASSES, FU_VALUES, HAND_STATUSES } from '@/domain/situation/pu
 import { findNameError, findNoteError } from '@/domain/situation/saved-situation';
 import { SEATS } from '@/domain/situation/seats';
 import { MODES } from '@/domain/situation/situation-inputs';
+import { countHandTiles, MAX_HAND_TILE_COUNT, MELD_KINDS } from '@/domain/tiles/hand';
+import { ALL_TILES, type Tile } from '@/domain/tiles/tile';
+import { findHandError } from '@/domain/tiles/validate-hand';
 
 export const SCHEMA_VERSION = 1;
 

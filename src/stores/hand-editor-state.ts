@@ -1,4 +1,4 @@
-import { countHandTiles, type Hand, MAX_HAND_TILE_COUNT, TILES_PER_SET } from '@/domain/hand/hand';
+import { countHandTiles, type Hand, MAX_HAND_TILE_COUNT, TILES_PER_SET } from '@/domain/tiles/hand';
 import type { HandEditorState } from '@/storage/draft-repository';
 
 const MIN_HAND_TILE_COUNT = 13;

@@ -1,12 +1,12 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 
-import { analyzeHand, type HandAnalysis } from '@/domain/hand/analyze-hand';
 import { applyHandOption } from '@/domain/hand/apply-hand-option';
-import type { Hand } from '@/domain/hand/hand';
-import { type ParseError, parseHand } from '@/domain/hand/parse-hand';
 import { type HandOption, rankHandOptions } from '@/domain/hand/rank-hand-options';
-import type { Tile } from '@/domain/hand/tile';
-import { findHandError } from '@/domain/hand/validate-hand';
+import { type ParseError, parseHand } from '@/domain/notation/parse-hand';
+import { analyzeHand, type HandAnalysis } from '@/domain/shanten/analyze-hand';
+import type { Hand } from '@/domain/tiles/hand';
+import type { Tile } from '@/domain/tiles/tile';
+import { findHandError } from '@/domain/tiles/validate-hand';
 import type { HandEditorState } from '@/storage/draft-repository';
 
 import type { CalculatorStore } from './calculator-store';

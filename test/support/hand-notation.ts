@@ -1,5 +1,5 @@
-import { parseHand } from '@/domain/hand/parse-hand';
-import { TILE_KINDS } from '@/domain/hand/tile';
+import { parseHand } from '@/domain/notation/parse-hand';
+import { TILE_KINDS } from '@/domain/tiles/tile';
 
 /** The tiles of plain mpsz `text`, in the order written, without the app's parser. */
 export function listTiles(text) {

@@ -1,5 +1,5 @@
-import { EMPTY_HAND } from '@/domain/hand/hand';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
+import { EMPTY_HAND } from '@/domain/tiles/hand';
 
 import { createInputs } from './create-inputs';
 

@@ -1,7 +1,7 @@
 /** In the simulation a tile is its `tileIndex`. There are no red fives. */
 import { range } from 'remeda';
 
-import { COPIES_PER_KIND, getTileIndex, RANKS_PER_SUIT, TILE_KINDS } from '@/domain/hand/tile';
+import { COPIES_PER_KIND, getTileIndex, RANKS_PER_SUIT, TILE_KINDS } from '@/domain/tiles/tile';
 
 export const ALL_KINDS = range(0, TILE_KINDS.length);
 export const STARTING_HAND_SIZE = 13;

@@ -1,9 +1,9 @@
 import { createInputs } from '@test/support/create-inputs';
 import { createHand } from '@test/support/hand-notation';
 
-import { analyzeHand } from './analyze-hand';
 import { applyHandOption, hasEditedCounts } from './apply-hand-option';
 import { listHandOptions } from './hand-option';
+import { analyzeHand } from '../shanten/analyze-hand';
 
 const TENPAI_HAND = createHand('23m123456p789s11z');
 const ONE_SHANTEN_HAND = createHand('23m13p456789s115z');

@@ -1,12 +1,12 @@
 import { clamp } from 'remeda';
 
-import { analyzeHand, canAnalyzeHand } from './analyze-hand';
-import { type Hand, isOpenHand } from './hand';
 import { listHandOptions, type UnratedHandOption } from './hand-option';
+import { analyzeHand, canAnalyzeHand } from '../shanten/analyze-hand';
 import { INPUT_RANGES } from '../situation/input-ranges';
 import { applyHandStatus, type HandStatus } from '../situation/push-fold-inputs';
 import { DEFAULT_INPUTS, type Mode, type SituationInputs } from '../situation/situation-inputs';
 import { getModeTileCount, TILE_COUNT_FIELDS } from '../situation/tile-counts';
+import { type Hand, isOpenHand } from '../tiles/hand';
 
 function getOptionMode({ shanten }: UnratedHandOption): Mode {
   if (shanten === 0) return 'tenpai';

@@ -1,8 +1,8 @@
 import { omit } from 'remeda';
 
-import type { Acceptance, HandAnalysis } from './analyze-hand';
-import type { Hand } from './hand';
-import { getTileIndex, getTileKind, type Tile } from './tile';
+import type { Acceptance, HandAnalysis } from '../shanten/analyze-hand';
+import type { Hand } from '../tiles/hand';
+import { getTileIndex, getTileKind, type Tile } from '../tiles/tile';
 
 /** One row of the comparison: a discard and the hand that it leaves. */
 export type HandOption = Acceptance & {

@@ -1,11 +1,11 @@
 import { createInputs } from '@test/support/create-inputs';
 import { createHand } from '@test/support/hand-notation';
 
-import { analyzeHand } from './analyze-hand';
 import { rankHandOptions } from './rank-hand-options';
 import { calculateOdds } from '../odds/calculate-odds';
 import { DEFAULT_COEFFICIENTS } from '../odds/coefficients';
 import { calculatePushFold } from '../push-fold/calculate-push-fold';
+import { analyzeHand } from '../shanten/analyze-hand';
 
 function rankHand(hand, overrides = {}) {
   const inputs = createInputs({ discardCount: 10, ...overrides });

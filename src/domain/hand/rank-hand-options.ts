@@ -1,14 +1,14 @@
 import { sortBy } from 'remeda';
 
-import type { HandAnalysis } from './analyze-hand';
 import { applyHandOption } from './apply-hand-option';
-import type { Hand } from './hand';
 import { type HandOption, listHandOptions, type UnratedHandOption } from './hand-option';
-import { getTileRank, getTileSuit, isRedFive, RANKS_PER_SUIT, type Tile } from './tile';
 import { calculateOdds, getPrimaryProbability } from '../odds/calculate-odds';
 import type { Coefficients } from '../odds/coefficients';
 import { calculatePushWinProbability } from '../push-fold/calculate-push-fold';
+import type { HandAnalysis } from '../shanten/analyze-hand';
 import type { SituationInputs } from '../situation/situation-inputs';
+import type { Hand } from '../tiles/hand';
+import { getTileRank, getTileSuit, isRedFive, RANKS_PER_SUIT, type Tile } from '../tiles/tile';
 
 export type { HandOption };
 

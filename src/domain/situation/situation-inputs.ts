@@ -2,7 +2,7 @@ import type { CallEvent } from './calls';
 import type { Opponents } from './opponents';
 import type { PushFoldInputs } from './push-fold-inputs';
 import type { Seat } from './seats';
-import type { Hand } from '../hand/hand';
+import type { Hand } from '../tiles/hand';
 
 export const MODES = ['tenpai', 'iishanten', 'target'] as const;
 /** Tenpai is one tile from a win; iishanten is one tile from tenpai. */

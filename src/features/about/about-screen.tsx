@@ -11,10 +11,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ResultFooterMessage, ResultPanel } from '@/components/result-panel';
 import { Tile } from '@/components/tile';
-import { StackHeader } from '@/ui/header';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { StackHeader } from '@/ui/layout/header';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
+import { Column, Row } from '@/ui/layout/stack';
 
 import { ExpandableSection } from './expandable-section';
 import { FormulaExplainer } from './formula-explainer';

@@ -4,12 +4,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Pressable } from '@/ui/pressable';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { SCREEN_PADDING } from '@/ui/theme';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/stack';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 type ExpandableSectionProps = { icon: LucideIcon; title: string; children: ReactNode };
 

@@ -6,14 +6,14 @@ import { calculateWinSteps, type WinStep } from '@/domain/odds/win-steps';
 import { MODES } from '@/domain/situation/situation-inputs';
 import { getModeTileCount, hasTileCountConflict } from '@/domain/situation/tile-counts';
 import { useStores } from '@/stores/stores-context';
-import { Card } from '@/ui/card';
-import { Notice } from '@/ui/notice';
-import { SegmentedControl } from '@/ui/segmented-control';
-import { Column, Row } from '@/ui/stack';
-import { TableScrollView } from '@/ui/table-scroll-view';
-import { Text } from '@/ui/text';
-import { RADII } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
+import { Text } from '@/ui/content/text';
+import { SegmentedControl } from '@/ui/controls/segmented-control';
+import { Notice } from '@/ui/feedback/notice';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/stack';
+import { TableScrollView } from '@/ui/layout/table-scroll-view';
+import { RADII } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { buildFormulaSteps, FORMULAS, type FormulaStep } from './formula-steps';
 

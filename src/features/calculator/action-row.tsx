@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/stack';
-import { GAP, SCREEN_PADDING } from '@/ui/theme';
+import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Row } from '@/ui/layout/stack';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
 
 export const ActionRow = observer(function ActionRow() {
   const { t } = useTranslation();

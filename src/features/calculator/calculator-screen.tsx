@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/ui/screen';
-import { GAP, SCREEN_PADDING } from '@/ui/theme';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Screen } from '@/ui/layout/screen';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { ActionRow } from './action-row';
 import { CountSteppers } from './count-steppers';

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { type CallEvent, summarizeCalls } from '@/domain/situation/calls';
 import { useStores } from '@/stores/stores-context';
-import { Icon } from '@/ui/icon';
-import { Pressable } from '@/ui/pressable';
-import { Text } from '@/ui/text';
-import { RADII } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { RADII } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { CallsSheet } from './calls-sheet';
 

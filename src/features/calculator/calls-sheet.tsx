@@ -17,20 +17,20 @@ import {
   MAX_KAN_COUNT,
 } from '@/domain/situation/calls';
 import { useStores } from '@/stores/stores-context';
-import { Divider } from '@/ui/card';
-import { Grid } from '@/ui/grid';
-import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
-import { LabelWithCaption } from '@/ui/label-with-caption';
-import { Notice } from '@/ui/notice';
-import { Pressable } from '@/ui/pressable';
-import { Sheet } from '@/ui/sheet';
-import { Row } from '@/ui/stack';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
-import { ANIMATION_TIMING, GAP, RADII } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Icon } from '@/ui/content/icon';
+import { LabelWithCaption } from '@/ui/content/label-with-caption';
+import { Tag } from '@/ui/content/tag';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Pressable } from '@/ui/controls/pressable';
+import { Notice } from '@/ui/feedback/notice';
+import { Divider } from '@/ui/layout/card';
+import { Grid } from '@/ui/layout/grid';
+import { Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { Sheet } from '@/ui/sheet/sheet';
+import { ANIMATION_TIMING, GAP, RADII } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 const CALL_ICONS = { skippedTurn: SkipForward, extraTurn: Repeat, ownKan: LayoutGrid, opponentKan: Users };
 

@@ -8,16 +8,16 @@ import { StyleSheet } from 'react-native';
 import { INPUT_RANGES, MAX_MANUAL_WINNING_TILE_COUNT } from '@/domain/situation/input-ranges';
 import { TILE_COUNT_FIELDS } from '@/domain/situation/tile-counts';
 import { useStores } from '@/stores/stores-context';
-import { Card, Divider } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Notice } from '@/ui/notice';
-import { Pressable } from '@/ui/pressable';
-import { Column, Row } from '@/ui/stack';
-import { Stepper, StepperRow } from '@/ui/stepper';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
-import { SCREEN_PADDING } from '@/ui/theme';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Icon } from '@/ui/content/icon';
+import { Tag } from '@/ui/content/tag';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { Stepper, StepperRow } from '@/ui/controls/stepper';
+import { Notice } from '@/ui/feedback/notice';
+import { Card, Divider } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { DiscardGrid } from './discard-grid';
 

@@ -7,12 +7,12 @@ import { chunk, clamp, range } from 'remeda';
 
 import { INPUT_RANGES } from '@/domain/situation/input-ranges';
 import { useStores } from '@/stores/stores-context';
-import { useHaptic } from '@/ui/haptics';
-import { Pressable } from '@/ui/pressable';
-import { Column } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { createStylesHook } from '@/ui/themed-styles';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Text } from '@/ui/content/text';
+import { useHaptic } from '@/ui/controls/haptics';
+import { Pressable } from '@/ui/controls/pressable';
+import { Column } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 const COLUMN_COUNT = 6;
 const GRID_ROWS = chunk(range(1, INPUT_RANGES.discardCount.max + 1), COLUMN_COUNT);

@@ -7,17 +7,17 @@ import { getOpponentState, OPPONENT_STATES, type OpponentPosition } from '@/doma
 import { isOpponentDealer, SEAT_BY_DEALER_POSITION } from '@/domain/situation/seats';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Choice } from '@/ui/choice';
-import { Grid } from '@/ui/grid';
-import { Icon } from '@/ui/icon';
-import { LabelWithCaption } from '@/ui/label-with-caption';
-import { Sheet } from '@/ui/sheet';
-import { Row } from '@/ui/stack';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Icon } from '@/ui/content/icon';
+import { LabelWithCaption } from '@/ui/content/label-with-caption';
+import { Tag } from '@/ui/content/tag';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Choice } from '@/ui/controls/choice';
+import { Card } from '@/ui/layout/card';
+import { Grid } from '@/ui/layout/grid';
+import { Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { Sheet } from '@/ui/sheet/sheet';
 
 import { OPPONENT_STATE_ICONS } from './opponent-states';
 

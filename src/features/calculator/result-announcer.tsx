@@ -7,7 +7,7 @@ import { formatVerdict } from '@/components/verdict-badge';
 import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { useDebouncedAnnouncement } from '@/ui/announcements';
+import { useDebouncedAnnouncement } from '@/ui/feedback/announcements';
 
 import { useCalculateListener } from './use-calculate-listener';
 

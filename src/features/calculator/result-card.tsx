@@ -12,10 +12,10 @@ import Animated, {
 
 import { ResultPanel } from '@/components/result-panel';
 import { useStores } from '@/stores/stores-context';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/stack';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
+import { Icon } from '@/ui/content/icon';
+import { Tag } from '@/ui/content/tag';
+import { Text } from '@/ui/content/text';
+import { Column, Row } from '@/ui/layout/stack';
 
 import { ResultFooter } from './result-footer';
 import { ResultBar, ResultHeadline, ResultStats } from './result-values';

@@ -8,10 +8,10 @@ import { ResultFooterButton, ResultFooterMessage } from '@/components/result-pan
 import { formatVerdict, VerdictBadge } from '@/components/verdict-badge';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Column, Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
 export const ResultFooter = observer(function ResultFooter() {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import { findZeroReason } from '@/domain/odds/find-zero-reason';
 import { getTileRate } from '@/domain/situation/tile-counts';
 import { formatPercent, formatPercentNumber } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/stack';
-import { StackedBar } from '@/ui/stacked-bar';
-import { Text } from '@/ui/text';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { StackedBar } from '@/ui/chart/stacked-bar';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
 const PLACEHOLDER = '–';
 

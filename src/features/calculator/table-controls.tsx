@@ -8,11 +8,11 @@ import { OPPONENT_POSITIONS } from '@/domain/situation/opponents';
 import { isDealerSeat } from '@/domain/situation/seats';
 import { DEFAULT_INPUTS, MODES } from '@/domain/situation/situation-inputs';
 import { useStores } from '@/stores/stores-context';
-import { Card } from '@/ui/card';
-import { SegmentedControl } from '@/ui/segmented-control';
-import { Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { SCREEN_PADDING } from '@/ui/theme';
+import { Text } from '@/ui/content/text';
+import { SegmentedControl } from '@/ui/controls/segmented-control';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/stack';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { CallsChip } from './calls-chip';
 import { OpponentChip } from './opponent-chip';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStores } from '@/stores/stores-context';
-import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/stack';
-import { GAP, SCREEN_PADDING } from '@/ui/theme';
-import { Toast } from '@/ui/toast';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Toast } from '@/ui/feedback/toast';
+import { Row } from '@/ui/layout/stack';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
 
 /** Offers Undo after a reset or load. It covers the action row, so that the inputs stay usable. */
 export const UndoToast = observer(function UndoToast() {

@@ -5,14 +5,14 @@ import { range } from 'remeda';
 
 import { TILE_HEIGHT_RATIO } from '@/components/tile';
 import { formatTileNames, TILE_GAP, TileRow } from '@/components/tile-row';
-import { removeHandEntry, type TileArea } from '@/domain/hand/edit-hand';
-import { sortTiles, type Tile as TileValue } from '@/domain/hand/tile';
+import { removeHandEntry, type TileArea } from '@/domain/tiles/edit-hand';
+import { sortTiles, type Tile as TileValue } from '@/domain/tiles/tile';
 import { useStores } from '@/stores/stores-context';
-import { Pressable } from '@/ui/pressable';
-import { Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { createStylesHook } from '@/ui/themed-styles';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 export const CARD_PADDING = 8;
 const TILES_PER_ROW = 14;

@@ -1,4 +1,4 @@
-import { parseHand } from '@/domain/hand/parse-hand';
+import { parseHand } from '@/domain/notation/parse-hand';
 import { createI18n } from '@/i18n/create-i18n';
 
 import { formatParseError } from './format-parse-error';

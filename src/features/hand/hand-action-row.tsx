@@ -6,13 +6,13 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EMPTY_HAND, isEmptyHand } from '@/domain/hand/hand';
 import type { HandOption } from '@/domain/hand/rank-hand-options';
+import { EMPTY_HAND, isEmptyHand } from '@/domain/tiles/hand';
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/stack';
-import { GAP, SCREEN_PADDING } from '@/ui/theme';
+import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Row } from '@/ui/layout/stack';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
 
 function formatUseLabel(t: TFunction, option: HandOption | undefined): string {
   if (option === undefined) return t('hand.use');

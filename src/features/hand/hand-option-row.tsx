@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 
 import { getTileName, Tile } from '@/components/tile';
 import type { HandOption } from '@/domain/hand/rank-hand-options';
-import { getTileKind } from '@/domain/hand/tile';
+import { getTileKind } from '@/domain/tiles/tile';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Icon } from '@/ui/icon';
-import { Pressable } from '@/ui/pressable';
-import { Column, Row } from '@/ui/stack';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
-import { createStylesHook } from '@/ui/themed-styles';
+import { Icon } from '@/ui/content/icon';
+import { Tag } from '@/ui/content/tag';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { Column, Row } from '@/ui/layout/stack';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 /** The ranking value, then the values that explain it. */
 function formatOptionValues(t: TFunction, option: HandOption): string[] {

@@ -3,14 +3,14 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isEmptyHand } from '@/domain/hand/hand';
 import { INPUT_RANGES } from '@/domain/situation/input-ranges';
+import { isEmptyHand } from '@/domain/tiles/hand';
 import { useStores } from '@/stores/stores-context';
-import { Card, Divider } from '@/ui/card';
-import { Notice } from '@/ui/notice';
-import { Column, Row } from '@/ui/stack';
-import { StepperRow } from '@/ui/stepper';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { StepperRow } from '@/ui/controls/stepper';
+import { Notice } from '@/ui/feedback/notice';
+import { Card, Divider } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/stack';
 
 import { HandOptionRow } from './hand-option-row';
 

@@ -6,12 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '@/stores/stores-context';
-import { StackHeader } from '@/ui/header';
-import { IconButton } from '@/ui/icon-button';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Row } from '@/ui/stack';
-import { useShowToast } from '@/ui/toast';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { IconButton } from '@/ui/controls/icon-button';
+import { useShowToast } from '@/ui/feedback/toast';
+import { StackHeader } from '@/ui/layout/header';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
+import { Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
 import { formatParseError } from './format-parse-error';
 import { HandActionRow } from './hand-action-row';

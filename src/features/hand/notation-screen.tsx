@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { entries } from 'remeda';
 
-import { formatHand } from '@/domain/hand/format-hand';
-import type { ParseError } from '@/domain/hand/parse-hand';
+import type { ParseError } from '@/domain/notation/parse-hand';
+import { formatHand } from '@/domain/tiles/format-hand';
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { FormScrollView } from '@/ui/form-scroll-view';
-import { StackHeader } from '@/ui/header';
-import { LabelWithCaption } from '@/ui/label-with-caption';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { TextField } from '@/ui/text-field';
-import { useUnsavedTextGuard } from '@/ui/use-unsaved-text-guard';
+import { LabelWithCaption } from '@/ui/content/label-with-caption';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/controls/text-field';
+import { Notice } from '@/ui/feedback/notice';
+import { Card } from '@/ui/layout/card';
+import { FormScrollView } from '@/ui/layout/form-scroll-view';
+import { StackHeader } from '@/ui/layout/header';
+import { Screen } from '@/ui/layout/screen';
+import { Section } from '@/ui/layout/section';
+import { useUnsavedTextGuard } from '@/ui/sheet/use-unsaved-text-guard';
 
 import { formatParseError } from './format-parse-error';
 

@@ -2,15 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addMeld, addTile, removeHandEntry } from '@/domain/hand/edit-hand';
-import { type Hand, MELD_KINDS, type MeldKind } from '@/domain/hand/hand';
-import type { Tile } from '@/domain/hand/tile';
+import { addMeld, addTile, removeHandEntry } from '@/domain/tiles/edit-hand';
+import { type Hand, MELD_KINDS, type MeldKind } from '@/domain/tiles/hand';
+import type { Tile } from '@/domain/tiles/tile';
 import { useStores } from '@/stores/stores-context';
-import { SegmentedControl } from '@/ui/segmented-control';
-import { Column } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { GAP, SCREEN_PADDING } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
+import { Text } from '@/ui/content/text';
+import { SegmentedControl } from '@/ui/controls/segmented-control';
+import { Column } from '@/ui/layout/stack';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { TileKeyboard } from './tile-keyboard';
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getTileName, Tile, TILE_HEIGHT_RATIO } from '@/components/tile';
-import { type Tile as TileValue, TILE_KINDS } from '@/domain/hand/tile';
-import { Icon } from '@/ui/icon';
-import { Pressable } from '@/ui/pressable';
-import { Text } from '@/ui/text';
-import { createStylesHook } from '@/ui/themed-styles';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { type Tile as TileValue, TILE_KINDS } from '@/domain/tiles/tile';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 const COLUMN_COUNT = 9;
 const KEY_PADDING = 1.5;

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { DISCARD_CLASSES } from '@/domain/situation/push-fold-inputs';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Choice } from '@/ui/choice';
-import { Grid } from '@/ui/grid';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Text } from '@/ui/content/text';
+import { Choice } from '@/ui/controls/choice';
+import { Grid } from '@/ui/layout/grid';
+import { Section } from '@/ui/layout/section';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
 export const DiscardClassGrid = observer(function DiscardClassGrid() {
   const { t } = useTranslation();

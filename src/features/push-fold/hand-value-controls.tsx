@@ -8,13 +8,13 @@ import { applyHandStatus, FU_VALUES, HAND_STATUSES } from '@/domain/situation/pu
 import { isDealerSeat } from '@/domain/situation/seats';
 import { formatInteger } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Card, Divider } from '@/ui/card';
-import { LabelWithCaption } from '@/ui/label-with-caption';
-import { SegmentedControl } from '@/ui/segmented-control';
-import { Row } from '@/ui/stack';
-import { StepperRow } from '@/ui/stepper';
-import { SwitchRow } from '@/ui/switch-row';
-import { SCREEN_PADDING } from '@/ui/theme';
+import { LabelWithCaption } from '@/ui/content/label-with-caption';
+import { SegmentedControl } from '@/ui/controls/segmented-control';
+import { StepperRow } from '@/ui/controls/stepper';
+import { SwitchRow } from '@/ui/controls/switch-row';
+import { Card, Divider } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/stack';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 export const HandValueControls = observer(function HandValueControls() {
   const { t } = useTranslation();

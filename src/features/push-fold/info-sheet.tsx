@@ -2,13 +2,13 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 
 import { TileRow } from '@/components/tile-row';
-import type { Tile } from '@/domain/hand/tile';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Section } from '@/ui/section';
-import { Sheet } from '@/ui/sheet';
-import { Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import type { Tile } from '@/domain/tiles/tile';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Section } from '@/ui/layout/section';
+import { Row } from '@/ui/layout/stack';
+import { Sheet } from '@/ui/sheet/sheet';
 
 /** `opponentDiscards` put `classTiles` into the named class. */
 const CLASS_EXAMPLES = [

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { countRiichiOpponents } from '@/domain/situation/opponents';
 import { useStores } from '@/stores/stores-context';
-import { StackHeader } from '@/ui/header';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { GAP, SCREEN_PADDING } from '@/ui/theme';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Text } from '@/ui/content/text';
+import { StackHeader } from '@/ui/layout/header';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { DiscardClassGrid } from './discard-class-grid';
 import { HandValueControls } from './hand-value-controls';

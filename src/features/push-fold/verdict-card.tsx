@@ -12,13 +12,13 @@ import type { PushFoldResult } from '@/domain/push-fold/calculate-push-fold';
 import type { SituationInputs } from '@/domain/situation/situation-inputs';
 import { formatPercent, formatPoints, formatSignedPoints } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { useDebouncedAnnouncement } from '@/ui/announcements';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/stack';
-import { StackedBar } from '@/ui/stacked-bar';
-import { Text } from '@/ui/text';
-import { TEXT_SIZES } from '@/ui/theme';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { StackedBar } from '@/ui/chart/stacked-bar';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { useDebouncedAnnouncement } from '@/ui/feedback/announcements';
+import { Column, Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { TEXT_SIZES } from '@/ui/theme/theme';
 
 import { InfoSheet } from './info-sheet';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SITUATION_COUNT, type SituationText } from '@/domain/situation/saved-situation';
 import { formatInteger } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Notice } from '@/ui/notice';
+import { Notice } from '@/ui/feedback/notice';
 
 import { InputsPreview } from './inputs-preview';
 import { SituationForm } from './situation-form';

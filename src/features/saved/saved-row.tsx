@@ -10,16 +10,16 @@ import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture
 
 import type { SavedSituation } from '@/domain/situation/saved-situation';
 import { useStores } from '@/stores/stores-context';
-import { Card } from '@/ui/card';
-import { ConfirmationSheet } from '@/ui/confirmation-sheet';
-import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
-import { Pressable } from '@/ui/pressable';
-import { Sheet } from '@/ui/sheet';
-import { SheetButton } from '@/ui/sheet-button';
-import { Text } from '@/ui/text';
-import { GAP, RADII } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Pressable } from '@/ui/controls/pressable';
+import { Card } from '@/ui/layout/card';
+import { ConfirmationSheet } from '@/ui/sheet/confirmation-sheet';
+import { Sheet } from '@/ui/sheet/sheet';
+import { SheetButton } from '@/ui/sheet/sheet-button';
+import { GAP, RADII } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { SituationSummary, useSituationSummary } from './situation-summary';
 

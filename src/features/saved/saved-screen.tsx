@@ -5,11 +5,11 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/empty-state';
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/button';
-import { TabHeader } from '@/ui/header';
-import { Notice } from '@/ui/notice';
-import { Screen, SCROLL_CONTENT_STYLE } from '@/ui/screen';
-import { ANIMATION_TIMING } from '@/ui/theme';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/feedback/notice';
+import { TabHeader } from '@/ui/layout/header';
+import { Screen, SCROLL_CONTENT_STYLE } from '@/ui/layout/screen';
+import { ANIMATION_TIMING } from '@/ui/theme/theme';
 
 import { SavedRow } from './saved-row';
 

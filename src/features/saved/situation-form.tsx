@@ -11,16 +11,16 @@ import {
   type SituationText,
 } from '@/domain/situation/saved-situation';
 import { countCodePoints } from '@/domain/text-length';
-import { Button } from '@/ui/button';
-import { FormScrollView } from '@/ui/form-scroll-view';
-import { StackHeader } from '@/ui/header';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
-import { GAP } from '@/ui/theme';
-import { useUnsavedTextGuard } from '@/ui/use-unsaved-text-guard';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/controls/text-field';
+import { Notice } from '@/ui/feedback/notice';
+import { FormScrollView } from '@/ui/layout/form-scroll-view';
+import { StackHeader } from '@/ui/layout/header';
+import { Screen } from '@/ui/layout/screen';
+import { Column, Row } from '@/ui/layout/stack';
+import { useUnsavedTextGuard } from '@/ui/sheet/use-unsaved-text-guard';
+import { GAP } from '@/ui/theme/theme';
 
 /** `submit` returns whether the text was stored. */
 type FormAction = { label: string; isDisabled?: boolean; submit: (text: SituationText) => boolean };

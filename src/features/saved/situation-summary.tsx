@@ -5,19 +5,19 @@ import { StyleSheet } from 'react-native';
 import { TILE_GAP, TileRow } from '@/components/tile-row';
 import { formatVerdict, VerdictBadge } from '@/components/verdict-badge';
 import { hasEditedCounts } from '@/domain/hand/apply-hand-option';
-import type { Hand } from '@/domain/hand/hand';
-import { sortTiles } from '@/domain/hand/tile';
 import { calculateOdds, getPrimaryProbability } from '@/domain/odds/calculate-odds';
 import type { Coefficients } from '@/domain/odds/coefficients';
 import { calculatePushFold, type PushFoldResult } from '@/domain/push-fold/calculate-push-fold';
 import type { SavedSituation } from '@/domain/situation/saved-situation';
+import type { Hand } from '@/domain/tiles/hand';
+import { sortTiles } from '@/domain/tiles/tile';
 import { useLanguage } from '@/i18n/create-i18n';
 import { formatDate, formatPercent } from '@/i18n/format';
-import { Column, Row } from '@/ui/stack';
-import { Tag } from '@/ui/tag';
-import { Text } from '@/ui/text';
-import { SCREEN_PADDING } from '@/ui/theme';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Tag } from '@/ui/content/tag';
+import { Text } from '@/ui/content/text';
+import { Column, Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 type Summary = {
   subtitle: string;

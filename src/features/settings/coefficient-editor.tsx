@@ -12,13 +12,13 @@ import { type CoefficientError, parseCoefficient } from '@/domain/settings/parse
 import type { OpponentState } from '@/domain/situation/opponents';
 import { formatPercent, formatPercentNumber } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { LabelWithCaption } from '@/ui/label-with-caption';
-import { Notice } from '@/ui/notice';
-import { Column, Row } from '@/ui/stack';
-import { StepButton } from '@/ui/step-button';
-import { TextField } from '@/ui/text-field';
-import { RADII, TEXT_SIZES } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
+import { LabelWithCaption } from '@/ui/content/label-with-caption';
+import { StepButton } from '@/ui/controls/step-button';
+import { TextField } from '@/ui/controls/text-field';
+import { Notice } from '@/ui/feedback/notice';
+import { Column, Row } from '@/ui/layout/stack';
+import { RADII, TEXT_SIZES } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 type CoefficientEditorProps = { state: OpponentState; name: CoefficientName };
 

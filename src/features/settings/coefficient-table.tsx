@@ -9,13 +9,13 @@ import { COEFFICIENT_NAMES, type CoefficientName, DEFAULT_COEFFICIENTS } from '@
 import { OPPONENT_STATES, type OpponentState } from '@/domain/situation/opponents';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Choice } from '@/ui/choice';
-import { ConfirmationSheet } from '@/ui/confirmation-sheet';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Choice } from '@/ui/controls/choice';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { ConfirmationSheet } from '@/ui/sheet/confirmation-sheet';
 
 import { CoefficientEditor } from './coefficient-editor';
 

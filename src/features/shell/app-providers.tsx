@@ -12,10 +12,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createI18n } from '@/i18n/create-i18n';
 import { selectSystemLanguage, usesHanCharacters } from '@/i18n/languages';
 import { useStores } from '@/stores/stores-context';
-import { PreferencesContext } from '@/ui/preferences';
-import { SheetProvider } from '@/ui/sheet';
-import { COLOR_SCHEMES, type ColorScheme } from '@/ui/theme';
-import { ToastProvider } from '@/ui/toast';
+import { ToastProvider } from '@/ui/feedback/toast';
+import { SheetProvider } from '@/ui/sheet/sheet';
+import { PreferencesContext } from '@/ui/theme/preferences';
+import { COLOR_SCHEMES, type ColorScheme } from '@/ui/theme/theme';
 
 /** Turns the settings into the contexts that views read. */
 export const AppProviders = observer(function AppProviders({ children }: { children: ReactNode }) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/button';
-import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 
 export function ErrorScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '@/stores/stores-context';
-import { useColors } from '@/ui/themed-styles';
-import { useShowToast } from '@/ui/toast';
+import { useShowToast } from '@/ui/feedback/toast';
+import { useColors } from '@/ui/theme/themed-styles';
 
 export function RootStack() {
   const colors = useColors();

@@ -5,12 +5,12 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Icon } from '@/ui/icon';
-import { Pressable } from '@/ui/pressable';
-import { Text } from '@/ui/text';
-import { CONTENT_COLUMN_STYLE, RADII } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
-import { useWindowLayout } from '@/ui/use-window-layout';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Pressable } from '@/ui/controls/pressable';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { CONTENT_COLUMN_STYLE, RADII } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.calculator', icon: Percent },

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
 import type { TrendRow } from '@/domain/odds/calculate-trend';
-import { Card } from '@/ui/card';
-import { LineChart } from '@/ui/line-chart';
-import { Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { SCREEN_PADDING } from '@/ui/theme';
-import { createStylesHook } from '@/ui/themed-styles';
+import { LineChart } from '@/ui/chart/line-chart';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/stack';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 type TrendChartProps = {
   title: string;

@@ -9,11 +9,11 @@ import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
 import { findFirstRowBelow, type TrendRow } from '@/domain/odds/calculate-trend';
 import { findZeroReason } from '@/domain/odds/find-zero-reason';
 import { useStores } from '@/stores/stores-context';
-import { StackHeader } from '@/ui/header';
-import { Notice } from '@/ui/notice';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Column } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Notice } from '@/ui/feedback/notice';
+import { StackHeader } from '@/ui/layout/header';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
+import { Column } from '@/ui/layout/stack';
 
 import { TrendChart } from './trend-chart';
 import { TrendTable } from './trend-table';

@@ -6,12 +6,12 @@ import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
 import type { TrendRow } from '@/domain/odds/calculate-trend';
 import type { Mode } from '@/domain/situation/situation-inputs';
 import { formatPercent } from '@/i18n/format';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/stack';
-import { TableScrollView } from '@/ui/table-scroll-view';
-import { Text } from '@/ui/text';
-import { createStylesHook } from '@/ui/themed-styles';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/stack';
+import { TableScrollView } from '@/ui/layout/table-scroll-view';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
 type TrendTableProps = {
   mode: Mode;

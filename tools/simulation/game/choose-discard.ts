@@ -1,6 +1,6 @@
 import { firstBy } from 'remeda';
 
-import { findAcceptedTiles, findBestDiscards } from '@/domain/hand/analyze-counts';
+import { findAcceptedTiles, findBestDiscards } from '@/domain/shanten/analyze-counts';
 
 import { estimateDanger } from './estimate-danger';
 import { countLiveTiles, listConcealedKinds, type Player, type PlayerStatus } from './player';

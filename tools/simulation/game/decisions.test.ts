@@ -1,4 +1,4 @@
-import { getTileIndex, TILE_KINDS } from '@/domain/hand/tile';
+import { getTileIndex, TILE_KINDS } from '@/domain/tiles/tile';
 import { parseTileIndexes } from '@test/support/parse-tile-indexes';
 
 import { chooseCall, listChiCalls, listPonCalls } from './choose-call';

@@ -1,8 +1,8 @@
 import Majiang from '@kobalab/majiang-core';
 import { range, sum, times } from 'remeda';
 
-import { TILE_KINDS } from '@/domain/hand/tile';
 import { SEATS } from '@/domain/situation/seats';
+import { TILE_KINDS } from '@/domain/tiles/tile';
 
 import { playRound } from './play-round';
 import { dealTable } from './table';

@@ -1,6 +1,6 @@
-import { findAcceptedTiles } from '@/domain/hand/analyze-counts';
-import { COPIES_PER_KIND } from '@/domain/hand/tile';
+import { findAcceptedTiles } from '@/domain/shanten/analyze-counts';
 import { type Seat, SEATS } from '@/domain/situation/seats';
+import { COPIES_PER_KIND } from '@/domain/tiles/tile';
 
 import { addCount, ALL_KINDS, getCount, isYakuhai, type TilePair } from '../tiles';
 

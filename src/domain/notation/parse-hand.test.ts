@@ -1,0 +1,121 @@
+import { listTiles } from '@test/support/hand-notation';
+
+import { parseHand } from './parse-hand';
+import { EMPTY_HAND } from '../tiles/hand';
+
+describe('concealed tiles', () => {
+  it.each([
+    ['mpsz, in the order written', '77z406p234m', '77z406p234m'],
+    ['a single tile', '1z', '1z'],
+    ['14 tiles', '123456789m12344p', '123456789m12344p'],
+    ['upper case, spaces, commas and line ends', ' 234m 406P,\r\n\t77Z\n', '234m406p77z'],
+    ['digits in groups', '123 456 m', '123456m'],
+    ['the suit first', 'm234p406z77', '234m406p77z'],
+    ['full-width characters', '２３４ｍ，４０６Ｐ、７７ｚ､', '234m406p77z'],
+    ['non-breaking and ideographic spaces', '234m\u00A0406p\u300077z', '234m406p77z'],
+    ['invisible characters', '\uFEFF2\u200B34m\u200E\u2060\u202C', '234m'],
+    ['honor characters', '東南西北白發中', '1234567z'],
+    ['variants of honor characters', '発发东', '661z'],
+    ['honor characters within mpsz', '123m東東456p', '123m11z456p'],
+    ['Unicode winds and dragons', '\u{1F000}\u{1F003}\u{1F004}\u{1F005}\u{1F006}', '14765z'],
+    ['Unicode suits', '\u{1F007}\u{1F00F}\u{1F010}\u{1F018}\u{1F019}\u{1F021}', '19m19s19p'],
+    ['Unicode tiles with variation selectors', '🀇\uFE0E🀄\uFE0F', '1m7z'],
+    ['Japanese print', '二三四④⑤⑥789', '234m456p789s'],
+    ['Japanese print with sou first', '７８９四伍六東東', '789s456m11z'],
+    ['suit characters', '123萬45筒6索', '123m45p6s'],
+    ['Chinese numerals with suit characters', '一二万三饼四五条', '12m3p45s'],
+    ['kanji and circled digits beside mpsz', '二三④⑤67s', '23m45p67s'],
+    ['a Tenhou link', 'tenhou.net/2/?q=234m406p', '234m406p'],
+    ['a Tenhou link with a scheme and parameters', ' https://tenhou.net/2/?a=1&q=234m&b=5p#6s\n', '234m'],
+    ['a Tenhou link for regular hands', 'http://www.tenhou.net/2/?p=234m', '234m'],
+    ['500 characters', '1m'.padEnd(500), '1m'],
+    ['500 code points in more UTF-16 units', `🀇${' '.repeat(499)}`, '1m'],
+  ])('reads %s', (_form, text, expected) => {
+    expect(parseHand(text)).toEqual({
+      ok: true,
+      hand: { ...EMPTY_HAND, concealedTiles: listTiles(expected) },
+    });
+  });
+});
+
+describe('melds', () => {
+  it.each([
+    ['[345p]', 'chi', '345p'],
+    ['[604p]', 'chi', '406p'],
+    ['[777z]', 'pon', '777z'],
+    ['[2222m]', 'openKan', '2222m'],
+    ['(5505m)', 'closedKan', '0555m'],
+    ['[p345]', 'chi', '345p'],
+    ['［中中中］', 'pon', '777z'],
+    ['【③④⑤】', 'chi', '345p'],
+    ['（２２２２ｍ）', 'closedKan', '2222m'],
+  ])('reads %s as %s', (text, kind, expected) => {
+    expect(parseHand(text).hand.melds).toEqual([{ kind, tiles: listTiles(expected) }]);
+  });
+
+  it('reads concealed tiles on both sides of a meld', () => {
+    expect(parseHand('12m [345p] 67s').hand.concealedTiles).toEqual(['1m', '2m', '6s', '7s']);
+  });
+
+  it('reads plain digits in a meld of Japanese print as sou', () => {
+    expect(parseHand('二二 [789]').hand.melds).toEqual([{ kind: 'chi', tiles: ['7s', '8s', '9s'] }]);
+  });
+});
+
+describe('errors', () => {
+  it.each([
+    ['', { code: 'empty' }],
+    [' ,\u200B\n', { code: 'empty' }],
+    ['tenhou.net/2/?q=', { code: 'empty' }],
+    ['123', { code: 'missingSuit', digits: '123' }],
+    ['123m45', { code: 'missingSuit', digits: '45' }],
+    ['123東東', { code: 'missingSuit', digits: '123' }],
+    ['m123東45', { code: 'missingSuit', digits: '45' }],
+    ['二三四456p789', { code: 'missingSuit', digits: '789' }],
+    ['12[345p]m', { code: 'missingSuit', digits: '12' }],
+    ['123mp', { code: 'missingDigits', suit: 'p' }],
+    ['m123 456p', { code: 'missingDigits', suit: 'p' }],
+    ['①②③m', { code: 'missingDigits', suit: 'm' }],
+    ['8z', { code: 'invalidHonor', tile: '8z' }],
+    ['z10', { code: 'invalidHonor', tile: '0z' }],
+    ['44405555m123p678s', { code: 'fifthCopy', tile: '5m' }],
+    ['11m [111m]', { code: 'fifthCopy', tile: '1m' }],
+    ['123456789m123456p', { code: 'tooManyTiles', tileCount: 15 }],
+    ['123456789m123p [1111z]', { code: 'tooManyTiles', tileCount: 15 }],
+    ['[135m]', { code: 'invalidMeld', meld: '[135m]' }],
+    ['[123z]', { code: 'invalidMeld', meld: '[123z]' }],
+    ['(345p)', { code: 'invalidMeld', meld: '(345p)' }],
+    ['1m []', { code: 'invalidMeld', meld: '[]' }],
+    ['1m [345p', { code: 'unclosedMeld' }],
+    ['[345p [777z]', { code: 'unclosedMeld' }],
+    ['https://tenhou.net/0/?log=2020010100gm-00a9-0000-00000000&tw=1', { code: 'replayLink' }],
+    ['tenhou.net/5/#json={}', { code: 'replayLink' }],
+    ['https://example.com/?paipu=200101-00000000', { code: 'replayLink' }],
+    ['r5m', { code: 'ambiguousRedFive', suit: 'm' }],
+    ['345m4R56p', { code: 'ambiguousRedFive', suit: 'p' }],
+    ['345mr5s', { code: 'ambiguousRedFive', suit: 's' }],
+    ['5pr', { code: 'ambiguousRedFive', suit: 'p' }],
+    ['m4r56p123', { code: 'ambiguousRedFive', suit: 'm' }],
+  ])('refuses %j with %j', (text, error) => {
+    expect(parseHand(text)).toEqual({ ok: false, error });
+  });
+
+  it.each([
+    ['123x', 'x', 4],
+    ['12m r', 'r', 5],
+    ['１２Ｘ', 'Ｘ', 3],
+    ['🀇🀈 😀', '😀', 4],
+    ['1²m', '²', 2],
+    ['⑩p', '⑩', 1],
+    ['123m]', ']', 5],
+    ['[345p)', ')', 6],
+    ['tenhou.net/2/?q=12x', 'x', 19],
+    ['tenhou.net/2/?q=12m !', '!', 21],
+  ])('refuses %s at %s, code point %i', (text, character, position) => {
+    expect(parseHand(text).error).toEqual({ code: 'unexpectedCharacter', character, position });
+  });
+
+  it.each([501, 5_000_000])('refuses %i characters', (length) => {
+    expect(parseHand('1m'.padEnd(length)).error).toEqual({ code: 'tooLong', maxLength: 500 });
+  });
+});
