@@ -1,9 +1,10 @@
 import { createInstance, type i18n } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { type Catalog, en } from './catalogs/en';
+import { en } from './catalogs/en';
 import { ja } from './catalogs/ja';
 import { ko } from './catalogs/ko';
+import type { Translated } from './catalogs/translated';
 import { zhHans } from './catalogs/zh-hans';
 import { zhHant } from './catalogs/zh-hant';
 import type { Language } from './languages';
@@ -14,7 +15,13 @@ declare module 'i18next' {
   }
 }
 
-export const CATALOGS: Record<Language, Catalog> = { en, ja, 'zh-Hans': zhHans, 'zh-Hant': zhHant, ko };
+export const CATALOGS: Record<Language, Translated<typeof en>> = {
+  en,
+  ja,
+  'zh-Hans': zhHans,
+  'zh-Hant': zhHant,
+  ko,
+};
 
 /** A ready instance for one language. Changing the language means providing another instance. */
 export function createI18n(language: Language): i18n {

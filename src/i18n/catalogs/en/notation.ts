@@ -1,0 +1,31 @@
+export const notation = {
+  notation: {
+    title: 'Type a hand',
+    field: 'Hand notation',
+    apply: 'Set hand',
+    formsTitle: 'You can write',
+    forms: {
+      mpsz: 'Digits, then the suit; 0 is a red five',
+      suitFirst: 'Suit first',
+      honors: 'Honors as characters',
+      unicode: 'Tile symbols',
+      print: 'Japanese print: man, pin, sou',
+      melds: 'Melds; round brackets for a closed kan',
+      link: 'A Tenhou hand link',
+    },
+    errors: {
+      empty: 'Type a hand, such as 234m406p77z.',
+      tooLong: 'That’s too long for a hand. The limit is {{maxLength}} characters.',
+      unexpectedCharacter: 'Can’t read “{{character}}” at position {{position}}.',
+      missingSuit: '“{{digits}}” has no suit. Add m, p, s or z.',
+      missingDigits: '“{{suit}}” has no digits with it.',
+      invalidHonor: 'There is no {{tile}}. Honors are 1z to 7z.',
+      fifthCopy: 'That makes a fifth {{tile}}, counting melds, discards and seen tiles.',
+      tooManyTiles: 'That’s {{tileCount}} tiles. A hand has at most 14.',
+      invalidMeld: '“{{meld}}” isn’t a chi, pon or kan.',
+      unclosedMeld: 'A meld is missing its closing bracket.',
+      replayLink: 'A replay link needs the network, and this app is offline. Enter the hand itself.',
+      ambiguousRedFive: 'Tools disagree on what “r5” means. Write 0{{suit}} for a red five.',
+    },
+  },
+} as const;

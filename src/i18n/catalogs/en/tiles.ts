@@ -1,0 +1,15 @@
+export const tiles = {
+  tiles: {
+    suits: { m: '{{rank}} man', p: '{{rank}} pin', s: '{{rank}} sou' },
+    redFive: 'Red {{name}}',
+    honors: {
+      east: 'East',
+      south: 'South',
+      west: 'West',
+      north: 'North',
+      white: 'White dragon',
+      green: 'Green dragon',
+      red: 'Red dragon',
+    },
+  },
+} as const;

@@ -1,0 +1,60 @@
+import type { hand as source } from '../en/hand';
+import type { Translated } from '../translated';
+
+export const hand: Translated<typeof source> = {
+  hand: {
+    title: '手牌',
+    type: '入力',
+    paste: '貼り付け',
+    copy: '手牌をコピー',
+    copied: '手牌をコピーしました',
+    emptyClipboard: '貼り付ける内容がありません。234m406p77z のような手牌をコピーしてください。',
+    clear: 'クリア',
+    backspace: '1つ消す',
+    red: '赤',
+    redFive: '赤5',
+    remove: '{{name}}を外す',
+    area: '牌の入力先',
+    areas: { concealedTiles: '手牌', melds: '副露', discardedTiles: '自分の河', seenTiles: '場の牌' },
+    areaHints: {
+      discardedTiles: '自分の捨て牌を入れるとフリテンを判定します。',
+      seenTiles: '他家の捨て牌と副露、ドラ表示牌を入れます。',
+    },
+    meldKind: '副露の種類',
+    meldKinds: { chi: 'チー', pon: 'ポン', openKan: '明カン', closedKan: '暗カン' },
+    chiHint: '順子の一番小さい牌をタップします。',
+    missingTiles_one: 'あと{{count}}枚',
+    missingTiles_other: 'あと{{count}}枚',
+    complete: '和了形',
+    shanten: '{{shanten}}向聴',
+    impliedMelds_one: '枚数が少ないため、ほかに{{count}}面子あるものとします。',
+    impliedMelds_other: '枚数が少ないため、ほかに{{count}}面子あるものとします。',
+    statuses: {
+      empty: { title: '牌をタップして入力', text: '13枚で待ちを、14枚で打牌候補の比較を表示します。' },
+      incomplete: {
+        title: '続けて入力',
+        text: '13枚か14枚で結果が出ます。副露は3枚と数えます。上の牌はタップで外せます。',
+      },
+      complete: {
+        title: 'すでに和了形です',
+        text: '役があれば和了れます。和了らずに打牌するとフリテンになります。',
+      },
+    },
+    listTitles: {
+      acceptance: { tenpai: '待ち', beforeTenpai: '受け入れ' },
+      discard: { tenpai: '打牌と待ち', beforeTenpai: '打牌と受け入れ' },
+    },
+    winRate: '押した場合の和了率',
+    liveTiles: '残り枚数',
+    discard: '{{name}}切り',
+    finalWait: '最終待ち{{tileCount}}枚',
+    furiten: 'フリテン',
+    yakuNote: '和了には役が必要です。このアプリは役を判定しません。',
+    use: 'この手牌を使う',
+    useWinningTiles_one: '待ち{{count}}枚で計算',
+    useWinningTiles_other: '待ち{{count}}枚で計算',
+    useTiles_one: '{{count}}枚で計算',
+    useTiles_other: '{{count}}枚で計算',
+    countsEdited: '枚数変更済み',
+  },
+};

@@ -1,0 +1,33 @@
+import type { saved as source } from '../en/saved';
+import type { Translated } from '../translated';
+
+export const saved: Translated<typeof source> = {
+  saved: {
+    empty: '保存した局面はまだありません。計算画面から保存できます。',
+    openCalculator: '計算画面を開く',
+    rowHint: '計算画面で開きます',
+    menu: 'その他の操作',
+    edit: '名前とメモを編集',
+    deleteTitle: 'この局面を削除しますか？',
+    deleteMessage: '削除すると元に戻せません。',
+    newerRecords:
+      '新しいバージョンで保存された局面（{{recordCount}}件）は保持されています。開くにはアプリを更新してください。',
+  },
+  saveForm: {
+    title: '局面を保存',
+    name: '名前',
+    note: 'メモ（任意）',
+    notePlaceholder: 'どう判断しましたか？その理由は？',
+    update: '上書き保存',
+    saveAsNew: '新規保存',
+    emptyName: '名前を入力してください。',
+    tooLong: '{{maxLength}}文字以内にしてください。',
+    listFull: '保存できる上限の{{max}}件に達しています。どれかを削除してから保存してください。',
+  },
+  errors: {
+    writeFailed: '保存できませんでした',
+    draftWriteFailed: '入力内容を記録できません。アプリを閉じると失われます。',
+    invalidDraft: '前回の入力を読み込めなかったため、初期状態で開始します。',
+    invalidSituations: '読み込めない局面があったため、一覧から除外しました。',
+  },
+};

@@ -1,0 +1,60 @@
+import type { hand as source } from '../en/hand';
+import type { Translated } from '../translated';
+
+export const hand: Translated<typeof source> = {
+  hand: {
+    title: '내 손패',
+    type: '입력',
+    paste: '붙여넣기',
+    copy: '손패 복사',
+    copied: '손패를 복사했습니다',
+    emptyClipboard: '붙여넣을 내용이 없습니다. 234m406p77z 같은 손패를 먼저 복사하세요.',
+    clear: '비우기',
+    backspace: '하나 지우기',
+    red: '적',
+    redFive: '적5',
+    remove: '{{name}} 빼기',
+    area: '입력 위치',
+    areas: { concealedTiles: '손패', melds: '후로', discardedTiles: '내 버림패', seenTiles: '보인 패' },
+    areaHints: {
+      discardedTiles: '내 버림패를 넣으면 후리텐을 확인합니다.',
+      seenTiles: '타가의 버림패와 후로, 도라 표시패를 넣으세요.',
+    },
+    meldKind: '후로 종류',
+    meldKinds: { chi: '치', pon: '퐁', openKan: '명깡', closedKan: '안깡' },
+    chiHint: '슌쯔에서 가장 작은 패를 누르세요.',
+    missingTiles_one: '{{count}}장 더',
+    missingTiles_other: '{{count}}장 더',
+    complete: '화료형',
+    shanten: '{{shanten}}샹텐',
+    impliedMelds_one: '장수가 적어 몸통이 {{count}}개 더 있는 것으로 봅니다.',
+    impliedMelds_other: '장수가 적어 몸통이 {{count}}개 더 있는 것으로 봅니다.',
+    statuses: {
+      empty: { title: '패를 눌러 입력하세요', text: '13장이면 대기를, 14장이면 타패 후보를 보여 줍니다.' },
+      incomplete: {
+        title: '계속 입력하세요',
+        text: '13장이나 14장이 되면 결과가 나옵니다. 후로는 3장으로 셉니다. 위의 패를 누르면 빠집니다.',
+      },
+      complete: {
+        title: '이미 화료형입니다',
+        text: '역이 있으면 화료할 수 있습니다. 화료하지 않고 버리면 후리텐이 됩니다.',
+      },
+    },
+    listTitles: {
+      acceptance: { tenpai: '대기', beforeTenpai: '유효패' },
+      discard: { tenpai: '타패와 대기', beforeTenpai: '타패와 유효패' },
+    },
+    winRate: '밀었을 때 화료율',
+    liveTiles: '남은 장수',
+    discard: '{{name}} 버리기',
+    finalWait: '최종 대기 {{tileCount}}',
+    furiten: '후리텐',
+    yakuNote: '화료하려면 역이 필요합니다. 이 앱은 역을 확인하지 않습니다.',
+    use: '이 손패 사용',
+    useWinningTiles_one: '대기 {{count}}장으로 계산',
+    useWinningTiles_other: '대기 {{count}}장으로 계산',
+    useTiles_one: '{{count}}장으로 계산',
+    useTiles_other: '{{count}}장으로 계산',
+    countsEdited: '장수 수정됨',
+  },
+};

@@ -1,0 +1,10 @@
+import type { tiles as source } from '../en/tiles';
+import type { Translated } from '../translated';
+
+export const tiles: Translated<typeof source> = {
+  tiles: {
+    suits: { m: '{{rank}}만', p: '{{rank}}통', s: '{{rank}}삭' },
+    redFive: '적 {{name}}',
+    honors: { east: '동', south: '남', west: '서', north: '북', white: '백', green: '발', red: '중' },
+  },
+};

@@ -1,0 +1,76 @@
+import type { pushFold as source } from '../en/push-fold';
+import type { Translated } from '../translated';
+
+export const pushFold: Translated<typeof source> = {
+  verdicts: {
+    push: '进攻',
+    keepTenpai: '保持听牌',
+    safeDiscard: '先打现物',
+    noThreat: '暂无威胁',
+    fold: '弃和',
+    marginal: '相差不大',
+  },
+  handStatuses: { riichi: '立直', dama: '默听', open: '副露' },
+  discardClasses: {
+    safe: '现物',
+    honorTwoVisible: '字牌现2张',
+    honorOneVisible: '字牌现1张',
+    honorLive: '生张字牌',
+    suji19: '筋19',
+    suji28: '筋28',
+    suji37: '筋37',
+    doubleSuji456: '双筋456',
+    halfSuji456: '半筋456',
+    nonSuji19: '无筋19',
+    nonSuji2378: '无筋2378',
+    nonSuji456: '无筋456',
+  },
+  pushFold: {
+    title: '攻守判断',
+    captions: {
+      push: '多{{points}}点',
+      keepTenpai: '多{{points}}点',
+      safeDiscard: '不立直先打出，下一巡再决定',
+      noThreat: '没人像听牌，继续做牌',
+      fold: '多{{points}}点',
+      marginal: '只差{{points}}点',
+    },
+    outcomesTitle: '如果进攻到底',
+    outcomes: { win: '和牌', dealIn: '放铳', otherWin: '他家和牌', draw: '流局' },
+    minPushHan: '{{han}}番起值得进攻',
+    noPushHan: '多少番都不值得进攻',
+    drawPaymentNote: '保持听牌仍可得到流局罚符。',
+    handStatus: '手牌类型',
+    declareRiichi: '宣告立直',
+    han: '番数',
+    hanCaption: '含立直和宝牌',
+    fu: '符数',
+    tsumoOnly: '仅自摸',
+    finalWait: '最终听牌',
+    finalWaitCaption: '听牌后的和了牌张数',
+    discardClassTitle: '要打的牌及其放铳率',
+  },
+  pushFoldInfo: {
+    title: '怎么看这一页',
+    intro: '请针对最危险的对手来判断。箭头左边是该对手的舍牌。',
+    classes: {
+      safe: { title: '现物', text: '对手自己打过，或在其立直后通过的牌，不会被荣和。' },
+      honor: { title: '字牌', text: '场上出现得越多越安全。生张是一张都没出现的牌。' },
+      suji: { title: '筋', text: '与对手打过的4、5、6相差3的牌，不会放铳给两面听，但其他听牌形仍有可能。' },
+      doubleSuji: { title: '双筋456', text: '4、5、6需要两侧都打过：1和7、2和8，或3和9。' },
+      halfSuji: { title: '半筋456', text: '只有一侧打过的4、5、6。' },
+      nonSuji: { title: '无筋', text: '无法排除两面听。越靠中间越危险。' },
+    },
+    notes: {
+      rates: {
+        title: '为什么和计算页的数字不同',
+        text: '本页推算到一局结束，包含你放铳的情况，并假设对手会防守立直。最终和牌率不含自己的放铳。计算页的放铳率只是一张普通的牌，这里则累计之后的每一打。',
+      },
+      points: {
+        title: '期望点数',
+        text: '两种打法在本局的平均收支。弃和也会失点：对手自摸和流局未听牌都要支付。',
+      },
+      tsumoOnly: { title: '仅自摸', text: '振听或无役默听等不能荣和时打开。' },
+    },
+  },
+};

@@ -1,0 +1,76 @@
+import type { pushFold as source } from '../en/push-fold';
+import type { Translated } from '../translated';
+
+export const pushFold: Translated<typeof source> = {
+  verdicts: {
+    push: '進攻',
+    keepTenpai: '保持聽牌',
+    safeDiscard: '先打現物',
+    noThreat: '暫無威脅',
+    fold: '棄和',
+    marginal: '相差不大',
+  },
+  handStatuses: { riichi: '立直', dama: '默聽', open: '副露' },
+  discardClasses: {
+    safe: '現物',
+    honorTwoVisible: '字牌現2張',
+    honorOneVisible: '字牌現1張',
+    honorLive: '生張字牌',
+    suji19: '筋19',
+    suji28: '筋28',
+    suji37: '筋37',
+    doubleSuji456: '雙筋456',
+    halfSuji456: '半筋456',
+    nonSuji19: '無筋19',
+    nonSuji2378: '無筋2378',
+    nonSuji456: '無筋456',
+  },
+  pushFold: {
+    title: '攻守判斷',
+    captions: {
+      push: '多{{points}}點',
+      keepTenpai: '多{{points}}點',
+      safeDiscard: '不立直先打出，下一巡再決定',
+      noThreat: '沒人像聽牌，繼續做牌',
+      fold: '多{{points}}點',
+      marginal: '只差{{points}}點',
+    },
+    outcomesTitle: '如果進攻到底',
+    outcomes: { win: '和牌', dealIn: '放銃', otherWin: '他家和牌', draw: '流局' },
+    minPushHan: '{{han}}番起值得進攻',
+    noPushHan: '多少番都不值得進攻',
+    drawPaymentNote: '保持聽牌仍可得到流局罰符。',
+    handStatus: '手牌類型',
+    declareRiichi: '宣告立直',
+    han: '番數',
+    hanCaption: '含立直和寶牌',
+    fu: '符數',
+    tsumoOnly: '僅自摸',
+    finalWait: '最終聽牌',
+    finalWaitCaption: '聽牌後的和了牌張數',
+    discardClassTitle: '要打的牌及其放銃率',
+  },
+  pushFoldInfo: {
+    title: '怎麼看這一頁',
+    intro: '請針對最危險的對手來判斷。箭頭左邊是該對手的捨牌。',
+    classes: {
+      safe: { title: '現物', text: '對手自己打過，或在其立直後通過的牌，不會被榮和。' },
+      honor: { title: '字牌', text: '場上出現得越多越安全。生張是一張都沒出現的牌。' },
+      suji: { title: '筋', text: '與對手打過的4、5、6相差3的牌，不會放銃給兩面聽，但其他聽牌形仍有可能。' },
+      doubleSuji: { title: '雙筋456', text: '4、5、6需要兩側都打過：1和7、2和8，或3和9。' },
+      halfSuji: { title: '半筋456', text: '只有一側打過的4、5、6。' },
+      nonSuji: { title: '無筋', text: '無法排除兩面聽。越靠中間越危險。' },
+    },
+    notes: {
+      rates: {
+        title: '為什麼和計算頁的數字不同',
+        text: '本頁推算到一局結束，包含你放銃的情況，並假設對手會防守立直。最終和牌率不含自己的放銃。計算頁的放銃率只是一張普通的牌，這裡則累計之後的每一打。',
+      },
+      points: {
+        title: '期望點數',
+        text: '兩種打法在本局的平均收支。棄和也會失點：對手自摸和流局未聽牌都要支付。',
+      },
+      tsumoOnly: { title: '僅自摸', text: '振聽或無役默聽等不能榮和時開啟。' },
+    },
+  },
+};
