@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
-const PORT = 4173;
+const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 
 function findChromiumPath(): string {
   const command = 'command -v chromium || command -v chromium-browser';
