@@ -4,14 +4,15 @@ import './configure-arktype';
 import { type } from 'arktype';
 
 import { COEFFICIENT_SCALE, convertToThousandths } from '@/domain/odds/coefficients';
+import { WINDS } from '@/domain/rules/seats';
 import { FOLD_THRESHOLD_RANGE, LANGUAGE_SETTINGS, THEME_SETTINGS } from '@/domain/settings/settings';
 import { CALL_KINDS, MAX_CALL_COUNT, MAX_KAN_COUNT, summarizeCalls } from '@/domain/situation/calls';
+import { DISCARD_CLASSES } from '@/domain/situation/hand-assumptions';
 import { INPUT_RANGES, type NumberRange } from '@/domain/situation/input-ranges';
+import { MODES } from '@/domain/situation/manual-counts';
 import { OPPONENT_STATES } from '@/domain/situation/opponents';
-import { DISCARD_CLASSES, FU_VALUES, HAND_STATUSES } from '@/domain/situation/push-fold-inputs';
+import { FU_VALUES, HAND_STATUSES } from '@/domain/situation/push-fold-inputs';
 import { findNameError, findNoteError } from '@/domain/situation/saved-situation';
-import { SEATS } from '@/domain/situation/seats';
-import { MODES } from '@/domain/situation/situation-inputs';
 import { countHandTiles, MAX_HAND_TILE_COUNT, MELD_KINDS } from '@/domain/tiles/hand';
 import { ALL_TILES, type Tile } from '@/domain/tiles/tile';
 import { findHandError } from '@/domain/tiles/validate-hand';
@@ -49,7 +50,7 @@ const opponentStateSchema = type.enumerated(...OPPONENT_STATES);
 
 const inputsSchema = type({
   mode: type.enumerated(...MODES),
-  seat: type.enumerated(...SEATS),
+  seat: type.enumerated(...WINDS),
   discardCount: createIntegerSchema(INPUT_RANGES.discardCount),
   winningTileCount: createIntegerSchema(INPUT_RANGES.winningTileCount),
   acceptanceTileCount: createIntegerSchema(INPUT_RANGES.acceptanceTileCount),

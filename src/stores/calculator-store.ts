@@ -1,11 +1,8 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 
+import type { OpponentPosition } from '@/domain/rules/seats';
 import { type CallKind, findCallLimit } from '@/domain/situation/calls';
-import {
-  type OpponentPosition,
-  type OpponentState,
-  replaceOpponentState,
-} from '@/domain/situation/opponents';
+import { type OpponentState, replaceOpponentState } from '@/domain/situation/opponents';
 import type { PushFoldInputs } from '@/domain/situation/push-fold-inputs';
 import type { SavedSituation } from '@/domain/situation/saved-situation';
 import { applyDiscardCount, type SituationInputs } from '@/domain/situation/situation-inputs';

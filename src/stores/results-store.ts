@@ -10,7 +10,7 @@ import {
   type PushFoldResult,
 } from '@/domain/push-fold/calculate-push-fold';
 import { findPushLimit, type PushLimit } from '@/domain/push-fold/find-push-limit';
-import { DISCARD_CLASSES, type DiscardClass } from '@/domain/situation/push-fold-inputs';
+import { DISCARD_CLASSES, type DiscardClass } from '@/domain/situation/hand-assumptions';
 import { hasTileCountConflict } from '@/domain/situation/tile-counts';
 
 import type { DraftStore } from './draft-store';

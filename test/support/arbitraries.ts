@@ -2,12 +2,13 @@ import * as fc from 'fast-check';
 import { fromKeys } from 'remeda';
 
 import { COEFFICIENT_NAMES, COEFFICIENT_SCALE } from '@/domain/odds/coefficients';
+import { WINDS } from '@/domain/rules/seats';
 import { CALL_KINDS, MAX_CALL_COUNT, MAX_KAN_COUNT, summarizeCalls } from '@/domain/situation/calls';
+import { DISCARD_CLASSES } from '@/domain/situation/hand-assumptions';
 import { INPUT_RANGES } from '@/domain/situation/input-ranges';
+import { MODES } from '@/domain/situation/manual-counts';
 import { OPPONENT_STATES } from '@/domain/situation/opponents';
-import { DISCARD_CLASSES, FU_VALUES, HAND_STATUSES } from '@/domain/situation/push-fold-inputs';
-import { SEATS } from '@/domain/situation/seats';
-import { MODES } from '@/domain/situation/situation-inputs';
+import { FU_VALUES, HAND_STATUSES } from '@/domain/situation/push-fold-inputs';
 import { hasTileCountConflict } from '@/domain/situation/tile-counts';
 
 import { createCall } from './create-inputs';
@@ -23,7 +24,7 @@ export const inputsArbitrary = fc
   .record(
     {
       mode: fc.constantFrom(...MODES),
-      seat: fc.constantFrom(...SEATS),
+      seat: fc.constantFrom(...WINDS),
       discardCount: fc.integer(INPUT_RANGES.discardCount),
       winningTileCount: fc.integer(INPUT_RANGES.winningTileCount),
       acceptanceTileCount: fc.integer(INPUT_RANGES.acceptanceTileCount),

@@ -1,7 +1,7 @@
 import { meanBy } from 'remeda';
 
+import { type Seat, WINDS } from '@/domain/rules/seats';
 import type { OpponentState } from '@/domain/situation/opponents';
-import { type Seat, SEATS } from '@/domain/situation/seats';
 
 import { type OutcomeRates, predictNetRate, predictRoundRates, type TenpaiSituation } from './predict-rates';
 import publishedOutcomes from './published-outcomes.json';
@@ -40,6 +40,6 @@ export function measureRoundModelError(
   rateName: keyof OutcomeRates,
 ): ErrorSummary {
   const predictRate = (row: PublishedRow) =>
-    meanBy(SEATS, (seat) => predictRoundRates(createSituation(row, seat))[rateName]);
+    meanBy(WINDS, (seat) => predictRoundRates(createSituation(row, seat))[rateName]);
   return summarizeRowErrors(rows.map((row) => predictRate(row) - row[rateName]));
 }

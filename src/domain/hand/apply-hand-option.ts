@@ -3,8 +3,9 @@ import { clamp } from 'remeda';
 import { listHandOptions, type UnratedHandOption } from './hand-option';
 import { analyzeHand, canAnalyzeHand } from '../shanten/analyze-hand';
 import { INPUT_RANGES } from '../situation/input-ranges';
+import type { Mode } from '../situation/manual-counts';
 import { applyHandStatus, type HandStatus } from '../situation/push-fold-inputs';
-import { DEFAULT_INPUTS, type Mode, type SituationInputs } from '../situation/situation-inputs';
+import { DEFAULT_INPUTS, type SituationInputs } from '../situation/situation-inputs';
 import { getModeTileCount, TILE_COUNT_FIELDS } from '../situation/tile-counts';
 import { type Hand, isOpenHand } from '../tiles/hand';
 

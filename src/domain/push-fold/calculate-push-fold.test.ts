@@ -7,7 +7,7 @@ import { createInputs } from '@test/support/create-inputs';
 
 import { calculateDiscardRisk, calculatePushFold, calculatePushWinProbability } from './calculate-push-fold';
 import { DANGER_WEIGHTS } from './model-constants';
-import { DISCARD_CLASSES } from '../situation/push-fold-inputs';
+import { DISCARD_CLASSES } from '../situation/hand-assumptions';
 
 const ROUNDING_TOLERANCE = 1e-9;
 const ONE_RIICHI = ['riichi', 'folded', 'folded'];

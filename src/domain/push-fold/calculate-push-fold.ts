@@ -5,10 +5,10 @@ import { DANGER_WEIGHTS, RIICHI_STICK_POINTS, VERDICT_MARGIN_POINTS } from './mo
 import { runFoldPlan, runPushPlan } from './plans';
 import { createDiscardEvents, createOpponentModels } from './round-events';
 import { applyEvents, createRoundState, type Outcomes, type PlanResult } from './round-state';
+import { isDealerSeat } from '../rules/seats';
+import type { DiscardClass } from '../situation/hand-assumptions';
 import { INPUT_RANGES } from '../situation/input-ranges';
 import { countRiichiOpponents } from '../situation/opponents';
-import type { DiscardClass } from '../situation/push-fold-inputs';
-import { isDealerSeat } from '../situation/seats';
 import type { SituationInputs } from '../situation/situation-inputs';
 
 export type Verdict = 'push' | 'safeDiscard' | 'noThreat' | 'fold' | 'marginal';

@@ -6,7 +6,7 @@
  *
  * "Fitted" means fitted to 24 pooled outcome rows of houou-statistics.
  */
-import type { DiscardClass } from '../situation/push-fold-inputs';
+import type { DiscardClass } from '../situation/hand-assumptions';
 
 /** Fitted: danger weight of an average tile, that is, the mean number of tiles in an opponent's wait. */
 export const AVERAGE_DANGER_WEIGHT = 4.6;

@@ -8,8 +8,9 @@ import {
   OPPONENT_NON_RIICHI_POINTS,
   OPPONENT_RIICHI_POINTS,
 } from './model-constants';
-import { getOpponentState, type OpponentPosition, type OpponentState } from '../situation/opponents';
-import { isDealerSeat, isOpponentDealer } from '../situation/seats';
+import type { OpponentPosition } from '../rules/seats';
+import { isDealerSeat, isOpponentDealer } from '../rules/seats';
+import { getOpponentState, type OpponentState } from '../situation/opponents';
 import type { SituationInputs } from '../situation/situation-inputs';
 import { countAutoUnseenTiles, MIN_AUTO_UNSEEN_TILE_COUNT } from '../situation/tile-counts';
 

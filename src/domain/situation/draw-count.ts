@@ -1,6 +1,6 @@
 import { summarizeCalls } from './calls';
-import { SEATS } from './seats';
 import type { SituationInputs } from './situation-inputs';
+import { getDrawOrderIndex, WINDS } from '../rules/seats';
 
 const LIVE_WALL_SIZE = 70;
 
@@ -13,5 +13,5 @@ export function countRemainingDraws({ seat, discardCount, calls }: SituationInpu
 
 /** The draws of `seat` in a whole round in which no call changes the turn order (B). */
 export function countBaseDraws(seat: SituationInputs['seat'], kanCount: number): number {
-  return Math.ceil((LIVE_WALL_SIZE - kanCount - SEATS.indexOf(seat)) / SEATS.length);
+  return Math.ceil((LIVE_WALL_SIZE - kanCount - getDrawOrderIndex(seat)) / WINDS.length);
 }

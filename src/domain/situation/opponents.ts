@@ -1,8 +1,30 @@
+import type { OpponentPosition } from '../rules/seats';
+import type { Meld } from '../tiles/hand';
+import type { Tile } from '../tiles/tile';
+
 export const OPPONENT_STATES = ['folded', 'normal', 'suspected', 'riichi'] as const;
 export type OpponentState = (typeof OPPONENT_STATES)[number];
 
-export const OPPONENT_POSITIONS = ['left', 'across', 'right'] as const;
-export type OpponentPosition = (typeof OPPONENT_POSITIONS)[number];
+/** A called discard lies in another player's meld: it counts for safety, but is not a visible copy here. */
+export type OpponentDiscard = { tile: Tile; isCalled: boolean };
+
+export type Opponent = {
+  state: OpponentState;
+  discards: OpponentDiscard[];
+  /** The index in `discards` of the riichi tile; `null` stands for the last one. */
+  riichiDiscardIndex: number | null;
+  /** Tiles that others discarded since this opponent's riichi. They are safety marks, not visible copies. */
+  passedTiles: Tile[];
+  melds: Meld[];
+};
+
+export const DEFAULT_OPPONENT: Opponent = {
+  state: 'normal',
+  discards: [],
+  riichiDiscardIndex: null,
+  passedTiles: [],
+  melds: [],
+};
 
 export type Opponents = [left: OpponentState, across: OpponentState, right: OpponentState];
 

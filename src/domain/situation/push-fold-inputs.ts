@@ -1,5 +1,6 @@
 import { clamp } from 'remeda';
 
+import type { DiscardClass } from './hand-assumptions';
 import { INPUT_RANGES } from './input-ranges';
 
 export const HAND_STATUSES = ['riichi', 'dama', 'open'] as const;
@@ -7,23 +8,6 @@ export const HAND_STATUSES = ['riichi', 'dama', 'open'] as const;
 export type HandStatus = (typeof HAND_STATUSES)[number];
 
 export const FU_VALUES = [30, 40] as const;
-
-/** A suji tile cannot complete a two-sided wait, because the opponent discarded the wait's other side. */
-export const DISCARD_CLASSES = [
-  'safe',
-  'honorTwoVisible',
-  'honorOneVisible',
-  'honorLive',
-  'suji19',
-  'suji28',
-  'suji37',
-  'doubleSuji456',
-  'halfSuji456',
-  'nonSuji19',
-  'nonSuji2378',
-  'nonSuji456',
-] as const;
-export type DiscardClass = (typeof DISCARD_CLASSES)[number];
 
 export type PushFoldInputs = {
   handStatus: HandStatus;

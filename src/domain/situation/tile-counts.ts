@@ -1,5 +1,6 @@
 import { summarizeCalls } from './calls';
-import type { Mode, SituationInputs } from './situation-inputs';
+import type { Mode } from './manual-counts';
+import type { SituationInputs } from './situation-inputs';
 
 /** 136 tiles, less the player's 13 and the dora indicator. */
 const INITIAL_UNSEEN_TILE_COUNT = 122;

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calculateWinSteps, type WinStep } from '@/domain/odds/win-steps';
-import { MODES } from '@/domain/situation/situation-inputs';
+import { MODES } from '@/domain/situation/manual-counts';
 import { getModeTileCount, hasTileCountConflict } from '@/domain/situation/tile-counts';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getOpponentState, type OpponentPosition } from '@/domain/situation/opponents';
-import { isOpponentDealer } from '@/domain/situation/seats';
+import type { OpponentPosition } from '@/domain/rules/seats';
+import { isOpponentDealer } from '@/domain/rules/seats';
+import { getOpponentState } from '@/domain/situation/opponents';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { COEFFICIENT_NAMES } from '@/domain/odds/coefficients';
-import { getOpponentState, OPPONENT_STATES, type OpponentPosition } from '@/domain/situation/opponents';
-import { isOpponentDealer, SEAT_BY_DEALER_POSITION } from '@/domain/situation/seats';
+import type { OpponentPosition } from '@/domain/rules/seats';
+import { isOpponentDealer, SEAT_BY_DEALER_POSITION } from '@/domain/rules/seats';
+import { getOpponentState, OPPONENT_STATES } from '@/domain/situation/opponents';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { range } from 'remeda';
 
+import { OPPONENT_POSITIONS, isDealerSeat } from '@/domain/rules/seats';
 import { INPUT_RANGES } from '@/domain/situation/input-ranges';
-import { OPPONENT_POSITIONS } from '@/domain/situation/opponents';
-import { isDealerSeat } from '@/domain/situation/seats';
-import { DEFAULT_INPUTS, MODES } from '@/domain/situation/situation-inputs';
+import { MODES } from '@/domain/situation/manual-counts';
+import { DEFAULT_INPUTS } from '@/domain/situation/situation-inputs';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';
 import { SegmentedControl } from '@/ui/controls/segmented-control';

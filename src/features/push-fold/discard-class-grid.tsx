@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DISCARD_CLASSES } from '@/domain/situation/push-fold-inputs';
+import { DISCARD_CLASSES } from '@/domain/situation/hand-assumptions';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';

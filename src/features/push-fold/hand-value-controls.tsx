@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { calculateHandPoints } from '@/domain/push-fold/hand-points';
+import { isDealerSeat } from '@/domain/rules/seats';
 import { INPUT_RANGES } from '@/domain/situation/input-ranges';
 import { applyHandStatus, FU_VALUES, HAND_STATUSES } from '@/domain/situation/push-fold-inputs';
-import { isDealerSeat } from '@/domain/situation/seats';
 import { formatInteger } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { LabelWithCaption } from '@/ui/content/label-with-caption';

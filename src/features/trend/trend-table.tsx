@@ -4,7 +4,7 @@ import { zip } from 'remeda';
 
 import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
 import type { TrendRow } from '@/domain/odds/calculate-trend';
-import type { Mode } from '@/domain/situation/situation-inputs';
+import type { Mode } from '@/domain/situation/manual-counts';
 import { formatPercent } from '@/i18n/format';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';

@@ -6,8 +6,8 @@ import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 import { clamp, range, sum, sumBy, times } from 'remeda';
 
 import type { CoefficientName, Coefficients } from '@/domain/odds/coefficients';
+import { type Seat, WINDS } from '@/domain/rules/seats';
 import type { CallKind } from '@/domain/situation/calls';
-import { type Seat, SEATS } from '@/domain/situation/seats';
 import type { SituationInputs } from '@/domain/situation/situation-inputs';
 
 import { sampleEvent, shuffleTiles } from '../random';
@@ -39,7 +39,7 @@ function countCalls({ calls }: SituationInputs, kinds: CallKind[]): number {
 function countOwnDraws(inputs: SituationInputs): number {
   const wallIndexes = range(0, LIVE_WALL_SIZE - countCalls(inputs, ['ownKan', 'opponentKan']));
   const countSeatTiles = (seat: Seat) =>
-    wallIndexes.filter((index) => SEATS[index % SEATS.length] === seat).length;
+    wallIndexes.filter((index) => WINDS[index % WINDS.length] === seat).length;
   const shift = countCalls(inputs, ['extraTurn', 'ownKan']) - countCalls(inputs, ['skippedTurn']);
   return clamp(countSeatTiles(inputs.seat) - inputs.discardCount + shift, {
     min: 0,
@@ -56,7 +56,7 @@ function listUnseenTileIds(inputs: SituationInputs): number[] {
   const visibleCount =
     STARTING_HAND_SIZE +
     DORA_INDICATOR_COUNT +
-    SEATS.length * inputs.discardCount +
+    WINDS.length * inputs.discardCount +
     TILES_PER_KAN * countCalls(inputs, ['ownKan', 'opponentKan']);
   return tileIds.slice(0, inputs.unseenOverride ?? tileIds.length - visibleCount);
 }

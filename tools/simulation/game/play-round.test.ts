@@ -1,7 +1,7 @@
 import Majiang from '@kobalab/majiang-core';
 import { range, sum, times } from 'remeda';
 
-import { SEATS } from '@/domain/situation/seats';
+import { WINDS } from '@/domain/rules/seats';
 import { TILE_KINDS } from '@/domain/tiles/tile';
 
 import { playRound } from './play-round';
@@ -88,14 +88,14 @@ function hasOpenYaku({ winner, winType, tile }) {
   const tiles = [...listOwnTiles(winner), ...(winType === 'ron' ? [tile] : [])].map(
     (index) => TILE_KINDS[index],
   );
-  const yakuhaiKinds = ['1z', `${SEATS.indexOf(winner.seat) + 1}z`, '5z', '6z', '7z'];
+  const yakuhaiKinds = ['1z', `${WINDS.indexOf(winner.seat) + 1}z`, '5z', '6z', '7z'];
   const hasYakuhai = yakuhaiKinds.some((kind) => tiles.filter((name) => name === kind).length === 3);
   return hasYakuhai || tiles.every((name) => /[2-8][mps]/.test(name));
 }
 
 /** The turns of each riichi player, starting with the declaration. */
 function listRiichiTurns({ turns }) {
-  return SEATS.map((seat) =>
+  return WINDS.map((seat) =>
     turns.filter((turn) => turn.player.seat === seat && turn.status === 'riichi'),
   ).filter((riichiTurns) => riichiTurns.length > 0);
 }

@@ -1,5 +1,5 @@
+import { type Wind, WINDS } from '@/domain/rules/seats';
 import { findAcceptedTiles } from '@/domain/shanten/analyze-counts';
-import { type Seat, SEATS } from '@/domain/situation/seats';
 import { COPIES_PER_KIND } from '@/domain/tiles/tile';
 
 import { addCount, ALL_KINDS, getCount, isYakuhai, type TilePair } from '../tiles';
@@ -9,7 +9,7 @@ export type PlayerStatus = 'pushing' | 'riichi' | 'folded';
 
 /** Counts are indexed by tile. */
 export type Player = {
-  seat: Seat;
+  seat: Wind;
   yakuhaiTiles: number[];
   status: PlayerStatus;
   concealedCounts: number[];
@@ -26,13 +26,13 @@ export type Player = {
   acceptedTiles: number[];
 };
 
-export function createPlayer(seat: Seat, startingTiles: readonly number[]): Player {
+export function createPlayer(seat: Wind, startingTiles: readonly number[]): Player {
   const concealedCounts = ALL_KINDS.map(() => 0);
   for (const tile of startingTiles) addCount(concealedCounts, tile, 1);
   const { shanten, acceptedTileIndexes } = findAcceptedTiles(concealedCounts);
   return {
     seat,
-    yakuhaiTiles: ALL_KINDS.filter((tile) => isYakuhai(tile, SEATS.indexOf(seat))),
+    yakuhaiTiles: ALL_KINDS.filter((tile) => isYakuhai(tile, WINDS.indexOf(seat))),
     status: 'pushing',
     concealedCounts,
     meldCounts: ALL_KINDS.map(() => 0),

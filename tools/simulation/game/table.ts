@@ -1,14 +1,14 @@
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 import { fromKeys } from 'remeda';
 
-import { type Seat, SEATS } from '@/domain/situation/seats';
+import { type Wind, WINDS } from '@/domain/rules/seats';
 
 import { addMeld, type Call, createPlayer, type Player } from './player';
 import { shuffleTiles } from '../random';
 import { addCount, createTileSet, LIVE_WALL_SIZE, STARTING_HAND_SIZE } from '../tiles';
 
 export type Table = {
-  players: Record<Seat, Player>;
+  players: Record<Wind, Player>;
   /** Drawn from the end. */
   liveWall: number[];
   /** Its first tile is the dora indicator. */
@@ -20,12 +20,12 @@ export type Table = {
 /** A tile to discard, with the player's status and hand after it. */
 export type Discard = { tile: number } & Pick<Player, 'status' | 'shanten' | 'acceptedTiles'>;
 
-const NEXT_SEATS: Record<Seat, Seat> = { east: 'south', south: 'west', west: 'north', north: 'east' };
+const NEXT_SEATS: Record<Wind, Wind> = { east: 'south', south: 'west', west: 'north', north: 'east' };
 
 export function dealTable(generator: RandomGenerator): Table {
   const tiles = createTileSet();
   shuffleTiles(generator, tiles);
-  const players = fromKeys(SEATS, (seat) => createPlayer(seat, tiles.splice(0, STARTING_HAND_SIZE)));
+  const players = fromKeys(WINDS, (seat) => createPlayer(seat, tiles.splice(0, STARTING_HAND_SIZE)));
   const liveWall = tiles.splice(0, LIVE_WALL_SIZE);
   revealTiles(Object.values(players), tiles.slice(0, 1));
   return { players, liveWall, deadWall: tiles, discardPile: [] };
@@ -44,7 +44,7 @@ export function listRiichiOpponents(table: Table, player: Player): Player[] {
 
 /** The draws left for the player whose turn it is, if nobody calls. */
 export function countDrawsLeft(table: Table): number {
-  return Math.floor(table.liveWall.length / SEATS.length);
+  return Math.floor(table.liveWall.length / WINDS.length);
 }
 
 function revealTiles(viewers: readonly Player[], tiles: readonly number[]): void {

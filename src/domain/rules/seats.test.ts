@@ -1,9 +1,8 @@
-import { OPPONENT_POSITIONS } from './opponents';
-import { isDealerSeat, isOpponentDealer, SEATS } from './seats';
+import { OPPONENT_POSITIONS, isDealerSeat, isOpponentDealer, WINDS } from './seats';
 
 describe('isDealerSeat', () => {
   it('is true only for East', () => {
-    expect(SEATS.filter(isDealerSeat)).toEqual(['east']);
+    expect(WINDS.filter(isDealerSeat)).toEqual(['east']);
   });
 });
 
