@@ -1,0 +1,3 @@
+export const callOrPass = {
+  callOrPass: { title: 'Call or pass' },
+} as const;

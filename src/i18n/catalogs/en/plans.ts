@@ -1,0 +1,3 @@
+export const plans = {
+  plans: { best: 'Best' },
+} as const;

@@ -1,0 +1,3 @@
+export const round = {
+  round: { title: 'Round' },
+} as const;

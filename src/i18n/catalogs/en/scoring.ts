@@ -1,0 +1,3 @@
+export const scoring = {
+  scoring: { noYaku: 'No yaku' },
+} as const;

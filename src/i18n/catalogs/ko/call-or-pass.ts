@@ -1,0 +1,6 @@
+import type { callOrPass as source } from '../en/call-or-pass';
+import type { Translated } from '../translated';
+
+export const callOrPass: Translated<typeof source> = {
+  callOrPass: { title: '울기 판단' },
+};
