@@ -90,6 +90,8 @@ export const draftRecordSchema = type({
   ),
 });
 
+const rankPointSchema = type('-9999 <= number <= 9999');
+
 /** Settings are validated one by one, so that an invalid setting resets no other. */
 export const settingSchemas = {
   foldThreshold: createIntegerSchema(FOLD_THRESHOLD_RANGE),
@@ -98,6 +100,14 @@ export const settingSchemas = {
   ),
   language: type.enumerated(...LANGUAGE_SETTINGS),
   theme: type.enumerated(...THEME_SETTINGS),
+  gameRules: type({
+    length: "'east' | 'eastSouth'",
+    ending: "'online' | 'tournament'",
+    hasRedFives: 'boolean',
+    allowsOpenTanyao: 'boolean',
+    rankPoints: [rankPointSchema, rankPointSchema, rankPointSchema, rankPointSchema],
+    isScoreCounted: 'boolean',
+  }),
   haptics: type('boolean'),
   showTileLabels: type('boolean | null'),
 };

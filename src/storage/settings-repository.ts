@@ -19,7 +19,7 @@ function getValidProperty<Value>(container: unknown, key: string, schema: Schema
 
 /** The valid settings of `record`, with the default in place of each missing or invalid one. */
 function selectValidSettings(record: unknown): Settings {
-  const { foldThreshold, coefficient, language, theme, haptics, showTileLabels } = settingSchemas;
+  const { foldThreshold, coefficient, gameRules, language, theme, haptics, showTileLabels } = settingSchemas;
   return {
     foldThreshold: getValidProperty(record, 'foldThreshold', foldThreshold) ?? DEFAULT_SETTINGS.foldThreshold,
     coefficients: mapValues(DEFAULT_SETTINGS.coefficients, (defaultRow, state) => {
@@ -29,6 +29,7 @@ function selectValidSettings(record: unknown): Settings {
         (defaultValue, name) => getValidProperty(row, name, coefficient) ?? defaultValue,
       );
     }),
+    gameRules: getValidProperty(record, 'gameRules', gameRules) ?? DEFAULT_SETTINGS.gameRules,
     language: getValidProperty(record, 'language', language) ?? DEFAULT_SETTINGS.language,
     theme: getValidProperty(record, 'theme', theme) ?? DEFAULT_SETTINGS.theme,
     haptics: getValidProperty(record, 'haptics', haptics) ?? DEFAULT_SETTINGS.haptics,

@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableShallow } from 'mobx';
 
 import type { CoefficientName } from '@/domain/odds/coefficients';
-import type { Settings } from '@/domain/settings/settings';
+import type { ModelSettings, Settings } from '@/domain/settings/settings';
 import type { OpponentState } from '@/domain/situation/opponents';
 import type { SettingsRepository } from '@/storage/settings-repository';
 
@@ -17,6 +17,11 @@ export class SettingsStore {
   ) {
     this.values = repository.readSettings();
     makeAutoObservable(this, { values: observableShallow });
+  }
+
+  /** The argument for domain functions. Its identity changes only with a setting that results depend on. */
+  get modelSettings(): ModelSettings {
+    return { coefficients: this.values.coefficients, gameRules: this.values.gameRules };
   }
 
   /** Returns whether `changes` were stored; if not, the settings stay as they were. */
