@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { Image, View } from 'react-native';
+import { Image, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { getTileRank, getTileSuit, isRedFive, type Tile as TileValue } from '@/domain/tiles/tile';
 import { Text } from '@/ui/content/text';
@@ -22,6 +22,7 @@ const HONORS = [
 
 export const TILE_HEIGHT_RATIO = 1.4;
 const CORNER_RADIUS_RATIO = 0.16;
+const OUTLINE_WIDTH = 0.5;
 
 function getHonor(tile: TileValue): (typeof HONORS)[number] {
   const honor = HONORS[getTileRank(tile) - 1];
@@ -37,60 +38,87 @@ export function getTileName(t: TFunction, tile: TileValue): string {
   return isRedFive(tile) ? t('tiles.redFive', { name }) : name;
 }
 
-type TileProps = { tile: TileValue; width: number; height?: number; isDecorative?: boolean };
+type TileProps = {
+  tile: TileValue;
+  width: number;
+  height?: number;
+  /** Omits the corner label. */
+  isDecorative?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
-/** A tile picture, hidden from screen readers; its parent speaks `getTileName`. */
+/** A tile picture, hidden from screen readers; its parent is labelled with `getTileName`. */
 export const Tile = memo(function Tile({
   tile,
   width,
   height = width * TILE_HEIGHT_RATIO,
   isDecorative,
+  style,
 }: TileProps) {
   const styles = useStyles();
   const hasLabel = usePreferences().showTileLabels && !isDecorative;
-  const borderRadius = width * CORNER_RADIUS_RATIO;
+  const edgeHeight = Math.max(2, Math.round(width * 0.07));
+  const faceHeight = height - edgeHeight - OUTLINE_WIDTH;
+  const imageWidth = (width - 2 * OUTLINE_WIDTH) * (hasLabel ? 0.9 : 1);
+  const imageHeight = hasLabel ? Math.min(faceHeight * 0.94, width * 1.12) : faceHeight;
   const labelSize = Math.max(8, Math.round(width * 0.26));
   return (
-    <View aria-hidden style={[styles.tile, { width, height, borderRadius }]}>
-      <View style={[styles.face, { borderRadius, marginBottom: Math.max(2, Math.round(width * 0.07)) }]}>
-        <Image
-          source={TILE_IMAGES[tile]}
-          resizeMode="contain"
-          fadeDuration={0}
-          style={hasLabel ? styles.labeledImage : styles.image}
-        />
-        {hasLabel && (
-          // The label is part of the picture, so it scales with the tile and not with the text size.
-          <Text
-            allowFontScaling={false}
-            weight="bold"
-            color="tileText"
-            style={[styles.label, { fontSize: labelSize, lineHeight: labelSize + 2 }]}
-          >
-            {getTileSuit(tile) === 'z' ? getHonor(tile).cornerLabel : getTileRank(tile)}
-          </Text>
-        )}
-      </View>
+    <View
+      aria-hidden
+      style={[styles.tile, getTileShape(width, height), { borderBottomWidth: edgeHeight }, style]}
+    >
+      <Image
+        source={TILE_IMAGES[tile]}
+        resizeMode="contain"
+        fadeDuration={0}
+        style={{ width: imageWidth, height: imageHeight }}
+      />
+      {hasLabel && (
+        // The label is part of the picture, so it scales with the tile and not with the text size.
+        <Text
+          allowFontScaling={false}
+          weight="bold"
+          color="tileText"
+          style={[styles.label, { fontSize: labelSize, lineHeight: labelSize + 2 }]}
+        >
+          {getTileSuit(tile) === 'z' ? getHonor(tile).cornerLabel : getTileRank(tile)}
+        </Text>
+      )}
     </View>
   );
 });
 
 /** A face-down tile, as at both ends of a closed kan. */
 export function TileBack({ width }: { width: number }) {
-  const size = { width, height: width * TILE_HEIGHT_RATIO, borderRadius: width * CORNER_RADIUS_RATIO };
-  return <View style={[useStyles().tile, size]} />;
+  return <View style={[useStyles().back, getTileShape(width)]} />;
+}
+
+type TileSlotProps = {
+  width: number;
+  /** `next` marks where the next entered tile goes; `pending` stands for a tile on the result card. */
+  variant: 'next' | 'empty' | 'pending';
+};
+
+/** The space of a missing tile. */
+export const TileSlot = memo(function TileSlot({ width, variant }: TileSlotProps) {
+  return <View style={[useStyles()[variant], getTileShape(width)]} />;
+});
+
+function getTileShape(width: number, height = width * TILE_HEIGHT_RATIO): ViewStyle {
+  return { width, height, borderRadius: width * CORNER_RADIUS_RATIO };
 }
 
 const useStyles = createStylesHook((colors) => ({
-  tile: { backgroundColor: colors.tileEdge },
-  face: {
-    flex: 1,
+  tile: {
     justifyContent: 'flex-end',
-    borderWidth: 0.5,
+    borderWidth: OUTLINE_WIDTH,
     borderColor: colors.tileOutline,
+    borderBottomColor: colors.tileEdge,
     backgroundColor: colors.tileFace,
   },
-  image: { width: '100%', height: '100%' },
-  labeledImage: { width: '92%', height: '84%' },
   label: { position: 'absolute', top: 0, right: '7%' },
+  back: { backgroundColor: colors.tileEdge },
+  next: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.primary },
+  empty: { backgroundColor: colors.surfaceVariant },
+  pending: { backgroundColor: colors.resultTrack },
 }));

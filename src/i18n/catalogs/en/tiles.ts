@@ -2,6 +2,8 @@ export const tiles = {
   tiles: {
     suits: { m: '{{rank}} man', p: '{{rank}} pin', s: '{{rank}} sou' },
     redFive: 'Red {{name}}',
+    remove: 'Remove {{name}}',
+    keyboard: { backspace: 'Backspace', red: 'Red', redFive: 'Red five' },
     honors: {
       east: 'East',
       south: 'South',
