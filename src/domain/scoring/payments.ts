@@ -1,0 +1,79 @@
+import type { HandScore, Payment, ScoreLimit, WinType } from './hand-score';
+
+export type Winner = { isDealer: boolean; winType: WinType };
+export type Payments = Pick<HandScore, 'limit' | 'payments' | 'totalPoints'>;
+
+/** `yakumanCount` is 0 for a counted yakuman, which does not stack. */
+type HandValue = { han: number; fu: number; yakumanCount?: number };
+
+type Share = { payer: Payment['payer']; payerCount: number; multiplier: number };
+
+const MANGAN_BASE_POINTS = 2000;
+const YAKUMAN_BASE_POINTS = 8000;
+
+const LIMITS: { limit: ScoreLimit; minHan: number; basePoints: number }[] = [
+  { limit: 'yakuman', minHan: 13, basePoints: YAKUMAN_BASE_POINTS },
+  { limit: 'sanbaiman', minHan: 11, basePoints: 6000 },
+  { limit: 'baiman', minHan: 8, basePoints: 4000 },
+  { limit: 'haneman', minHan: 6, basePoints: 3000 },
+  { limit: 'mangan', minHan: 5, basePoints: MANGAN_BASE_POINTS },
+];
+
+const DEALER_WIN_SHARES: Record<WinType, Share[]> = {
+  ron: [{ payer: 'discarder', payerCount: 1, multiplier: 6 }],
+  tsumo: [{ payer: 'nonDealer', payerCount: 3, multiplier: 2 }],
+};
+
+const NON_DEALER_WIN_SHARES: Record<WinType, Share[]> = {
+  ron: [{ payer: 'discarder', payerCount: 1, multiplier: 4 }],
+  tsumo: [
+    { payer: 'nonDealer', payerCount: 2, multiplier: 1 },
+    { payer: 'dealer', payerCount: 1, multiplier: 2 },
+  ],
+};
+
+function getShares({ isDealer, winType }: Winner): Share[] {
+  return (isDealer ? DEALER_WIN_SHARES : NON_DEALER_WIN_SHARES)[winType];
+}
+
+function calculateSharePoints(basePoints: number, share: Share): number {
+  return Math.ceil((basePoints * share.multiplier) / 100) * 100;
+}
+
+function calculateTotalPoints(basePoints: number, winner: Winner): number {
+  return getShares(winner).reduce(
+    (total, share) => total + share.payerCount * calculateSharePoints(basePoints, share),
+    0,
+  );
+}
+
+/** The unit of all payments. 4 han 30 fu is not rounded up to mangan. */
+export function calculateBasePoints({ han, fu, yakumanCount = 0 }: HandValue): number {
+  if (yakumanCount > 0) return yakumanCount * YAKUMAN_BASE_POINTS;
+  const unlimitedPoints = fu * 2 ** (han + 2);
+  if (unlimitedPoints < MANGAN_BASE_POINTS) return unlimitedPoints;
+  return LIMITS.find(({ minHan }) => han >= minHan)?.basePoints ?? MANGAN_BASE_POINTS;
+}
+
+function findLimit(basePoints: number): ScoreLimit | null {
+  return LIMITS.find((entry) => basePoints >= entry.basePoints)?.limit ?? null;
+}
+
+/** Who pays what for a win, without honba and sticks. */
+export function calculatePayments(win: HandValue & Winner): Payments {
+  const basePoints = calculateBasePoints(win);
+  return {
+    limit: findLimit(basePoints),
+    payments: getShares(win).map((share) => ({
+      payer: share.payer,
+      points: calculateSharePoints(basePoints, share),
+    })),
+    totalPoints: calculateTotalPoints(basePoints, win),
+  };
+}
+
+/** The total of `score` with `bonusHan` more han. Bonus han add nothing to a yakuman or without a yaku. */
+export function calculatePointsWithBonus(score: HandScore, bonusHan: number, winner: Winner): number {
+  if (bonusHan === 0 || score.han === 0 || score.limit === 'yakuman') return score.totalPoints;
+  return calculateTotalPoints(calculateBasePoints({ han: score.han + bonusHan, fu: score.fu }), winner);
+}

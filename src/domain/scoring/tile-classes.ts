@@ -1,0 +1,34 @@
+import { WINDS, type Wind } from '../rules/seats';
+import { getTileIndex, RANKS_PER_SUIT } from '../tiles/tile';
+
+export const FIRST_HONOR_INDEX = getTileIndex('1z');
+export const WHITE_DRAGON_INDEX = getTileIndex('5z');
+export const GREEN_DRAGON_INDEX = getTileIndex('6z');
+export const RED_DRAGON_INDEX = getTileIndex('7z');
+
+export const DRAGON_INDEXES = [WHITE_DRAGON_INDEX, GREEN_DRAGON_INDEX, RED_DRAGON_INDEX];
+export const WIND_INDEXES = WINDS.map(getWindTileIndex);
+
+export function getWindTileIndex(wind: Wind): number {
+  return FIRST_HONOR_INDEX + WINDS.indexOf(wind);
+}
+
+/** 1–9 for a suit tile. */
+export function getRank(tileIndex: number): number {
+  return (tileIndex % RANKS_PER_SUIT) + 1;
+}
+
+export function isHonor(tileIndex: number): boolean {
+  return tileIndex >= FIRST_HONOR_INDEX;
+}
+
+/** A simple is a suit tile of rank 2–8. */
+export function isSimple(tileIndex: number): boolean {
+  const rank = getRank(tileIndex);
+  return tileIndex < FIRST_HONOR_INDEX && rank > 1 && rank < RANKS_PER_SUIT;
+}
+
+/** A terminal is a suit tile of rank 1 or 9. */
+export function isTerminal(tileIndex: number): boolean {
+  return !isHonor(tileIndex) && !isSimple(tileIndex);
+}
