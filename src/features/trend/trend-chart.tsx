@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
 import type { TrendRow } from '@/domain/odds/calculate-trend';
-import { LineChart } from '@/ui/chart/line-chart';
+import { type ChartLine, LineChart } from '@/ui/chart/line-chart';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { Row } from '@/ui/layout/stack';
@@ -20,11 +20,15 @@ type TrendChartProps = {
 export function TrendChart({ title, rows, highlightedRow, threshold }: TrendChartProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const points = rows.map((row) => ({
-    label: String(row.discardCount),
-    percent: getPrimaryProbability(row) * 100,
-    isHighlighted: row === highlightedRow,
-  }));
+  const lines: ChartLine[] = [
+    {
+      percents: rows.map((row) => getPrimaryProbability(row) * 100),
+      color: 'primary',
+      markedIndexes: highlightedRow && [rows.indexOf(highlightedRow)],
+    },
+  ];
+  if (threshold !== null)
+    lines.unshift({ percents: rows.map(() => threshold), color: 'danger', isReference: true });
   return (
     <Card style={styles.card}>
       <Row isSpread canWrap style={styles.legend}>
@@ -41,7 +45,11 @@ export function TrendChart({ title, rows, highlightedRow, threshold }: TrendChar
           </Row>
         )}
       </Row>
-      <LineChart summary={t('trend.chartSummary', { title })} points={points} thresholdPercent={threshold} />
+      <LineChart
+        summary={t('trend.chartSummary', { title })}
+        labels={rows.map((row) => String(row.discardCount))}
+        lines={lines}
+      />
     </Card>
   );
 }

@@ -1,29 +1,145 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LineChart as GiftedLineChart } from 'react-native-gifted-charts';
 
-import { buildLineChartProps, CHART_HEIGHT, type ChartData } from './line-chart-props';
-import { useColors } from '../theme/themed-styles';
+import {
+  calculatePointSpacing,
+  createPercentScale,
+  PLOT_HEIGHT,
+  PLOT_INSET,
+  selectLabelIndexes,
+  X_LABEL_WIDTH,
+} from './chart-layout';
+import { Text } from '../content/text';
+import { type ColorName, TEXT_SIZES } from '../theme/theme';
+import { createStylesHook, useColors } from '../theme/themed-styles';
 
-/** Screen readers get `summary` in place of the drawing. */
+export type ChartLine = {
+  /** One value from 0 to 100 for each label. */
+  percents: readonly number[];
+  color: ColorName;
+  /** Draws the line dashed and without points. */
+  isReference?: boolean;
+  /** Points that are drawn large in the danger color. */
+  markedIndexes?: readonly number[];
+};
+
+/** Later `lines` are drawn over earlier ones. */
+type ChartData = { labels: readonly string[]; lines: readonly ChartLine[] };
+
+const Y_LABEL_WIDTH = 34;
+const LABEL_HEIGHT = TEXT_SIZES.footnote.lineHeight;
+const POINT_RADIUS = 3.5;
+const MARKED_POINT_RADIUS = 6;
+
+/** Percentages over at least one label. Screen readers get `summary` instead of the drawing. */
 export function LineChart({ summary, ...chartData }: ChartData & { summary: string }) {
-  const colors = useColors();
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
   return (
     <View
       accessible
       accessibilityRole="image"
       accessibilityLabel={summary}
-      style={styles.container}
+      style={styles.chart}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View aria-hidden>
-        {width > 0 && <GiftedLineChart key={width} {...buildLineChartProps(chartData, width, colors)} />}
+      {width > 0 && <Plot key={width} {...chartData} plotWidth={width - Y_LABEL_WIDTH} />}
+    </View>
+  );
+}
+
+/** The library clips points on its own x axis, so it draws only the lines, over axes that are inset. */
+function Plot({ labels, lines, plotWidth }: ChartData & { plotWidth: number }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { tickPercents, getHeight } = createPercentScale(lines.flatMap((line) => line.percents));
+  const pointSpacing = calculatePointSpacing(plotWidth, labels.length);
+  const markedIndexes = lines.flatMap((line) => line.markedIndexes ?? []);
+
+  const dataSet = lines.map((line) => ({
+    color: colors[line.color],
+    thickness: line.isReference ? 1.5 : 2.5,
+    strokeDashArray: line.isReference ? [4, 4] : undefined,
+    hideDataPoints: line.isReference,
+    data: line.percents.map((percent, index) => {
+      const isMarked = line.markedIndexes?.includes(index);
+      return {
+        value: getHeight(percent),
+        dataPointColor: colors[isMarked ? 'danger' : line.color],
+        dataPointRadius: isMarked ? MARKED_POINT_RADIUS : POINT_RADIUS,
+      };
+    }),
+  }));
+
+  return (
+    <View aria-hidden style={styles.chart}>
+      {tickPercents.map((percent) => (
+        <View
+          key={percent}
+          style={[styles.tick, { top: PLOT_HEIGHT - getHeight(percent) - LABEL_HEIGHT / 2 }]}
+        >
+          <AxisLabel text={`${percent}%`} />
+          <View style={[styles.gridLine, { width: plotWidth }]} />
+        </View>
+      ))}
+      {selectLabelIndexes({ pointCount: labels.length, pointSpacing, markedIndexes }).map((index) => (
+        <View key={index} style={[styles.xLabel, { left: index * pointSpacing }]}>
+          <AxisLabel text={labels[index]} isMarked={markedIndexes.includes(index)} />
+        </View>
+      ))}
+      <View style={styles.lines}>
+        <GiftedLineChart
+          dataSet={dataSet}
+          width={plotWidth}
+          height={PLOT_HEIGHT}
+          maxValue={PLOT_HEIGHT}
+          spacing={pointSpacing}
+          initialSpacing={PLOT_INSET}
+          endSpacing={0}
+          disableScroll
+          hideAxesAndRules
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          yAxisExtraHeight={0}
+        />
       </View>
     </View>
   );
 }
 
-const AXIS_HEIGHT = 34;
+/** Has a fixed size; a table or list beside the chart shows the values at the user's text size. */
+function AxisLabel({ text, isMarked }: { text: string | undefined; isMarked?: boolean }) {
+  return (
+    <Text
+      allowFontScaling={false}
+      size="footnote"
+      weight={isMarked ? 'bold' : 'medium'}
+      color={isMarked ? 'danger' : 'textMuted'}
+    >
+      {text}
+    </Text>
+  );
+}
 
-const styles = StyleSheet.create({ container: { minHeight: CHART_HEIGHT + AXIS_HEIGHT } });
+const useStyles = createStylesHook((colors) => ({
+  chart: { height: PLOT_HEIGHT + LABEL_HEIGHT, overflow: 'hidden' },
+  tick: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  gridLine: { height: 1, backgroundColor: colors.border },
+  xLabel: {
+    position: 'absolute',
+    bottom: 0,
+    width: X_LABEL_WIDTH,
+    alignItems: 'center',
+    marginLeft: Y_LABEL_WIDTH + PLOT_INSET - X_LABEL_WIDTH / 2,
+  },
+  // The library places `maxValue` 1 point above its container.
+  lines: { position: 'absolute', top: 1, left: Y_LABEL_WIDTH, right: 0 },
+}));
