@@ -64,6 +64,7 @@ export const calculator = {
     titles: { left: 'Left opponent', across: 'Opponent across', right: 'Right opponent' },
     states: { folded: 'Folded', normal: 'Normal', suspected: 'Suspected tenpai', riichi: 'Riichi' },
     suspectedShort: 'Suspected',
+    dealerMark: 'E',
     chipHint: 'Switches to the next state',
     showDetails: 'Show details',
     markDealer: 'Mark as the dealer',

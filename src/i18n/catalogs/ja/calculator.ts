@@ -67,6 +67,7 @@ export const calculator: Translated<typeof source> = {
     titles: { left: '上家の状態', across: '対面の状態', right: '下家の状態' },
     states: { folded: 'オリ', normal: '通常', suspected: '聴牌気配', riichi: 'リーチ' },
     suspectedShort: '聴牌気配',
+    dealerMark: '親',
     chipHint: '次の状態に切り替えます',
     showDetails: '詳細を表示',
     markDealer: 'この人を親にする',

@@ -67,6 +67,7 @@ export const calculator: Translated<typeof source> = {
     titles: { left: '상가의 상태', across: '대면의 상태', right: '하가의 상태' },
     states: { folded: '베타오리', normal: '보통', suspected: '텐파이 의심', riichi: '리치' },
     suspectedShort: '텐파이 의심',
+    dealerMark: '친',
     chipHint: '다음 상태로 바꿉니다',
     showDetails: '자세히 보기',
     markDealer: '친으로 지정',

@@ -67,6 +67,7 @@ export const calculator: Translated<typeof source> = {
     titles: { left: '上家的状态', across: '对家的状态', right: '下家的状态' },
     states: { folded: '弃和', normal: '普通', suspected: '疑似听牌', riichi: '立直' },
     suspectedShort: '疑似听牌',
+    dealerMark: '庄',
     chipHint: '切换到下一个状态',
     showDetails: '显示详情',
     markDealer: '设为庄家',

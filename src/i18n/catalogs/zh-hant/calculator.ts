@@ -67,6 +67,7 @@ export const calculator: Translated<typeof source> = {
     titles: { left: '上家的狀態', across: '對家的狀態', right: '下家的狀態' },
     states: { folded: '棄和', normal: '普通', suspected: '疑似聽牌', riichi: '立直' },
     suspectedShort: '疑似聽牌',
+    dealerMark: '莊',
     chipHint: '切換到下一個狀態',
     showDetails: '顯示詳情',
     markDealer: '設為莊家',
