@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/ui/content/text';
@@ -8,7 +8,7 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { type ColorName, GAP, MIN_TOUCH_SIZE, RADII } from '@/ui/theme/theme';
 import { createStylesHook, useColors } from '@/ui/theme/themed-styles';
 
-type ResultPanelProps = { footer: ReactNode; style?: StyleProp<ViewStyle>; children: ReactNode };
+type ResultPanelProps = { footer?: ReactNode; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** The jade card that holds a screen's main result. */
 export function ResultPanel({ footer, style, children }: ResultPanelProps) {
@@ -52,40 +52,51 @@ function useFooterStyle() {
 }
 
 export function ResultStatRow({ children }: { children: ReactNode }) {
-  return (
-    <Row isSpread canWrap style={useStyles().statRow}>
-      {children}
-    </Row>
-  );
+  return <View style={useStyles().statRow}>{children}</View>;
 }
 
-type ResultStatProps = {
+type ResultStatLabelProps = {
   label: string;
-  value: string;
-  valueColor?: ColorName;
   /** The color of this value's segment in the bar. */
   legendColor?: ColorName;
-  align?: 'right';
 };
 
-export function ResultStat({ label, value, valueColor = 'resultText', legendColor, align }: ResultStatProps) {
+type ResultStatProps = ResultStatLabelProps & { value: string; valueColor?: ColorName; align?: 'right' };
+
+export const ResultStat = memo(function ResultStat({
+  value,
+  valueColor = 'resultText',
+  align,
+  ...labelProps
+}: ResultStatProps) {
   const styles = useStyles();
-  const colors = useColors();
-  const { isCompact } = useWindowLayout();
   return (
-    <View accessible accessibilityLabel={`${label}: ${value}`} style={align && styles.rightAligned}>
-      <Row gap={4}>
-        {legendColor && <View style={[styles.legend, { backgroundColor: colors[legendColor] }]} />}
-        <Text size={isCompact ? 'footnote' : 'caption'} weight="semibold" color="resultMuted">
-          {label}
-        </Text>
-      </Row>
-      <Text size={isCompact ? 'body' : 'subtitle'} weight="bold" color={valueColor}>
+    <View
+      accessible
+      accessibilityLabel={`${labelProps.label}: ${value}`}
+      style={align && styles.rightAligned}
+    >
+      <ResultStatLabel {...labelProps} />
+      <Text weight="bold" color={valueColor}>
         {value}
       </Text>
     </View>
   );
-}
+});
+
+export const ResultStatLabel = memo(function ResultStatLabel({ label, legendColor }: ResultStatLabelProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { isCompact } = useWindowLayout();
+  return (
+    <Row gap={4}>
+      {legendColor && <View style={[styles.legend, { backgroundColor: colors[legendColor] }]} />}
+      <Text size={isCompact ? 'footnote' : 'caption'} weight="semibold" color="resultMuted">
+        {label}
+      </Text>
+    </Row>
+  );
+});
 
 const useStyles = createStylesHook((colors) => ({
   panel: { overflow: 'hidden', borderRadius: RADII.resultCard, backgroundColor: colors.resultBackground },
@@ -109,7 +120,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   compactFooter: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14 },
   stackedFooter: { paddingVertical: 12 },
-  statRow: { columnGap: 6, rowGap: 2 },
+  statRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 4,
+    rowGap: 2,
+  },
   rightAligned: { alignItems: 'flex-end' },
   legend: { width: 7, height: 7, borderRadius: RADII.pill },
 }));

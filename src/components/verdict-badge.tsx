@@ -1,32 +1,29 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import type { PushFoldResult, Verdict } from '@/domain/push-fold/calculate-push-fold';
+import type { Verdict, VerdictKind } from '@/domain/advice/plan';
 import { formatPoints } from '@/i18n/format';
 import { Tag } from '@/ui/content/tag';
 
 /** Each value names both a color and a tone. */
 export const VERDICT_COLORS = {
   push: 'resultAccent',
+  keepTenpai: 'resultAccent',
   fold: 'resultDanger',
   marginal: 'resultMuted',
   safeDiscard: 'resultMuted',
   noThreat: 'resultMuted',
-} as const satisfies Record<Verdict, string>;
+  inRiichi: 'resultMuted',
+} as const satisfies Record<VerdictKind, string>;
 
-/** A push that cannot win is only worth the draw payment, and is named after that. */
-export function getVerdictKey({ verdict, winProbability }: PushFoldResult): Verdict | 'keepTenpai' {
-  return verdict === 'push' && winProbability === 0 ? 'keepTenpai' : verdict;
+/** "Push by 1,900", "Fold by 400", or the name of any other verdict. */
+export function formatVerdict(t: TFunction, { kind, marginPoints }: Verdict): string {
+  return kind === 'push' || kind === 'fold'
+    ? t(`verdictMargins.${kind}`, { points: formatPoints(marginPoints) })
+    : t(`verdicts.${kind}`);
 }
 
-/** The verdict's name, with the margin if one plan is clearly better. */
-export function formatVerdict(t: TFunction, result: PushFoldResult): string {
-  const name = t(`verdicts.${getVerdictKey(result)}`);
-  const hasMargin = result.verdict === 'push' || result.verdict === 'fold';
-  return hasMargin ? `${name} +${formatPoints(result.marginPoints)}` : name;
-}
-
-export function VerdictBadge({ result, isLarge }: { result: PushFoldResult; isLarge?: boolean }) {
+export function VerdictBadge({ verdict, isLarge }: { verdict: Verdict; isLarge?: boolean }) {
   const { t } = useTranslation();
-  return <Tag label={formatVerdict(t, result)} tone={VERDICT_COLORS[result.verdict]} isLarge={isLarge} />;
+  return <Tag label={formatVerdict(t, verdict)} tone={VERDICT_COLORS[verdict.kind]} isLarge={isLarge} />;
 }

@@ -19,7 +19,10 @@ export const ResultAnnouncer = observer(function ResultAnnouncer() {
 
   const { odds, pushFold, hasConflict } = results;
   const rate = `${t(`result.titles.${odds.mode}`, { required: calculator.fields.requiredTileCount })}: ${formatPercent(getPrimaryProbability(odds))}`;
-  const result = pushFold === null ? rate : `${rate}. ${formatVerdict(t, pushFold)}`;
+  const result =
+    pushFold === null
+      ? rate
+      : `${rate}. ${formatVerdict(t, { kind: pushFold.verdict, marginPoints: pushFold.marginPoints })}`;
   const message = hasConflict ? t('result.conflictTitle') : result;
 
   useDebouncedAnnouncement(isFocused && calculator.hasCalculated ? message : null);

@@ -32,12 +32,15 @@ export const ResultFooter = observer(function ResultFooter() {
   const Container = isStacked ? Column : Row;
   return (
     <ResultFooterButton
-      accessibilityLabel={`${t('pushFold.title')}: ${formatVerdict(t, result)}. ${rates}. ${pushInputs}`}
+      accessibilityLabel={`${t('pushFold.title')}: ${formatVerdict(t, { kind: result.verdict, marginPoints: result.marginPoints })}. ${rates}. ${pushInputs}`}
       onPress={() => router.navigate('/push-fold')}
     >
       <Container isFlexible>
         <Row>
-          <VerdictBadge result={result} isLarge={!isCompact} />
+          <VerdictBadge
+            verdict={{ kind: result.verdict, marginPoints: result.marginPoints }}
+            isLarge={!isCompact}
+          />
         </Row>
         <Column gap={0} isFlexible={!isStacked}>
           <Text size={isCompact ? 'caption' : 'label'} weight="semibold" color="resultText">

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ResultFooterButton, ResultPanel, ResultStat, ResultStatRow } from '@/components/result-panel';
-import { formatVerdict, getVerdictKey, VERDICT_COLORS } from '@/components/verdict-badge';
+import { formatVerdict, VERDICT_COLORS } from '@/components/verdict-badge';
 import { findZeroReason } from '@/domain/odds/find-zero-reason';
 import type { PushFoldResult } from '@/domain/push-fold/calculate-push-fold';
 import type { SituationInputs } from '@/domain/situation/situation-inputs';
@@ -38,7 +38,7 @@ export const VerdictCard = observer(function VerdictCard({ result }: { result: P
   const { calculator } = useStores();
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const footerMessage = formatFooterMessage(t, calculator.inputs, result);
-  useDebouncedAnnouncement(formatVerdict(t, result));
+  useDebouncedAnnouncement(formatVerdict(t, { kind: result.verdict, marginPoints: result.marginPoints }));
 
   const footer = (
     <ResultFooterButton
@@ -66,7 +66,7 @@ const SHORT_NAME_PATTERN = /^(\w{1,4}|.{1,2})$/;
 function VerdictHeadline({ result }: { result: PushFoldResult }) {
   const { t } = useTranslation();
   const { isCompact } = useWindowLayout();
-  const verdictKey = getVerdictKey(result);
+  const verdictKey = result.verdict === 'push' && result.winProbability === 0 ? 'keepTenpai' : result.verdict;
   const verdictName = t(`verdicts.${verdictKey}`);
   const [shortNameSize, longNameSize] = isCompact
     ? (['title', 'headline'] as const)

@@ -41,7 +41,10 @@ export function useSituationSummary(situation: SavedSituation, coefficients: Coe
     const subtitle = `${t(`modes.${inputs.mode}`)} · ${formatDate(createdAt, language)}`;
     const rate = formatPercent(getPrimaryProbability(calculateOdds(inputs, coefficients)));
     const rateLabel = t(`result.shortTitles.${inputs.mode}`, { required: inputs.requiredTileCount });
-    const verdictParts = pushFold === null ? [] : [formatVerdict(t, pushFold)];
+    const verdictParts =
+      pushFold === null
+        ? []
+        : [formatVerdict(t, { kind: pushFold.verdict, marginPoints: pushFold.marginPoints })];
     const spokenLabel = [name, `${rateLabel} ${rate}`, ...verdictParts, subtitle].join(', ');
     return { subtitle, rate, rateLabel, pushFold, areCountsEdited, spokenLabel };
   }, [name, inputs, createdAt, pushFold, areCountsEdited, coefficients, language, t]);
@@ -60,7 +63,11 @@ export function SituationSummary({ situation, summary }: { situation: SavedSitua
             <Text size="caption" color="textMuted">
               {summary.subtitle}
             </Text>
-            {summary.pushFold && <VerdictBadge result={summary.pushFold} />}
+            {summary.pushFold && (
+              <VerdictBadge
+                verdict={{ kind: summary.pushFold.verdict, marginPoints: summary.pushFold.marginPoints }}
+              />
+            )}
             {summary.areCountsEdited && <Tag label={t('hand.countsEdited')} tone="warning" />}
           </Row>
         </Column>

@@ -6,7 +6,9 @@ export const pushFold = {
     noThreat: 'No threat yet',
     fold: 'Fold',
     marginal: 'Close call',
+    inRiichi: 'In riichi',
   },
+  verdictMargins: { push: 'Push by {{points}}', fold: 'Fold by {{points}}' },
   handStatuses: { riichi: 'Riichi', dama: 'Dama', open: 'Open' },
   discardClasses: {
     safe: 'Safe',

@@ -9,7 +9,9 @@ export const pushFold: Translated<typeof source> = {
     noThreat: '脅威なし',
     fold: 'オリ',
     marginal: '微妙',
+    inRiichi: 'リーチ中',
   },
+  verdictMargins: { push: '押しが{{points}}点得', fold: 'オリが{{points}}点得' },
   handStatuses: { riichi: 'リーチ', dama: 'ダマ', open: '副露' },
   discardClasses: {
     safe: '現物',

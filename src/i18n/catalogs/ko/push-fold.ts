@@ -9,7 +9,9 @@ export const pushFold: Translated<typeof source> = {
     noThreat: '위협 없음',
     fold: '베타오리',
     marginal: '박빙',
+    inRiichi: '리치 중',
   },
+  verdictMargins: { push: '밀기 {{points}} 유리', fold: '오리 {{points}} 유리' },
   handStatuses: { riichi: '리치', dama: '다마', open: '후로' },
   discardClasses: {
     safe: '현물',

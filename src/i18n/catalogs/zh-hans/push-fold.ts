@@ -9,7 +9,9 @@ export const pushFold: Translated<typeof source> = {
     noThreat: '暂无威胁',
     fold: '弃和',
     marginal: '相差不大',
+    inRiichi: '已立直',
   },
+  verdictMargins: { push: '进攻多{{points}}点', fold: '弃和多{{points}}点' },
   handStatuses: { riichi: '立直', dama: '默听', open: '副露' },
   discardClasses: {
     safe: '现物',

@@ -9,7 +9,9 @@ export const pushFold: Translated<typeof source> = {
     noThreat: '暫無威脅',
     fold: '棄和',
     marginal: '相差不大',
+    inRiichi: '已立直',
   },
+  verdictMargins: { push: '進攻多{{points}}點', fold: '棄和多{{points}}點' },
   handStatuses: { riichi: '立直', dama: '默聽', open: '副露' },
   discardClasses: {
     safe: '現物',
