@@ -47,14 +47,14 @@ const COMPLETE_NUMBER_SUITS = listCompleteSuits({ kindCount: 9, hasSequences: tr
 const COMPLETE_HONOR_SUITS = listCompleteSuits({ kindCount: 7, hasSequences: false });
 const UNREACHABLE = 99;
 
-/** The fewest tiles that `heldCounts` lacks of any of `targets` that needs no fifth copy. */
-function findMinDistance(targets, heldCounts, meldCounts) {
+/** The fewest tiles that `heldCounts` lacks of any of `completeHands` that needs no fifth copy. */
+function findMinDistance(completeHands, heldCounts, meldCounts) {
   let minDistance = UNREACHABLE;
-  for (const target of targets) {
+  for (const completeHand of completeHands) {
     let distance = 0;
-    for (let index = 0; index < target.length && distance < minDistance; index += 1) {
-      if (target[index] + meldCounts[index] > 4) distance += UNREACHABLE;
-      if (target[index] > heldCounts[index]) distance += target[index] - heldCounts[index];
+    for (let index = 0; index < completeHand.length && distance < minDistance; index += 1) {
+      if (completeHand[index] + meldCounts[index] > 4) distance += UNREACHABLE;
+      if (completeHand[index] > heldCounts[index]) distance += completeHand[index] - heldCounts[index];
     }
     if (distance < minDistance) minDistance = distance;
   }
@@ -133,7 +133,7 @@ function countWidestWait(counts, meldCounts, liveCounts) {
   return Math.max(...waits.map((wait) => sumBy(wait, (index) => liveCounts[index])));
 }
 
-export function analyzeHandSlowly({ concealedTiles, melds, discardedTiles, seenTiles }) {
+export function analyzeHandExhaustively({ concealedTiles, melds, discardedTiles, seenTiles }) {
   const meldTiles = melds.flatMap((meld) => meld.tiles);
   const concealedCounts = countTiles(concealedTiles);
   const meldCounts = countTiles(meldTiles);

@@ -1,4 +1,4 @@
-import type { Target, TargetPart, TargetProduct } from './target';
+import type { CompleteHand, HandPart, HandProduct } from './complete-hand';
 import { TILE_KINDS } from '../tiles/tile';
 
 /** A discard that keeps the best shanten, and the draws that then lower it, in `tileIndex` order. */
@@ -28,29 +28,29 @@ function appendNewTiles(list: number[], tiles: number[]): void {
   }
 }
 
-/** The kinds that are missing from, and those that are unused by, any target of `part`. */
-function mergeTargets(part: TargetPart): Target {
-  const union: Target = { missingTiles: [], unusedTiles: [] };
-  for (const target of part) {
-    appendNewTiles(union.missingTiles, target.missingTiles);
-    appendNewTiles(union.unusedTiles, target.unusedTiles);
+/** The kinds that are missing from, and those that are unused by, any complete hand of `part`. */
+function mergeHands(part: HandPart): CompleteHand {
+  const union: CompleteHand = { missingTiles: [], unusedTiles: [] };
+  for (const completeHand of part) {
+    appendNewTiles(union.missingTiles, completeHand.missingTiles);
+    appendNewTiles(union.unusedTiles, completeHand.unusedTiles);
   }
   return union;
 }
 
-/** The draws that lower the shanten of a 3n + 1 hand whose nearest targets are `products`. */
-export function listAcceptedTiles(products: TargetProduct[]): number[] {
+/** The draws that lower the shanten of a 3n + 1 hand whose nearest complete hands are `products`. */
+export function listAcceptedTiles(products: HandProduct[]): number[] {
   const acceptedTiles = EMPTY_TILE_SET.slice();
   for (const part of new Set(products.flat())) {
-    for (const target of part) addTiles(acceptedTiles, target.missingTiles);
+    for (const completeHand of part) addTiles(acceptedTiles, completeHand.missingTiles);
   }
   return listTiles(acceptedTiles);
 }
 
-/** The best discards of a 3n + 2 hand whose nearest targets are `products`, in `tileIndex` order. */
-export function listDiscards(products: TargetProduct[]): Discard[] {
+/** The best discards of a 3n + 2 hand whose nearest complete hands are `products`, in `tileIndex` order. */
+export function listDiscards(products: HandProduct[]): Discard[] {
   const acceptedTilesByDiscard = new Array<TileSet | null>(TILE_KINDS.length).fill(null);
-  const unionsByPart = new Map<TargetPart, Target>();
+  const unionsByPart = new Map<HandPart, CompleteHand>();
 
   function acceptTiles(unusedTiles: number[], missingTiles: number[]): void {
     for (let index = 0; index < unusedTiles.length; index += 1) {
@@ -58,10 +58,10 @@ export function listDiscards(products: TargetProduct[]): Discard[] {
     }
   }
 
-  /** Within a part, a discard and a draw must belong to the same target. Products share their parts. */
-  function visitPart(part: TargetPart): Target {
-    for (const target of part) acceptTiles(target.unusedTiles, target.missingTiles);
-    const union = mergeTargets(part);
+  /** Within a part, a discard and a draw must belong to the same complete hand. Products share their parts. */
+  function visitPart(part: HandPart): CompleteHand {
+    for (const completeHand of part) acceptTiles(completeHand.unusedTiles, completeHand.missingTiles);
+    const union = mergeHands(part);
     unionsByPart.set(part, union);
     return union;
   }

@@ -3,15 +3,15 @@
  * for callers that analyze millions of hands. The counts are neither validated nor modified.
  */
 import { type Discard, listAcceptedTiles, listDiscards } from './accepted-tiles';
-import { findNearestTargets } from './nearest-targets';
-import type { TileCounts } from './target';
+import { findNearestHands } from './nearest-hands';
+import type { TileCounts } from './complete-hand';
 import { countCopies } from '../tiles/tile';
 
 const NO_MELDS: TileCounts = countCopies();
 
 /** The shanten of 3n + 1 or 3n + 2 concealed tiles: 0 at tenpai and −1 for a complete hand. */
 export function calculateShanten(concealedCounts: TileCounts, meldCounts = NO_MELDS): number {
-  return findNearestTargets(concealedCounts, meldCounts).distance - 1;
+  return findNearestHands(concealedCounts, meldCounts).distance - 1;
 }
 
 /** The draws that lower the shanten of 3n + 1 concealed tiles. At tenpai these are the winning tiles. */
@@ -19,7 +19,7 @@ export function findAcceptedTiles(
   concealedCounts: TileCounts,
   meldCounts = NO_MELDS,
 ): { shanten: number; acceptedTileIndexes: number[] } {
-  const { distance, listProducts } = findNearestTargets(concealedCounts, meldCounts);
+  const { distance, listProducts } = findNearestHands(concealedCounts, meldCounts);
   return { shanten: distance - 1, acceptedTileIndexes: listAcceptedTiles(listProducts()) };
 }
 
@@ -28,6 +28,6 @@ export function findBestDiscards(
   concealedCounts: TileCounts,
   meldCounts = NO_MELDS,
 ): { shanten: number; discards: Discard[] } {
-  const { distance, listProducts } = findNearestTargets(concealedCounts, meldCounts);
+  const { distance, listProducts } = findNearestHands(concealedCounts, meldCounts);
   return { shanten: distance - 1, discards: listDiscards(listProducts()) };
 }

@@ -1,5 +1,5 @@
 import { createHand } from '@test/support/hand-notation';
-import { analyzeHandSlowly } from '@test/support/hand-reference';
+import { analyzeHandExhaustively } from '@test/support/hand-reference';
 
 import { analyzeHand } from './analyze-hand';
 import { generateHands, HAND_FAMILIES } from '../../../tools/benchmark/hand/generate-hands';
@@ -15,11 +15,11 @@ describe.each(HAND_FAMILIES)('seeded hands of the %s family', (family) => {
   const waitingHands = fullHands.map((hand) => removeHandEntry(hand, 'concealedTiles', 0));
 
   it.each(fullHands.map(addNotation))('has the discards of the reference for %s', (_text, hand) => {
-    expect(analyzeHand(hand)).toEqual(analyzeHandSlowly(hand));
+    expect(analyzeHand(hand)).toEqual(analyzeHandExhaustively(hand));
   });
 
   it.each(waitingHands.map(addNotation))('has the accepted tiles of the reference for %s', (_text, hand) => {
-    expect(analyzeHand(hand)).toEqual(analyzeHandSlowly(hand));
+    expect(analyzeHand(hand)).toEqual(analyzeHandExhaustively(hand));
   });
 });
 
@@ -36,5 +36,5 @@ it.each([
 ])('agrees with the reference on %s', (_behavior, text) => {
   const hand = createHand(text);
 
-  expect(analyzeHand(hand)).toEqual(analyzeHandSlowly(hand));
+  expect(analyzeHand(hand)).toEqual(analyzeHandExhaustively(hand));
 });

@@ -45,7 +45,7 @@ describe('hand sizes', () => {
     [0, ''],
     [12, '123456789m123p'],
     [16, '123456789m1234567p'],
-  ])('refuses %i tiles', (tileCount, text) => {
+  ])('rejects %i tiles', (tileCount, text) => {
     const hand = { ...EMPTY_HAND, concealedTiles: listTiles(text) };
 
     expect(() => analyzeHand(hand)).toThrow(
@@ -78,6 +78,12 @@ describe('live counts', () => {
     ['seen tiles, a red five as a five', '34m123456p789s11z', { seen: '205m' }, { '2m': 3, '5m': 2 }],
   ])('subtracts %s', (_area, text, visibleTiles, expected) => {
     expect(getLiveCounts(analyzeText(text, visibleTiles))).toEqual(expected);
+  });
+
+  it('subtracts otherVisibleTiles', () => {
+    const analysis = analyzeHand(createHand('23m123456p789s11z'), { otherVisibleTiles: listTiles('144m') });
+
+    expect(getLiveCounts(analysis)).toEqual({ '1m': 3, '4m': 2 });
   });
 
   it('keeps tenpai when every winning tile is visible', () => {

@@ -1,8 +1,8 @@
 import { type Discard, listAcceptedTiles, listDiscards } from './accepted-tiles';
 import { findAcceptedTiles } from './analyze-counts';
-import { calculateFinalWait, discardFromTargets } from './final-wait';
-import { findNearestTargets } from './nearest-targets';
-import { expandProduct, type Target, type TileCounts } from './target';
+import { calculateFinalWait, discardFromHands } from './final-wait';
+import { findNearestHands } from './nearest-hands';
+import { expandProduct, type CompleteHand, type TileCounts } from './complete-hand';
 import {
   countHandTiles,
   countVisibleCopies,
@@ -10,7 +10,7 @@ import {
   MAX_HAND_TILE_COUNT,
   TILES_PER_SET,
 } from '../tiles/hand';
-import { COPIES_PER_KIND, countCopies, getTileIndex } from '../tiles/tile';
+import { COPIES_PER_KIND, countCopies, getTileIndex, type Tile } from '../tiles/tile';
 
 /** `liveCount` is the copies that the player cannot see. It is 0 if all the others are discarded or seen. */
 type AcceptedTile = { tileIndex: number; liveCount: number };
@@ -50,11 +50,21 @@ function listCompleteHandDiscards(concealedCounts: TileCounts, meldCounts: TileC
   });
 }
 
+type AnalysisOptions = {
+  /** Visible tiles outside the areas of `hand`, such as opponents' discards and dora indicators. */
+  otherVisibleTiles?: readonly Tile[];
+  /** Leaves every `finalWaitTileCount` `null`. */
+  skipFinalWaits?: boolean;
+};
+
 /**
  * The accepted tiles of a 3n + 1 hand, or each discard that leaves a 3n + 2 hand with its best shanten.
- * `skipFinalWaits` leaves every `finalWaitTileCount` `null`. Throws a `RangeError` for any other size.
+ * Throws a `RangeError` for any other size.
  */
-export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAnalysis {
+export function analyzeHand(
+  hand: Hand,
+  { otherVisibleTiles = [], skipFinalWaits = false }: AnalysisOptions = {},
+): HandAnalysis {
   const tileCount = countHandTiles(hand);
   if (!canAnalyzeHand(hand)) {
     throw new RangeError(
@@ -64,15 +74,16 @@ export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAn
 
   const concealedCounts = countCopies(hand.concealedTiles);
   const meldCounts = countCopies(...hand.melds.map((meld) => meld.tiles));
-  const { distance, listProducts } = findNearestTargets(concealedCounts, meldCounts);
+  const { distance, listProducts } = findNearestHands(concealedCounts, meldCounts);
   const shanten = distance - 1;
   const isComplete = distance === 0;
   const products = listProducts();
-  const oneShantenTargets = shanten === 1 && !skipFinalWaits ? products.flatMap(expandProduct) : null;
+  const oneShantenHands = shanten === 1 && !skipFinalWaits ? products.flatMap(expandProduct) : null;
   // A discard stays visible, so the live counts are the same for every option.
-  const liveCounts = countVisibleCopies(hand).map((visibleCount) => COPIES_PER_KIND - visibleCount);
+  const visibleCounts = countVisibleCopies({ ...hand, seenTiles: hand.seenTiles.concat(otherVisibleTiles) });
+  const liveCounts = visibleCounts.map((visibleCount) => COPIES_PER_KIND - visibleCount);
 
-  function createAcceptance(tileIndexes: number[], targets: Target[] | null): Acceptance {
+  function createAcceptance(tileIndexes: number[], completeHands: CompleteHand[] | null): Acceptance {
     const acceptedTiles = tileIndexes.map((tileIndex) => ({
       tileIndex,
       liveCount: liveCounts[tileIndex] ?? 0,
@@ -84,7 +95,7 @@ export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAn
       isFuriten:
         isComplete ||
         (shanten === 0 && hand.discardedTiles.some((tile) => tileIndexes.includes(getTileIndex(tile)))),
-      finalWaitTileCount: targets && calculateFinalWait(targets, tileIndexes, liveCounts),
+      finalWaitTileCount: completeHands && calculateFinalWait(completeHands, tileIndexes, liveCounts),
     };
   }
 
@@ -92,15 +103,15 @@ export function analyzeHand(hand: Hand, { skipFinalWaits = false } = {}): HandAn
     return {
       kind: 'acceptance',
       shanten,
-      ...createAcceptance(listAcceptedTiles(products), oneShantenTargets),
+      ...createAcceptance(listAcceptedTiles(products), oneShantenHands),
     };
   }
   const discards = isComplete
     ? listCompleteHandDiscards(concealedCounts, meldCounts)
     : listDiscards(products);
   const discardOptions = discards.map(({ tileIndex, acceptedTileIndexes }) => {
-    const targets = oneShantenTargets && discardFromTargets(oneShantenTargets, tileIndex);
-    return { tileIndex, ...createAcceptance(acceptedTileIndexes, targets) };
+    const completeHands = oneShantenHands && discardFromHands(oneShantenHands, tileIndex);
+    return { tileIndex, ...createAcceptance(acceptedTileIndexes, completeHands) };
   });
   if (isComplete) return { kind: 'complete', shanten: -1, discardOptions };
   return { kind: 'discard', shanten, discardOptions };

@@ -1,14 +1,14 @@
 import { sumBy } from 'remeda';
 
-import type { Target, TileCounts } from './target';
+import type { CompleteHand, TileCounts } from './complete-hand';
 
-/** The targets that remain nearest after discarding `discardTile`. */
-export function discardFromTargets(targets: Target[], discardTile: number): Target[] {
-  return targets
-    .filter(({ unusedTiles }) => unusedTiles.includes(discardTile))
+/** The complete hands that remain nearest after discarding `discardTileIndex`. */
+export function discardFromHands(completeHands: CompleteHand[], discardTileIndex: number): CompleteHand[] {
+  return completeHands
+    .filter(({ unusedTiles }) => unusedTiles.includes(discardTileIndex))
     .map(({ missingTiles, unusedTiles }) => ({
       missingTiles,
-      unusedTiles: [getOtherTile(unusedTiles, discardTile)],
+      unusedTiles: [getOtherTile(unusedTiles, discardTileIndex)],
     }));
 }
 
@@ -17,18 +17,22 @@ function getOtherTile(tiles: number[], tileIndex: number): number {
   return tiles[tiles[0] === tileIndex ? 1 : 0] ?? tileIndex;
 }
 
-/** The live winning tiles after drawing `drawnTile` and making the discard that leaves the most. */
-function countWidestWait(targets: Target[], drawnTile: number, liveCounts: TileCounts): number {
+/** The live winning tiles after drawing `drawnTileIndex` and making the discard that leaves the most. */
+function countWidestWait(
+  completeHands: CompleteHand[],
+  drawnTileIndex: number,
+  liveCounts: TileCounts,
+): number {
   const waitsByDiscard = new Map<number | undefined, Set<number>>();
-  for (const { missingTiles, unusedTiles } of targets) {
-    if (!missingTiles.includes(drawnTile)) continue;
+  for (const { missingTiles, unusedTiles } of completeHands) {
+    if (!missingTiles.includes(drawnTileIndex)) continue;
     const wait = waitsByDiscard.get(unusedTiles[0]) ?? new Set();
-    waitsByDiscard.set(unusedTiles[0], wait.add(getOtherTile(missingTiles, drawnTile)));
+    waitsByDiscard.set(unusedTiles[0], wait.add(getOtherTile(missingTiles, drawnTileIndex)));
   }
 
   let maxTileCount = 0;
   for (const wait of waitsByDiscard.values()) {
-    let tileCount = wait.has(drawnTile) ? -1 : 0;
+    let tileCount = wait.has(drawnTileIndex) ? -1 : 0;
     for (const tileIndex of wait) tileCount += liveCounts[tileIndex] ?? 0;
     maxTileCount = Math.max(maxTileCount, tileCount);
   }
@@ -37,11 +41,11 @@ function countWidestWait(targets: Target[], drawnTile: number, liveCounts: TileC
 
 /**
  * The mean, weighted by live copies, of the widest wait after each of `acceptedTiles`; 0 if none is live.
- * `targets` are the nearest of a one-shanten hand of 3n + 1 tiles. Each lacks two tiles, a draw and its
- * winning tile in either order, and leaves one unused: the discard that reaches tenpai.
+ * `completeHands` are the nearest of a one-shanten hand of 3n + 1 tiles. Each lacks two tiles, a draw and
+ * its winning tile in either order, and leaves one unused: the discard that reaches tenpai.
  */
 export function calculateFinalWait(
-  targets: Target[],
+  completeHands: CompleteHand[],
   acceptedTiles: number[],
   liveCounts: TileCounts,
 ): number {
@@ -50,7 +54,7 @@ export function calculateFinalWait(
   if (liveTiles.length === 0) return 0;
   const weightedSum = sumBy(
     liveTiles,
-    (tileIndex) => getLiveCount(tileIndex) * countWidestWait(targets, tileIndex, liveCounts),
+    (tileIndex) => getLiveCount(tileIndex) * countWidestWait(completeHands, tileIndex, liveCounts),
   );
   return weightedSum / sumBy(liveTiles, getLiveCount);
 }

@@ -1,30 +1,35 @@
 import { type Block, type SuitBlocks, TILES_PER_PAIR } from './blocks';
-import { createTarget, type Target, type TileCounts } from './target';
+import { createCompleteHand, type CompleteHand, type TileCounts } from './complete-hand';
 import { MAX_HAND_TILE_COUNT, TILES_PER_SET } from '../tiles/hand';
+import { COPIES_PER_KIND } from '../tiles/tile';
 
 const UNREACHABLE_DISTANCE = MAX_HAND_TILE_COUNT + 1;
 
-/** Finds the nearest targets within one suit, for any number of sets and pairs. */
+/** Finds the nearest complete hands within one suit, for any number of sets and pairs. */
 export class SuitSearch {
   /** The hand's copies minus those of the blocks placed so far; negative for missing tiles. */
   private readonly surplusCounts: number[];
+  /** The copies of each of the suit's kinds outside the hand and its melds. */
+  private readonly drawableCounts: number[];
   private readonly tileCount: number = 0;
   /** Results so far, indexed by `pairCount`, then `setCount`. */
   private readonly distances: [number[], number[]] = [[], []];
-  private readonly nearestTargets: [Target[][], Target[][]] = [[], []];
+  private readonly nearestHands: [CompleteHand[][], CompleteHand[][]] = [[], []];
 
-  private foundTargets: Target[] = [];
-  private stopsAtFirstTarget = false;
+  private foundHands: CompleteHand[] = [];
+  private stopsAtFirstHand = false;
 
-  /** `drawableCounts` are the copies of each kind outside the hand and its melds. */
   constructor(
     private readonly suit: SuitBlocks,
     concealedCounts: TileCounts,
-    private readonly drawableCounts: TileCounts,
+    meldCounts: TileCounts,
   ) {
     this.surplusCounts = concealedCounts.slice();
+    this.drawableCounts = concealedCounts.slice();
     for (let tileIndex = suit.startIndex; tileIndex < suit.endIndex; tileIndex += 1) {
-      this.tileCount += concealedCounts[tileIndex] ?? 0;
+      const heldCount = concealedCounts[tileIndex] ?? 0;
+      this.tileCount += heldCount;
+      this.drawableCounts[tileIndex] = COPIES_PER_KIND - heldCount - (meldCounts[tileIndex] ?? 0);
     }
   }
 
@@ -33,11 +38,11 @@ export class SuitSearch {
     return (this.distances[pairCount][setCount] ??= this.searchDistance(setCount, pairCount));
   }
 
-  /** Every target at the distance of `findDistance`. The list may contain duplicates. */
-  listNearestTargets(setCount: number, pairCount: 0 | 1): Target[] {
+  /** Every complete hand at the distance of `findDistance`. The list may contain duplicates. */
+  listNearestHands(setCount: number, pairCount: 0 | 1): CompleteHand[] {
     const distance = this.findDistance(setCount, pairCount);
-    const targetsBySetCount = this.nearestTargets[pairCount];
-    return (targetsBySetCount[setCount] ??= this.searchTargets('all', setCount, pairCount, distance));
+    const handsBySetCount = this.nearestHands[pairCount];
+    return (handsBySetCount[setCount] ??= this.searchHands('all', setCount, pairCount, distance));
   }
 
   /** Iterative deepening. One more block never lowers the distance, and raises it by at most its size. */
@@ -54,26 +59,23 @@ export class SuitSearch {
       distance = Math.max(distance, distanceWithoutPair);
       maxDistance = Math.min(maxDistance, distanceWithoutPair + TILES_PER_PAIR);
     }
-    while (
-      distance < maxDistance &&
-      this.searchTargets('first', setCount, pairCount, distance).length === 0
-    ) {
+    while (distance < maxDistance && this.searchHands('first', setCount, pairCount, distance).length === 0) {
       distance += 1;
     }
     return distance;
   }
 
-  private searchTargets(
+  private searchHands(
     extent: 'first' | 'all',
     setCount: number,
     pairCount: number,
     distance: number,
-  ): Target[] {
+  ): CompleteHand[] {
     const keptTileCount = TILES_PER_SET * setCount + TILES_PER_PAIR * pairCount - distance;
-    this.foundTargets = [];
-    this.stopsAtFirstTarget = extent === 'first';
+    this.foundHands = [];
+    this.stopsAtFirstHand = extent === 'first';
     this.placeBlocks(this.suit.startIndex, 0, setCount, pairCount, distance, this.tileCount - keptTileCount);
-    return this.foundTargets;
+    return this.foundHands;
   }
 
   /**
@@ -91,7 +93,7 @@ export class SuitSearch {
   ): void {
     const { suit, surplusCounts } = this;
     if (setCount + pairCount === 0) {
-      this.foundTargets.push(createTarget(surplusCounts, suit.startIndex, suit.endIndex));
+      this.foundHands.push(createCompleteHand(surplusCounts, suit.startIndex, suit.endIndex));
       return;
     }
 
@@ -120,7 +122,7 @@ export class SuitSearch {
         unusedBudget,
       );
       this.addToSurplus(block, block.copyCount);
-      if (this.stopsAtFirstTarget && this.foundTargets.length > 0) return;
+      if (this.stopsAtFirstHand && this.foundHands.length > 0) return;
     }
 
     if (tileIndex === suit.endIndex) return;

@@ -1,12 +1,12 @@
 import { range } from 'remeda';
 
 import { TILES_PER_PAIR } from './blocks';
-import type { NearestTargets, Target, TargetPart, TargetProduct, TileCounts } from './target';
+import type { NearestHands, CompleteHand, HandPart, HandProduct, TileCounts } from './complete-hand';
 
 const PAIR_COUNT = 7;
 
 /** Every way to pair up `pairCount` of `singleTiles` and leave the others unused. */
-function choosePairs(singleTiles: number[], pairCount: number): TargetPart {
+function choosePairs(singleTiles: number[], pairCount: number): HandPart {
   return listCombinations(singleTiles, pairCount).map((missingTiles) => ({
     missingTiles,
     unusedTiles: singleTiles.filter((tileIndex) => !missingTiles.includes(tileIndex)),
@@ -31,8 +31,8 @@ function listCombinations(tiles: number[], size: number): number[][] {
   return combinations;
 }
 
-/** Choosing from each half of `singleTiles` separately describes up to 3,432 targets with 256 entries. */
-function pairSomeSingles(singleTiles: number[], pairCount: number): TargetProduct[] {
+/** Choosing from each half of `singleTiles` separately describes up to 3,432 hands with 256 entries. */
+function pairSomeSingles(singleTiles: number[], pairCount: number): HandProduct[] {
   const halfLength = Math.floor(singleTiles.length / 2);
   return range(0, pairCount + 1)
     .map((firstHalfPairCount) => [
@@ -43,18 +43,18 @@ function pairSomeSingles(singleTiles: number[], pairCount: number): TargetProduc
 }
 
 /** With fewer than seven kinds in the hand, the last `pairCount` pairs come from `absentTiles`. */
-function pairAbsentKinds(absentTiles: number[], pairCount: number): TargetPart {
+function pairAbsentKinds(absentTiles: number[], pairCount: number): HandPart {
   return listCombinations(absentTiles, pairCount).map((tiles) => ({
     missingTiles: [...tiles, ...tiles],
     unusedTiles: [],
   }));
 }
 
-/** The nearest targets of seven different pairs, for a hand without melds. */
-export function findSevenPairsTargets(concealedCounts: TileCounts): NearestTargets {
+/** The nearest complete hands of seven different pairs, for a hand without melds. */
+export function findSevenPairsHands(concealedCounts: TileCounts): NearestHands {
   const absentTiles: number[] = [];
   const singleTiles: number[] = [];
-  const heldPairs: Target = { missingTiles: [], unusedTiles: [] };
+  const heldPairs: CompleteHand = { missingTiles: [], unusedTiles: [] };
   let missingPairCount = PAIR_COUNT;
   concealedCounts.forEach((count, tileIndex) => {
     if (count === 0) absentTiles.push(tileIndex);

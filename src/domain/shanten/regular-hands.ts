@@ -1,21 +1,38 @@
-import { SUIT_BLOCKS } from './blocks';
+import { SUIT_BLOCKS, type SuitBlocks } from './blocks';
 import { SuitSearch } from './suit-search';
-import type { NearestTargets, TileCounts } from './target';
-import { COPIES_PER_KIND } from '../tiles/tile';
+import type { NearestHands, TileCounts } from './complete-hand';
+import { COPIES_PER_KIND, TILE_KINDS } from '../tiles/tile';
 
-/** The sets and the pair that a target has in one suit. */
+/** The sets and the pair that a complete hand has in one suit. */
 type Allocation = { search: SuitSearch; setCount: number; pairCount: 0 | 1 };
 
-/** The nearest targets of `totalSetCount` sets and a pair. Tries each division of these among the suits. */
-export function findRegularTargets(
+/** The searches of earlier hands with the same melds, which similar hands reuse for their unchanged suits. */
+export type SuitSearchCache = Map<number, SuitSearch>;
+
+function getSuitSearch(
+  suit: SuitBlocks,
+  concealedCounts: TileCounts,
+  meldCounts: TileCounts,
+  cache: SuitSearchCache,
+): SuitSearch {
+  let countDigits = 0;
+  for (let tileIndex = suit.startIndex; tileIndex < suit.endIndex; tileIndex += 1) {
+    countDigits = countDigits * (COPIES_PER_KIND + 1) + (concealedCounts[tileIndex] ?? 0);
+  }
+  const key = countDigits * TILE_KINDS.length + suit.startIndex;
+  const search = cache.get(key) ?? new SuitSearch(suit, concealedCounts, meldCounts);
+  cache.set(key, search);
+  return search;
+}
+
+/** The nearest hands of `totalSetCount` sets and a pair. Tries each division of these among the suits. */
+export function findRegularHands(
   concealedCounts: TileCounts,
   meldCounts: TileCounts,
   totalSetCount: number,
-): NearestTargets {
-  const drawableCounts = concealedCounts.map(
-    (count, tileIndex) => COPIES_PER_KIND - count - (meldCounts[tileIndex] ?? 0),
-  );
-  const searches = SUIT_BLOCKS.map((suit) => new SuitSearch(suit, concealedCounts, drawableCounts));
+  cache: SuitSearchCache,
+): NearestHands {
+  const searches = SUIT_BLOCKS.map((suit) => getSuitSearch(suit, concealedCounts, meldCounts, cache));
   const division: Allocation[] = [];
   let bestDivisions: Allocation[][] = [];
   let minDistance = Infinity;
@@ -56,7 +73,7 @@ export function findRegularTargets(
     distance: minDistance,
     listProducts: () =>
       bestDivisions.map((allocations) =>
-        allocations.map(({ search, setCount, pairCount }) => search.listNearestTargets(setCount, pairCount)),
+        allocations.map(({ search, setCount, pairCount }) => search.listNearestHands(setCount, pairCount)),
       ),
   };
 }
