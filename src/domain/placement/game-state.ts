@@ -1,0 +1,59 @@
+import { PLAYER_COUNT, type PlacementInputs } from './estimate-placement';
+import type { GameRules } from '../rules/game-rules';
+import { WINDS, type OpponentPosition, type Wind } from '../rules/seats';
+
+/** The game during a round, from the player's seat. `scores` exclude the riichi sticks on the table. */
+export type GameState = {
+  scores: Record<'player' | OpponentPosition, number>;
+  seat: Wind;
+  roundWind: Wind;
+  /** 1–4 within the wind. */
+  roundNumber: number;
+  rules: GameRules;
+};
+
+/** What an outcome adds to each score, honba and sticks included. */
+export type ScoreChanges = readonly [player: number, left: number, across: number, right: number];
+
+export const NO_SCORE_CHANGES: ScoreChanges = [0, 0, 0, 0];
+
+const ROUND_COUNTS: Record<GameRules['length'], number> = { east: 4, eastSouth: 8 };
+
+type Schedule = Pick<GameState, 'roundWind' | 'roundNumber' | 'rules'>;
+
+function getRoundIndex({ roundWind, roundNumber }: Schedule): number {
+  return WINDS.indexOf(roundWind) * PLAYER_COUNT + roundNumber - 1;
+}
+
+/** Whether the round is the last scheduled one, or an extra round after it. */
+export function isLastRound(schedule: Schedule): boolean {
+  return getRoundIndex(schedule) >= ROUND_COUNTS[schedule.rules.length] - 1;
+}
+
+/** The inputs of `estimatePlacement` if the present round ends with `scoreChanges`. */
+export function createPlacementInputs(
+  game: GameState,
+  scoreChanges: ScoreChanges,
+  isDealerRepeat: boolean,
+): PlacementInputs {
+  const { scores, rules } = game;
+  const roundIndex = getRoundIndex(game);
+  const startingSeatIndex = (WINDS.indexOf(game.seat) + roundIndex) % PLAYER_COUNT;
+  const scoresInTurnOrder = [
+    scores.player + scoreChanges[0],
+    scores.right + scoreChanges[3],
+    scores.across + scoreChanges[2],
+    scores.left + scoreChanges[1],
+  ];
+  const firstDealerOffset = PLAYER_COUNT - startingSeatIndex;
+  return {
+    scoresByStartingSeat: scoresInTurnOrder
+      .slice(firstDealerOffset)
+      .concat(scoresInTurnOrder.slice(0, firstDealerOffset)),
+    startingSeatIndex,
+    finishedRoundIndex: roundIndex,
+    isDealerRepeat,
+    roundCount: ROUND_COUNTS[rules.length],
+    ending: rules.ending,
+  };
+}
