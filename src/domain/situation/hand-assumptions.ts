@@ -1,3 +1,6 @@
+export const HAND_STATUSES = ['closed', 'open', 'riichi'] as const;
+export type HandStatus = (typeof HAND_STATUSES)[number];
+
 export const FU_VALUES = [25, 30, 40, 50] as const;
 
 export const WAIT_KINDS = ['any', 'twoSided', 'middle', 'terminal', 'honor'] as const;

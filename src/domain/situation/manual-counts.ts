@@ -21,3 +21,14 @@ export const DEFAULT_MANUAL_COUNTS: ManualCounts = {
   targetTileCount: 2,
   requiredTileCount: 1,
 };
+
+export const TILE_COUNT_FIELDS = {
+  tenpai: 'winningTileCount',
+  iishanten: 'acceptanceTileCount',
+  target: 'targetTileCount',
+} as const satisfies Record<Mode, keyof ManualCounts>;
+
+/** The tile count that `counts.mode` uses (K or A). */
+export function getModeTileCount(counts: ManualCounts): number {
+  return counts[TILE_COUNT_FIELDS[counts.mode]];
+}

@@ -1,6 +1,6 @@
 import type { OpponentPosition } from '../rules/seats';
 import type { Meld } from '../tiles/hand';
-import type { Tile } from '../tiles/tile';
+import { isSameKind, type Tile } from '../tiles/tile';
 
 export const OPPONENT_STATES = ['folded', 'normal', 'suspected', 'riichi'] as const;
 export type OpponentState = (typeof OPPONENT_STATES)[number];
@@ -25,6 +25,24 @@ export const DEFAULT_OPPONENT: Opponent = {
   passedTiles: [],
   melds: [],
 };
+
+/** The index in `discards` of the riichi tile, or `null` without a riichi or without discards. */
+export function getRiichiDiscardIndex({ state, discards, riichiDiscardIndex }: Opponent): number | null {
+  if (state !== 'riichi' || discards.length === 0) return null;
+  return riichiDiscardIndex ?? discards.length - 1;
+}
+
+/** Stores the default riichi tile as an index, so that later discards do not move it. */
+export function pinRiichiDiscard(opponent: Opponent): Opponent {
+  return { ...opponent, riichiDiscardIndex: getRiichiDiscardIndex(opponent) };
+}
+
+/** Adds `tile` to `passedTiles`, which holds each kind once. */
+export function markPassedTile(opponent: Opponent, tile: Tile): Opponent {
+  const { passedTiles } = opponent;
+  if (passedTiles.some((passedTile) => isSameKind(passedTile, tile))) return opponent;
+  return { ...opponent, passedTiles: [...passedTiles, tile] };
+}
 
 export type Opponents = [left: OpponentState, across: OpponentState, right: OpponentState];
 

@@ -1,4 +1,4 @@
-import type { OpponentPosition, Wind } from '../rules/seats';
+import type { TablePosition, Wind } from '../rules/seats';
 import type { Tile } from '../tiles/tile';
 
 export type Round = {
@@ -11,8 +11,8 @@ export type Round = {
   honbaCount: number;
   /** Riichi sticks left on the table by earlier rounds. */
   carriedStickCount: number;
-  /** `null` for a score that is not entered. */
-  scores: Record<'player' | OpponentPosition, number | null>;
+  /** As the table shows them, after riichi deposits. `null` for a score that is not entered. */
+  scores: Record<TablePosition, number | null>;
 };
 
 export const DEFAULT_ROUND: Round = {

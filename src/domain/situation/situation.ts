@@ -13,6 +13,9 @@ export type PlanAction = 'riichi' | 'dama' | 'push' | 'fold';
 /** Identifies a plan among those of one hand. `discardTile` is `null` if the plan names no tile. */
 export type PlanKey = { action: PlanAction; discardTile: Tile | null };
 
+/** The step that completes a meld played in this turn. `calledTile` is in the last meld of the hand. */
+export type PendingStep = { kind: 'discardAfterCall'; calledTile: Tile } | { kind: 'replacementDraw' };
+
 /** Everything that the player entered. Every result is derived from it. */
 export type Situation = {
   /** Whether the calculator's mode and tile count come from `counts` or from the selected plan of `hand`. */
@@ -30,6 +33,12 @@ export type Situation = {
   hand: Hand;
   /** Called melds that a short hand in notation stands for without listing them. */
   impliedMeldCount: number;
+  /**
+   * `hand` may describe another turn than the counts, so its tiles and melds change no count. True for a
+   * version 1 record, or after `discardCount` is set below the pile, until the hand is edited or linked.
+   */
+  isHandDetached: boolean;
+  pendingStep: PendingStep | null;
   opponents: Record<OpponentPosition, Opponent>;
   round: Round;
   /** `null`, or a plan that the hand does not offer, selects the best plan. */
@@ -47,6 +56,8 @@ export const DEFAULT_SITUATION: Situation = {
   assumptions: DEFAULT_HAND_ASSUMPTIONS,
   hand: EMPTY_HAND,
   impliedMeldCount: 0,
+  isHandDetached: false,
+  pendingStep: null,
   opponents: { left: DEFAULT_OPPONENT, across: DEFAULT_OPPONENT, right: DEFAULT_OPPONENT },
   round: DEFAULT_ROUND,
   selectedPlan: null,

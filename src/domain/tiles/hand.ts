@@ -3,7 +3,12 @@ import { countCopies, type Tile } from './tile';
 export const MELD_KINDS = ['chi', 'pon', 'openKan', 'closedKan'] as const;
 export type MeldKind = (typeof MELD_KINDS)[number];
 
-export type Meld = { kind: MeldKind; tiles: Tile[] };
+export type Meld = {
+  kind: MeldKind;
+  tiles: Tile[];
+  /** The discarder, for a call that was played as a turn. A meld that was only entered has none. */
+  calledFrom?: 'left' | 'across' | 'right';
+};
 
 export type Hand = {
   /** In entry order. */
@@ -11,7 +16,9 @@ export type Hand = {
   melds: Meld[];
   /** The player's own discards, which decide furiten. */
   discardedTiles: Tile[];
-  /** Every other visible tile: opponents' discards and melds, and dora indicators. */
+  /** Ascending indexes in `discardedTiles` of the tiles that lie in an opponent's meld. Absent if none does. */
+  calledDiscardIndexes?: number[];
+  /** Visible tiles that belong to no other area of the table. */
   seenTiles: Tile[];
 };
 
@@ -26,10 +33,25 @@ export function countHandTiles(hand: Hand, impliedMeldCount = 0): number {
   return hand.concealedTiles.length + TILES_PER_SET * (hand.melds.length + impliedMeldCount);
 }
 
+/** The tiles of all four areas, without the called discards. */
+export function listHandAreaTiles(hand: Hand): Tile[] {
+  const pileTiles = hand.discardedTiles.filter((_tile, index) => !hand.calledDiscardIndexes?.includes(index));
+  return hand.concealedTiles.concat(pileTiles, hand.seenTiles, ...hand.melds.map((meld) => meld.tiles));
+}
+
 /** The copies of each kind in all four areas, indexed by `tileIndex`. */
 export function countVisibleCopies(hand: Hand): number[] {
-  const meldTileLists = hand.melds.map((meld) => meld.tiles);
-  return countCopies(hand.concealedTiles, hand.discardedTiles, hand.seenTiles, ...meldTileLists);
+  return countCopies(listHandAreaTiles(hand));
+}
+
+/** The melds that a hand of 3n + 1 or 3n + 2 tiles, fewer than 13, leaves out. Other sizes imply none. */
+export function countImpliedMelds(hand: Hand): number {
+  const tileCount = countHandTiles(hand);
+  return tileCount % TILES_PER_SET === 0 ? 0 : Math.floor((MAX_HAND_TILE_COUNT - tileCount) / TILES_PER_SET);
+}
+
+export function isKanMeld({ kind }: Meld): boolean {
+  return kind === 'openKan' || kind === 'closedKan';
 }
 
 /** Whether the player has called a tile. A closed kan keeps the hand closed. */

@@ -9,7 +9,7 @@ export const TILE_KINDS = [
   '1z', '2z', '3z', '4z', '5z', '6z', '7z',
 ] as const;
 
-const RED_FIVES = ['0m', '0p', '0s'] as const;
+export const RED_FIVES = ['0m', '0p', '0s'] as const;
 
 export const ALL_TILES = [...TILE_KINDS, ...RED_FIVES] as const;
 
@@ -57,6 +57,16 @@ export function getTileKind(tileIndex: number): Tile {
     throw new RangeError(`tileIndex must be an integer from 0 to 33, received ${tileIndex}`);
   }
   return tile;
+}
+
+/** Whether both tiles have the same `tileIndex`, as a red five and a plain five do. */
+export function isSameKind(first: Tile, second: Tile): boolean {
+  return TILE_INDEXES[first] === TILE_INDEXES[second];
+}
+
+/** The red five of the same kind as `tile`, if there is one. */
+export function findRedFive(tile: Tile): Tile | undefined {
+  return RED_FIVES.find((redFive) => isSameKind(redFive, tile));
 }
 
 /** A copy of `tiles` in `tileIndex` order, with a red five before the plain fives. */
