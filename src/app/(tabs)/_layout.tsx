@@ -4,8 +4,9 @@ import { TabBar } from '@/features/shell/tab-bar';
 
 export default function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs activityEnabled screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="hand" />
       <Tabs.Screen name="saved" />
       <Tabs.Screen name="settings" />
     </Tabs>

@@ -7,12 +7,19 @@ import { useStores } from '@/stores/stores-context';
 import { useShowToast } from '@/ui/feedback/toast';
 import { useColors } from '@/ui/theme/themed-styles';
 
+/**
+ * `activityEnabled` puts each covered screen in a hidden React `Activity`. That unsubscribes its observers, so
+ * it neither renders nor keeps a computed value alive. The tabs do the same.
+ */
 export function RootStack() {
   const colors = useColors();
   useErrorToasts();
   useDeferredSituationLoad();
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+    <Stack
+      activityEnabled={1}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    />
   );
 }
 

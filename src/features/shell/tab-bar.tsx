@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import Percent from 'lucide-react-native/icons/percent';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
@@ -9,23 +10,25 @@ import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
-import { CONTENT_COLUMN_STYLE, RADII } from '@/ui/theme/theme';
+import { CONTENT_COLUMN_STYLE, RADII, SCREEN_PADDING } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.calculator', icon: Percent },
+  { routeName: 'hand', labelKey: 'tabs.hand', icon: Columns3 },
   { routeName: 'saved', labelKey: 'tabs.saved', icon: Bookmark },
   { routeName: 'settings', labelKey: 'tabs.settings', icon: SlidersHorizontal },
 ] as const;
 
-const MIN_TAB_WIDTH_SHARE = 0.32;
+/** The width in points that the longest label needs at 100% text size. */
+const MAX_LABEL_WIDTH = 60;
 
 /** Replaces the router's tab bar, whose fixed height clips large text. */
 export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   // Yoga would resolve a percentage against the window, not against the centered column.
-  const minTabWidth = useWindowLayout().contentWidth * MIN_TAB_WIDTH_SHARE;
+  const tabWidth = (useWindowLayout().contentWidth + 2 * SCREEN_PADDING) / TABS.length;
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
       <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
@@ -40,13 +43,18 @@ export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps) {
               accessibilityRole="tab"
               accessibilityLabel={t(tab.labelKey)}
               accessibilityState={{ selected: isSelected }}
-              style={[styles.tab, { minWidth: minTabWidth }]}
+              style={[styles.tab, { width: tabWidth }]}
               onPress={() => navigateToTab(route.key)}
             >
               <View collapsable={false} style={[styles.icon, isSelected && styles.selectedIcon]}>
                 <Icon icon={tab.icon} color={color} />
               </View>
-              <Text size="footnote" weight={isSelected ? 'bold' : 'semibold'} color={color}>
+              <Text
+                size="footnote"
+                weight={isSelected ? 'bold' : 'semibold'}
+                color={color}
+                maxFontSizeMultiplier={tabWidth / MAX_LABEL_WIDTH}
+              >
                 {t(tab.labelKey)}
               </Text>
             </Pressable>

@@ -8,7 +8,7 @@ export const common = {
     save: 'Save',
     undo: 'Undo',
   },
-  tabs: { calculator: 'Calculator', saved: 'Saved', settings: 'Settings' },
+  tabs: { calculator: 'Calculator', hand: 'Hand', saved: 'Saved', settings: 'Settings' },
   stepper: {
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',

@@ -11,7 +11,7 @@ export const common: Translated<typeof source> = {
     save: '保存',
     undo: '戻す',
   },
-  tabs: { calculator: '計算', saved: '保存済み', settings: '設定' },
+  tabs: { calculator: '計算', hand: '手牌', saved: '保存済み', settings: '設定' },
   stepper: { decrease: '{{label}}を減らす', increase: '{{label}}を増やす', gridHint: '数字の一覧を開きます' },
   unsavedText: {
     title: '保存せずに戻りますか？',

@@ -11,7 +11,7 @@ export const common: Translated<typeof source> = {
     save: '저장',
     undo: '되돌리기',
   },
-  tabs: { calculator: '계산', saved: '저장됨', settings: '설정' },
+  tabs: { calculator: '계산', hand: '손패', saved: '저장됨', settings: '설정' },
   stepper: { decrease: '{{label}} 줄이기', increase: '{{label}} 늘리기', gridHint: '숫자 목록을 엽니다' },
   unsavedText: { title: '저장하지 않고 나갈까요?', message: '입력한 내용이 사라집니다.', confirm: '나가기' },
   errorScreen: {

@@ -11,7 +11,7 @@ export const common: Translated<typeof source> = {
     save: '儲存',
     undo: '復原',
   },
-  tabs: { calculator: '計算', saved: '已儲存', settings: '設定' },
+  tabs: { calculator: '計算', hand: '手牌', saved: '已儲存', settings: '設定' },
   stepper: { decrease: '減少{{label}}', increase: '增加{{label}}', gridHint: '開啟數字清單' },
   unsavedText: { title: '不儲存就離開？', message: '輸入的內容將會遺失。', confirm: '離開' },
   errorScreen: {
