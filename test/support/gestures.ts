@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { measure } from 'react-native-reanimated';
 
+import { measureFrame } from '@/ui/layout/measure-frame';
+
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -27,6 +29,17 @@ export async function emitLayoutEvents() {
 
 export async function pressButton(name, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
+  await finishAnimations();
+}
+
+/** Presses the results of `getFirstControl` and `getSecondControl` 100 ms apart, both in the same frame. */
+export async function doubleTap(getFirstControl, getSecondControl = getFirstControl) {
+  const frame = measureFrame();
+  for (const getControl of [getFirstControl, getSecondControl]) {
+    jest.mocked(measureFrame).mockReturnValueOnce(frame);
+    await fireEvent.press(getControl());
+    await advanceTime(100);
+  }
   await finishAnimations();
 }
 

@@ -4,6 +4,16 @@ jest.mock('react-native-reanimated/lib/module/platformFunctions/measure', () => 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 // The test renderer creates no native views, so a scroll view has no node handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+// Jest has no layout engine. Each measured control gets a frame that overlaps no earlier one.
+jest.mock('@/ui/layout/measure-frame', () => {
+  let top = 0;
+  return {
+    measureFrame: jest.fn(() => {
+      top += 100;
+      return { left: 0, right: 44, top, bottom: top + 44 };
+    }),
+  };
+});
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 jest.mock('expo-haptics', () => ({

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Pressable } from './pressable';
@@ -12,20 +13,34 @@ export const MIN_BUTTON_HEIGHT = 52;
 
 type ButtonProps = {
   label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   icon?: LucideIcon;
   tone?: Tone;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
+  /** Shown after `label`. */
+  children?: ReactNode;
 };
 
-export function Button({ label, icon, tone = 'primary', style, ...props }: ButtonProps) {
+/** Acts once on a double tap. */
+export function Button({
+  label,
+  accessibilityLabel = label,
+  icon,
+  tone = 'primary',
+  style,
+  children,
+  ...props
+}: ButtonProps) {
   const colors = useColors();
   const { isStacked } = useWindowLayout();
   const { background, text } = TONES[tone];
   return (
     <Pressable
-      accessibilityLabel={label}
+      accessibilityLabel={accessibilityLabel}
+      isRepeatable={false}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
       {...props}
     >
@@ -38,6 +53,7 @@ export function Button({ label, icon, tone = 'primary', style, ...props }: Butto
       >
         {label}
       </Text>
+      {children}
     </Pressable>
   );
 }

@@ -14,6 +14,7 @@ type IconButtonProps = {
   labelPosition?: 'hidden' | 'below' | 'beside';
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 };
 

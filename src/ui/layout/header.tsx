@@ -14,8 +14,13 @@ export function StackHeader({ title, children }: { title: string; children?: Rea
   const { t } = useTranslation();
   return (
     <Row gap={0} style={styles.stackHeader}>
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => router.back()} />
-      <Row isFlexible isSpread canWrap style={styles.titleRow}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        isRepeatable={false}
+        onPress={() => router.back()}
+      />
+      <Row isFlexible justify="space-between" canWrap style={styles.titleRow}>
         <Text accessibilityRole="header" size="subtitle" weight="bold">
           {title}
         </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { GAP } from '../theme/theme';
 
@@ -9,7 +9,8 @@ type ColumnProps = ViewProps & {
 };
 
 type RowProps = ColumnProps & {
-  /** Moves the first and last child to the edges. */
+  justify?: ViewStyle['justifyContent'];
+  /** The same as `justify="space-between"`. */
   isSpread?: boolean;
   /** Moves children that do not fit to the next line. */
   canWrap?: boolean;
@@ -19,13 +20,23 @@ export function Column({ gap = GAP, isFlexible, style, ...props }: ColumnProps) 
   return <View style={[{ gap }, isFlexible && styles.flexible, style]} {...props} />;
 }
 
-export function Row({ isSpread, canWrap, style, ...props }: RowProps) {
-  return <Column style={[styles.row, isSpread && styles.spread, canWrap && styles.wrap, style]} {...props} />;
+export function Row({ gap = GAP, isFlexible, isSpread, justify, canWrap, style, ...props }: RowProps) {
+  return (
+    <View
+      style={[
+        styles.row,
+        { gap, justifyContent: isSpread ? 'space-between' : justify },
+        isFlexible && styles.flexible,
+        canWrap && styles.wrap,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
 });

@@ -29,7 +29,7 @@ export function SheetBody({ title, titleAccessory, children }: SheetBodyProps) {
 
   return (
     <Column accessibilityViewIsModal style={styles.body} onAccessibilityEscape={() => closeSheet()}>
-      <Row isSpread canWrap style={styles.titleRow}>
+      <Row justify="space-between" canWrap style={styles.titleRow}>
         <Text accessibilityRole="header" size="headline" weight="bold">
           {title}
         </Text>

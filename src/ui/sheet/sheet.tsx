@@ -25,9 +25,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetBody, type SheetBodyProps } from './sheet-body';
 import { type CloseSheet, OpenSheetCountContext, SheetContext } from './sheet-context';
 import { Button, MIN_BUTTON_HEIGHT } from '../controls/button';
+import { DOUBLE_TAP_INTERVAL_MS } from '../controls/double-tap-guard';
 import { Column } from '../layout/stack';
 import { ANIMATION_TIMING, GAP, MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING } from '../theme/theme';
 import { createStylesHook } from '../theme/themed-styles';
+
+const OPEN_SNAP_INDEX = 0;
 
 /** Hosts the sheets, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }) {
@@ -143,11 +146,19 @@ export function Sheet({
   );
 }
 
+/** The second tap of a double tap that opens the sheet hits the backdrop, and must not close it. */
 function Backdrop(props: BottomSheetBackdropProps) {
+  const [canClose, setCanClose] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanClose(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <BottomSheetBackdrop
       {...props}
-      appearsOnIndex={0}
+      pressBehavior={canClose ? 'close' : OPEN_SNAP_INDEX}
+      appearsOnIndex={OPEN_SNAP_INDEX}
       disappearsOnIndex={-1}
       opacity={0.4}
       accessible={false}
