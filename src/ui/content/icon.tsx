@@ -1,18 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/theme';
 import { useColors } from '../theme/themed-styles';
 
 type IconProps = { icon: LucideIcon; size?: number; color?: ColorName };
 
-/** A decorative icon; the control or text beside it carries the label. */
+/** A decorative icon; the control or text beside it has the accessibility label. */
 export const Icon = memo(function Icon({ icon: IconComponent, size = 20, color = 'text' }: IconProps) {
-  const colors = useColors();
-  return (
-    <View aria-hidden>
-      <IconComponent size={size} color={colors[color]} />
-    </View>
-  );
+  return <IconComponent aria-hidden size={size} color={useColors()[color]} style={styles.icon} />;
 });
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: 'none' } });

@@ -1,8 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 
-export function LabelWithCaption({ label, caption }: { label: string; caption?: string }) {
+type LabelWithCaptionProps = { label: string; caption?: string };
+
+export const LabelWithCaption = memo(function LabelWithCaption({ label, caption }: LabelWithCaptionProps) {
   return (
     <View style={styles.container}>
       <Text weight="semibold">{label}</Text>
@@ -13,6 +16,6 @@ export function LabelWithCaption({ label, caption }: { label: string; caption?: 
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ container: { flexShrink: 1 } });

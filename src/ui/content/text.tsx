@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { FONT_FAMILIES } from '../theme/fonts';
@@ -22,7 +22,7 @@ function isNumericValue(children: ReactNode): boolean {
   return typeof children === 'number' || (typeof children === 'string' && /^[+−]?[\d.,]+%?$/.test(children));
 }
 
-export function Text({
+export const Text = memo(function Text({
   size = 'body',
   weight = 'medium',
   color = 'text',
@@ -45,7 +45,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // `flexShrink` makes text in a row wrap instead of overflowing.
