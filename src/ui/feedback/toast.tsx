@@ -1,103 +1,79 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, type ReactNode, use, useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { createContext, type ReactNode, use, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { doNothing } from 'remeda';
 
-import { useAnnouncement } from './announcements';
-import { Icon } from '../content/icon';
-import { Text } from '../content/text';
-import { Column } from '../layout/stack';
-import { ANIMATION_TIMING, CONTENT_COLUMN_STYLE, GAP, RADII, SCREEN_PADDING } from '../theme/theme';
-import { createStylesHook } from '../theme/themed-styles';
+import { type ToastContent, ToastView } from './toast-view';
+import { CONTENT_COLUMN_STYLE, GAP, SCREEN_PADDING } from '../theme/theme';
 
-const DURATIONS_MS = { success: 2500, error: 6000, undo: 8000 };
+type ToastActions = { showToast: (toast: ToastContent) => void; hideUndoToast: () => void };
 
-type ToastContent = { message: string; kind: keyof typeof DURATIONS_MS };
+const ToastContext = createContext<ToastActions>({ showToast: doNothing(), hideUndoToast: doNothing() });
 
-type ToastProps = ToastContent & {
-  onTimeout: () => void;
-  /** Buttons after the message. */
-  children?: ReactNode;
-};
+export function useShowToast(): ToastActions['showToast'] {
+  return use(ToastContext).showToast;
+}
 
-export function Toast({ message, kind, onTimeout, children }: ToastProps) {
-  const styles = useStyles();
-  useAnnouncement(message);
+export function useHideUndoToast(): ToastActions['hideUndoToast'] {
+  return use(ToastContext).hideUndoToast;
+}
 
-  const handleTimeout = useEffectEvent(onTimeout);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => handleTimeout(), DURATIONS_MS[kind]);
-    return () => clearTimeout(timeoutId);
-  }, [kind]);
-
+/** Different errors are shown together; of all other toasts, only the newest is shown. */
+function isReplacedBy(shownToast: ToastContent, newToast: ToastContent): boolean {
   return (
-    <Animated.View entering={FadeIn.duration(ANIMATION_TIMING.duration)} style={styles.toast}>
-      <Icon icon={kind === 'error' ? TriangleAlert : CircleCheck} color="inverseText" />
-      <Text accessibilityRole="alert" weight="semibold" color="inverseText" style={styles.message}>
-        {message}
-      </Text>
-      {children}
-    </Animated.View>
+    shownToast.message === newToast.message || (shownToast.kind !== 'error' && newToast.kind !== 'error')
   );
 }
 
-const ToastContext = createContext<(toast: ToastContent) => void>(doNothing());
-
-export function useShowToast(): (toast: ToastContent) => void {
-  return use(ToastContext);
-}
-
-/** Shows toasts at the top, where neither the keyboard nor a thumb covers them. Touches pass through. */
+/** Shows toasts at the top, where they cover no action row and the keyboard cannot cover them. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toasts, setToasts] = useState<ToastContent[]>([]);
+  const [toasts, setToasts] = useState<(ToastContent & { id: number })[]>([]);
+  const lastIdRef = useRef(0);
 
-  const showToast = useCallback((toast: ToastContent) => {
-    setToasts((shownToasts) => [...omitToast(shownToasts, toast), toast]);
-  }, []);
+  const actions = useMemo<ToastActions>(
+    () => ({
+      showToast(content) {
+        lastIdRef.current += 1;
+        const newToast = { ...content, id: lastIdRef.current };
+        setToasts((shownToasts) => [
+          ...shownToasts.filter((toast) => !isReplacedBy(toast, content)),
+          newToast,
+        ]);
+      },
+      hideUndoToast() {
+        setToasts((shownToasts) =>
+          shownToasts.some(({ kind }) => kind === 'undo')
+            ? shownToasts.filter(({ kind }) => kind !== 'undo')
+            : shownToasts,
+        );
+      },
+    }),
+    [],
+  );
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={actions}>
       {children}
-      <View style={[styles.overlay, { top: insets.top + 4 }]}>
-        <Column style={styles.column}>
-          {toasts.map((toast) => (
-            <Toast
-              key={toast.message}
-              {...toast}
-              onTimeout={() => setToasts((shownToasts) => omitToast(shownToasts, toast))}
-            />
-          ))}
-        </Column>
+      <View style={[styles.overlay, { top: insets.top }]}>
+        {toasts.map(({ id, ...content }) => (
+          <ToastView
+            key={id}
+            content={content}
+            onHide={() => setToasts((shownToasts) => shownToasts.filter((toast) => toast.id !== id))}
+          />
+        ))}
       </View>
     </ToastContext>
   );
 }
 
-function omitToast(toasts: ToastContent[], { message }: ToastContent): ToastContent[] {
-  return toasts.filter((toast) => toast.message !== message);
-}
-
-const useStyles = createStylesHook((colors) => ({
-  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  column: { ...CONTENT_COLUMN_STYLE, paddingHorizontal: SCREEN_PADDING },
-  toast: {
-    minHeight: 52,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    columnGap: GAP,
-    paddingLeft: SCREEN_PADDING,
-    paddingRight: GAP,
-    borderRadius: RADII.card,
-    backgroundColor: colors.inverseSurface,
-    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.25)',
+const styles = StyleSheet.create({
+  overlay: {
+    ...CONTENT_COLUMN_STYLE,
+    position: 'absolute',
+    gap: GAP,
+    paddingHorizontal: SCREEN_PADDING - 4,
+    pointerEvents: 'box-none',
   },
-  message: { flexGrow: 1, flexShrink: 0, flexBasis: 100, paddingVertical: 4 },
-}));
+});
