@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 
-import { registerApp } from '@/register-app';
+import { createAppStores, registerApp } from '@/register-app';
 import { createMmkvStorage } from '@/storage/mmkv-storage';
 
-registerApp({ storage: createMmkvStorage() });
+registerApp(createAppStores(createMmkvStorage()));

@@ -17,6 +17,7 @@ export default defineConfig({
   workers: Math.min(availableParallelism(), 4),
   reporter: 'dot',
   timeout: 300_000,
+  expect: { timeout: 15_000 },
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     launchOptions: {

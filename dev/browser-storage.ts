@@ -5,5 +5,6 @@ export function createBrowserStorage(): KeyValueStorage {
   return {
     getString: (key) => localStorage.getItem(key) ?? undefined,
     setString: (key, value) => localStorage.setItem(key, value),
+    remove: (key) => localStorage.removeItem(key),
   };
 }

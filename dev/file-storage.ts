@@ -14,5 +14,9 @@ export function createFileStorage(): KeyValueStorage {
       return file.exists ? file.textSync() : undefined;
     },
     setString: (key, value) => getFile(key).writeSync(value),
+    remove(key) {
+      const file = getFile(key);
+      if (file.exists) file.delete();
+    },
   };
 }

@@ -2,9 +2,14 @@ import '@expo/metro-runtime';
 
 import { Platform } from 'react-native';
 
-import { registerApp } from '@/register-app';
+import { createAppStores, registerApp } from '@/register-app';
 
 import { createBrowserStorage } from './browser-storage';
+import { injectRenderFault, injectStorageFaults, readFaults } from './faults';
 import { createFileStorage } from './file-storage';
 
-registerApp({ storage: Platform.OS === 'web' ? createBrowserStorage() : createFileStorage() });
+const storage = Platform.OS === 'web' ? createBrowserStorage() : createFileStorage();
+const faults = readFaults(storage);
+const stores = createAppStores(injectStorageFaults(storage, faults));
+
+registerApp(injectRenderFault(stores, faults));

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { SCENES } from './scenes';
 import { dragFromCenter, fillField, swipeRowLeft, tapControl } from './support/actions';
 import { openScene } from './support/open-app';
-import { SCENES } from './support/scenes';
 
 async function saveReloadAndReopen(page) {
   await openScene(page, {});

@@ -2,10 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 
+import { SCENES } from './scenes';
 import { compareWithYoga } from './support/compare-with-yoga';
 import { findLayoutFaults } from './support/find-layout-faults';
 import { DEVICES, emulateDevice, openScene, waitUntilIdle } from './support/open-app';
-import { SCENES } from './support/scenes';
 
 async function findFaultsOnDevices(page, deviceNames) {
   const faults = [];

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
+import { SCENES } from './scenes';
 import { DEVICES, openScene } from './support/open-app';
-import { SCENES } from './support/scenes';
 
 const VARIANTS = {
   light: { theme: 'light' },

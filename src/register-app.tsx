@@ -6,16 +6,19 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import type { KeyValueStorage } from '@/storage/key-value-storage';
-import { createStores } from '@/stores/create-stores';
+import { createStores, type Stores } from '@/stores/create-stores';
 import { StoresContext } from '@/stores/stores-context';
 import { FONT_SOURCES } from '@/ui/theme/fonts';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 
-/** Starts the app over `storage`. The production and development entries differ only in that argument. */
-export function registerApp({ storage }: { storage: KeyValueStorage }): void {
+export function createAppStores(storage: KeyValueStorage): Stores {
+  return createStores({ storage, createId: randomUUID });
+}
+
+/** Starts the app over `stores`. The production and development entries differ only in that argument. */
+export function registerApp(stores: Stores): void {
   void SplashScreen.preventAutoHideAsync();
-  const stores = createStores({ storage, createId: randomUUID });
 
   function App() {
     const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);

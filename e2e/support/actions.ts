@@ -1,3 +1,5 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/controls/double-tap-guard';
+
 import { waitUntilIdle } from './open-app';
 
 /** Taps the control named `name`, or else the first whose name contains it. */
@@ -5,7 +7,7 @@ export async function tapControl(page, name, { role = 'button', holdMs = 0 } = {
   const exactMatches = page.getByRole(role, { name, exact: true });
   const matches = (await exactMatches.count()) > 0 ? exactMatches : page.getByRole(role, { name });
   await matches.first().click({ delay: holdMs });
-  await waitUntilIdle(page);
+  await waitUntilIdle(page, DOUBLE_TAP_INTERVAL_MS);
 }
 
 export async function fillField(page, name, text) {

@@ -72,7 +72,7 @@ export function findLayoutFaults() {
   function findControlFault(control) {
     if (overflowsHorizontally(control)) return 'overflows horizontally';
     const isTileSized = control.closest(
-      '[data-testid=discard-grid], [data-testid=tile-keyboard], [data-testid=entered-tiles]',
+      '[data-testid=discard-grid], [data-testid=tile-keyboard], [data-testid$=-tiles]',
     );
     const { width, height } = control.getBoundingClientRect();
     if (isTileSized || Math.min(width, height) >= MIN_TOUCH_SIZE - 0.1) return null;

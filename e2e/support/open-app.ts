@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { createI18n } from '@/i18n/create-i18n';
 
 import { createSettingsRecord, serializeRecords } from '../../test/support/stored-records';
@@ -17,19 +19,20 @@ export async function emulateDevice(page, { width, height, insets }) {
   await sessionsByPage.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-/** Resolves once the document has not changed for longer than one animation. */
-export async function waitUntilIdle(page) {
-  await page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        const IDLE_MS = 250;
-        let timeoutId = setTimeout(resolve, IDLE_MS);
-        new MutationObserver(() => {
-          clearTimeout(timeoutId);
-          timeoutId = setTimeout(resolve, IDLE_MS);
-        }).observe(document.body, { subtree: true, childList: true, attributes: true });
-      }),
-  );
+/** Resolves once the document has not changed for `idleMs`, counted from the next frame. */
+export async function waitUntilIdle(page, idleMs = 200) {
+  await page.evaluate(async (timeoutMs) => {
+    await new Promise(requestAnimationFrame);
+    const { promise, resolve } = Promise.withResolvers();
+    let timeoutId = setTimeout(resolve, timeoutMs);
+    const observer = new MutationObserver(() => {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(resolve, timeoutMs);
+    });
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    await promise;
+    observer.disconnect();
+  }, idleMs);
 }
 
 /** Runs in the page: scales each text as a phone would, within the limits that its React props set. */
@@ -72,8 +75,8 @@ async function emulateFontScale(page, fontScale) {
   await page.addInitScript(scaleTextElements, fontScale);
 }
 
-/** Opens `scene` and runs its steps. A scene is `{ path, records, runSteps(page, t) }`, all optional. */
-export async function openScene(
+/** Starts the app with the `path`, `records` and `faults` of `scene`. */
+export async function openApp(
   page,
   scene,
   { device = DEVICES.regular, language = 'en', theme = 'light', fontScale = 1 } = {},
@@ -88,13 +91,19 @@ export async function openScene(
       localStorage.clear();
       for (const [key, text] of entries) localStorage.setItem(key, text);
     },
-    serializeRecords({ ...scene.records, settings }),
+    serializeRecords({ ...scene.records, settings, faults: scene.faults ?? {} }),
   );
 
   await page.goto(scene.path ?? '/');
-  await page.getByRole('button').first().waitFor();
+  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
   await waitUntilIdle(page);
-  if (scene.runSteps === undefined) return;
-  await scene.runSteps(page, createI18n(language).t);
+}
+
+/** Opens `scene`, runs its steps and asserts that it reached its state. */
+export async function openScene(page, scene, options = {}) {
+  const { t } = createI18n(options.language ?? 'en');
+  await openApp(page, scene, options);
+  await scene.runSteps?.(page, t);
+  await expect(scene.locateState(page, t).filter({ visible: true }).first()).toBeVisible();
   await waitUntilIdle(page);
 }
