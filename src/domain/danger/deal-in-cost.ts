@@ -1,10 +1,10 @@
 /** Mean values of an opponent's win, from or between those of chienshyong/houou-statistics at 80dc535. */
 import { mapValues, sumBy } from 'remeda';
 
-import { countCalledMelds, findRiichiDiscardIndex } from './opponent-facts';
+import { countCalledMelds } from './opponent-facts';
 import { isOpponentDealer, OPPONENT_POSITIONS, type OpponentPosition } from '../rules/seats';
 import { countDoraByKind } from '../scoring/dora';
-import type { Opponent } from '../situation/opponents';
+import { getRiichiDiscardIndex, type Opponent } from '../situation/opponents';
 import type { Situation } from '../situation/situation';
 import { getTileIndex, isRedFive, type Tile } from '../tiles/tile';
 
@@ -53,14 +53,14 @@ function isIppatsuTurn({ opponents, hand }: Situation, position: OpponentPositio
   const playersInBetweenCount = OPPONENT_POSITIONS.indexOf(position);
   const lastOwnDiscard = hand.discardedTiles.at(-1);
   return (
-    findRiichiDiscardIndex(opponent) === opponent.discards.length - 1 &&
+    getRiichiDiscardIndex(opponent) === opponent.discards.length - 1 &&
     opponent.passedTiles.length <= playersInBetweenCount &&
     !opponent.passedTiles.some((tile) => tile === lastOwnDiscard)
   );
 }
 
 function estimateRiichiPoints(situation: Situation, position: OpponentPosition): OpponentPoints {
-  if (findRiichiDiscardIndex(situation.opponents[position]) === null) return RIICHI_POINTS;
+  if (getRiichiDiscardIndex(situation.opponents[position]) === null) return RIICHI_POINTS;
   const currentRonPoints = isIppatsuTurn(situation, position) ? IPPATSU_RON_POINTS : AFTER_IPPATSU_RON_POINTS;
   return mapValues(RIICHI_POINTS, ({ tsumo }, role) => ({
     currentRon: currentRonPoints[role],

@@ -11,12 +11,6 @@ export function isFuritenWait({ winningIndexes }: PossibleWait, safeTileIndexes:
   return winningIndexes.some((tileIndex) => safeTileIndexes.has(tileIndex));
 }
 
-/** The index in `discards` of the riichi tile; `null` without a riichi or without entered discards. */
-export function findRiichiDiscardIndex({ state, discards, riichiDiscardIndex }: Opponent): number | null {
-  if (state !== 'riichi' || discards.length === 0) return null;
-  return riichiDiscardIndex ?? discards.length - 1;
-}
-
 export function countCalledMelds({ melds }: Opponent): number {
   return melds.filter((meld) => meld.kind !== 'closedKan').length;
 }

@@ -1,21 +1,6 @@
 import type { Situation } from '../situation/situation';
+import { countVisibleCopies } from '../situation/visible-tiles';
 import { COPIES_PER_KIND, countCopies } from '../tiles/tile';
-
-function countVisibleCopies({ hand, opponents, round }: Situation): number[] {
-  const others = Object.values(opponents);
-  const melds = [...hand.melds, ...others.flatMap((opponent) => opponent.melds)];
-  const piles = others.map(({ discards }) =>
-    discards.filter(({ isCalled }) => !isCalled).map(({ tile }) => tile),
-  );
-  return countCopies(
-    hand.concealedTiles,
-    hand.discardedTiles,
-    hand.seenTiles,
-    round.doraIndicators,
-    ...piles,
-    ...melds.map((meld) => meld.tiles),
-  );
-}
 
 /** The copies of each kind that the player cannot see, indexed by `tileIndex`. */
 export function countUnseenCopies(situation: Situation): number[] {

@@ -3,12 +3,12 @@
  * killerducky/killer_mortal_gui at 9f85c6b. The other constants are fitted to or derived from
  * chienshyong/houou-statistics at 80dc535 and EndlessCheng/mahjong-helper at 514bb97.
  */
-import { countCalledMelds, findRiichiDiscardIndex } from './opponent-facts';
+import { countCalledMelds } from './opponent-facts';
 import type { PossibleWait, WaitClass } from './waits';
-import { getDoraTile } from '../scoring/dora';
+import { getDoraTile } from '../tiles/dora';
 import { getRank, isHonor } from '../scoring/tile-classes';
 import type { WaitShape } from '../scoring/win';
-import type { Opponent } from '../situation/opponents';
+import { getRiichiDiscardIndex, type Opponent } from '../situation/opponents';
 import { getTileIndex, isRedFive, RANKS_PER_SUIT, type Tile } from '../tiles/tile';
 
 type BaseWeights = Record<WaitShape, Partial<Record<WaitClass, number>>>;
@@ -71,7 +71,7 @@ function collectNeighbors(tiles: Tile[], distances: number[]): Set<number> {
 
 export function collectWaitEvidence(opponent: Opponent, doraIndicators: Tile[]): WaitEvidence {
   const discards = opponent.discards.map(({ tile }) => tile);
-  const riichiDiscardIndex = findRiichiDiscardIndex(opponent) ?? discards.length;
+  const riichiDiscardIndex = getRiichiDiscardIndex(opponent) ?? discards.length;
   const earlierDiscards = discards.slice(0, riichiDiscardIndex);
   const chosenDiscards = discards.slice(0, riichiDiscardIndex + 1);
   const riichiTiles = chosenDiscards.slice(riichiDiscardIndex);

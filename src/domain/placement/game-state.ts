@@ -1,10 +1,12 @@
+import { sortBy } from 'remeda';
+
 import { PLAYER_COUNT, type PlacementInputs } from './estimate-placement';
 import type { GameRules } from '../rules/game-rules';
-import { WINDS, type OpponentPosition, type Wind } from '../rules/seats';
+import { TABLE_POSITIONS, TURN_OFFSETS, WINDS, type TablePosition, type Wind } from '../rules/seats';
 
 /** The game during a round, from the player's seat. `scores` exclude the riichi sticks on the table. */
 export type GameState = {
-  scores: Record<'player' | OpponentPosition, number>;
+  scores: Record<TablePosition, number>;
   seat: Wind;
   roundWind: Wind;
   /** 1–4 within the wind. */
@@ -30,6 +32,17 @@ export function isLastRound(schedule: Schedule): boolean {
   return getRoundIndex(schedule) >= ROUND_COUNTS[schedule.rules.length] - 1;
 }
 
+function getStartingSeatIndex(game: GameState, position: TablePosition): number {
+  return (WINDS.indexOf(game.seat) + TURN_OFFSETS[position] + getRoundIndex(game)) % PLAYER_COUNT;
+}
+
+/** The players from the highest score down. At equal scores the earlier starting seat comes first. */
+export function rankPositions(game: GameState): TablePosition[] {
+  return sortBy(TABLE_POSITIONS, [(position) => game.scores[position], 'desc'], (position) =>
+    getStartingSeatIndex(game, position),
+  );
+}
+
 /** The inputs of `estimatePlacement` if the present round ends with `scoreChanges`. */
 export function createPlacementInputs(
   game: GameState,
@@ -37,8 +50,7 @@ export function createPlacementInputs(
   isDealerRepeat: boolean,
 ): PlacementInputs {
   const { scores, rules } = game;
-  const roundIndex = getRoundIndex(game);
-  const startingSeatIndex = (WINDS.indexOf(game.seat) + roundIndex) % PLAYER_COUNT;
+  const startingSeatIndex = getStartingSeatIndex(game, 'player');
   const scoresInTurnOrder = [
     scores.player + scoreChanges[0],
     scores.right + scoreChanges[3],
@@ -51,7 +63,7 @@ export function createPlacementInputs(
       .slice(firstDealerOffset)
       .concat(scoresInTurnOrder.slice(0, firstDealerOffset)),
     startingSeatIndex,
-    finishedRoundIndex: roundIndex,
+    finishedRoundIndex: getRoundIndex(game),
     isDealerRepeat,
     roundCount: ROUND_COUNTS[rules.length],
     ending: rules.ending,

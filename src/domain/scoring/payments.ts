@@ -8,6 +8,9 @@ type HandValue = { han: number; fu: number; yakumanCount?: number };
 
 type Share = { payer: Payment['payer']; payerCount: number; multiplier: number };
 
+/** What each honba adds to a win. The payers of a tsumo split it. */
+export const HONBA_POINTS = 300;
+
 const MANGAN_BASE_POINTS = 2000;
 const YAKUMAN_BASE_POINTS = 8000;
 
@@ -70,6 +73,15 @@ export function calculatePayments(win: HandValue & Winner): Payments {
     })),
     totalPoints: calculateTotalPoints(basePoints, win),
   };
+}
+
+/** What one of the other three players pays, without honba. */
+export function getPointsPaidBy(
+  payments: Payment[],
+  player: { isDealer: boolean; isDiscarder: boolean },
+): number {
+  const isPayer = { discarder: player.isDiscarder, dealer: player.isDealer, nonDealer: !player.isDealer };
+  return payments.find(({ payer }) => isPayer[payer])?.points ?? 0;
 }
 
 /** The total of `score` with `bonusHan` more han. Bonus han add nothing to a yakuman or without a yaku. */
