@@ -5,7 +5,7 @@
  */
 import { countCalledMelds } from './opponent-facts';
 import type { PossibleWait, WaitClass } from './waits';
-import { getDoraTile } from '../tiles/dora';
+import { getDoraTile } from '../scoring/dora';
 import { getRank, isHonor } from '../scoring/tile-classes';
 import type { WaitShape } from '../scoring/win';
 import { getRiichiDiscardIndex, type Opponent } from '../situation/opponents';

@@ -1,5 +1,27 @@
-import { getDoraTile } from '../tiles/dora';
-import { countCopies, type Tile } from '../tiles/tile';
+import {
+  DRAGON_INDEXES,
+  FIRST_HONOR_INDEX,
+  getRank,
+  isHonor,
+  WHITE_DRAGON_INDEX,
+  WIND_INDEXES,
+} from './tile-classes';
+import { countCopies, getTileIndex, getTileKind, RANKS_PER_SUIT, type Tile } from '../tiles/tile';
+
+/** The suit, the winds or the dragons: the range of `tileIndex` values within which an indicator wraps. */
+function getDoraCycle(tileIndex: number): { firstIndex: number; length: number } {
+  if (tileIndex >= WHITE_DRAGON_INDEX)
+    return { firstIndex: WHITE_DRAGON_INDEX, length: DRAGON_INDEXES.length };
+  if (isHonor(tileIndex)) return { firstIndex: FIRST_HONOR_INDEX, length: WIND_INDEXES.length };
+  return { firstIndex: tileIndex - getRank(tileIndex) + 1, length: RANKS_PER_SUIT };
+}
+
+/** The dora is the tile that follows `indicator`. */
+export function getDoraTile(indicator: Tile): Tile {
+  const indicatorIndex = getTileIndex(indicator);
+  const { firstIndex, length } = getDoraCycle(indicatorIndex);
+  return getTileKind(firstIndex + ((indicatorIndex - firstIndex + 1) % length));
+}
 
 /** The han that one copy of each kind adds, indexed by `tileIndex`. */
 export function countDoraByKind(indicators: readonly Tile[]): number[] {
