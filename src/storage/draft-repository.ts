@@ -1,50 +1,70 @@
-import { DEFAULT_INPUTS, type SituationInputs } from '@/domain/situation/situation-inputs';
-import { EMPTY_HAND, type Hand } from '@/domain/tiles/hand';
+import type { PlayedTurn } from '@/domain/situation/turn-history';
 
+import { DEFAULT_DRAFT, type Draft } from './draft';
 import { JsonEntry } from './json-entry';
 import type { KeyValueStorage } from './key-value-storage';
-import { draftRecordSchema, SCHEMA_VERSION } from './schemas';
+import { migrateDraft } from './migrate-record';
+import type { ReadError } from './read-error';
+import { draftRecordSchemaV1 } from './schemas/version-1';
+import { draftRecordSchema, editStepsSchema, SCHEMA_VERSION, type StoredTurns } from './schemas/version-2';
+import { decodeSituation, encodeSituation } from './situation-codec';
+import { decodeTurns, encodeTurns } from './turn-codec';
 
-export type HandEditorState = {
-  hand: Hand;
-  /** Melds that a short hand in notation stands for without listing them. */
-  impliedMeldCount: number;
-};
+type DraftReadResult = { draft: Draft; error: ReadError | null };
 
-/** The calculator's working state. */
-export type Draft = {
-  inputs: SituationInputs;
-  hasCalculated: boolean;
-  loadedSituationId: string | null;
-  handEditor: HandEditorState;
-};
+function decodeDraft(record: unknown): DraftReadResult {
+  if (draftRecordSchemaV1.allows(record)) return { draft: migrateDraft(record), error: null };
+  if (!draftRecordSchema.allows(record)) return { draft: DEFAULT_DRAFT, error: 'invalidDraft' };
 
-export const DEFAULT_DRAFT: Draft = {
-  inputs: DEFAULT_INPUTS,
-  hasCalculated: false,
-  loadedSituationId: null,
-  handEditor: { hand: EMPTY_HAND, impliedMeldCount: 0 },
-};
+  const { situation, turns, hasCalculated, savedSituationId, editSteps, migratedSituation } = record;
+  const draft = {
+    ...DEFAULT_DRAFT,
+    situation: decodeSituation(situation),
+    hasCalculated,
+    savedSituationId,
+    migratedSituation: migratedSituation && decodeSituation(migratedSituation),
+  };
+  const playedTurns = decodeTurns(turns);
+  if (playedTurns === null || !editStepsSchema.allows(editSteps)) return { draft, error: 'invalidHistory' };
+  return { draft: { ...draft, playedTurns, editSteps }, error: null };
+}
 
 export class DraftRepository {
   private readonly entry: JsonEntry;
+  /** Most writes leave the played turns unchanged. */
+  private turnCache: { playedTurns: PlayedTurn[]; turns: StoredTurns } = { playedTurns: [], turns: [] };
 
   constructor(storage: KeyValueStorage) {
     this.entry = new JsonEntry(storage, 'draft');
   }
 
-  readDraft(): { draft: Draft; wasInvalid: boolean } {
+  readDraft(): DraftReadResult {
     const stored = this.entry.readJson();
-    if (stored === undefined) return { draft: DEFAULT_DRAFT, wasInvalid: false };
-    if (draftRecordSchema.allows(stored.value)) return { draft: stored.value, wasInvalid: false };
+    if (stored.status !== 'found') {
+      return { draft: DEFAULT_DRAFT, error: stored.status === 'failed' ? 'readFailed' : null };
+    }
 
-    this.entry.backUpTexts([stored.text]);
-    return { draft: DEFAULT_DRAFT, wasInvalid: true };
+    const result = decodeDraft(stored.value);
+    if (result.error !== null) {
+      this.entry.backUpTexts([stored.text]);
+      // Without this write, every start would report the same error.
+      this.writeDraft(result.draft);
+    }
+    return result;
   }
 
-  /** Returns whether `draft` was valid and stored. */
-  writeDraft(draft: Draft): boolean {
-    const record = { schemaVersion: SCHEMA_VERSION, ...draft };
+  /** Returns whether the draft was valid and stored. */
+  writeDraft({ situation, playedTurns, migratedSituation, ...otherFields }: Draft): boolean {
+    if (playedTurns !== this.turnCache.playedTurns) {
+      this.turnCache = { playedTurns, turns: encodeTurns(playedTurns) };
+    }
+    const record = {
+      schemaVersion: SCHEMA_VERSION,
+      situation: encodeSituation(situation),
+      turns: this.turnCache.turns,
+      migratedSituation: migratedSituation && encodeSituation(migratedSituation),
+      ...otherFields,
+    };
     return draftRecordSchema.allows(record) && this.entry.writeJson(record);
   }
 }

@@ -9,5 +9,6 @@ export function createMmkvStorage(): KeyValueStorage {
   return {
     getString: (key) => mmkv.getString(key),
     setString: (key, value) => mmkv.set(key, value),
+    remove: (key) => mmkv.remove(key),
   };
 }

@@ -1,75 +1,92 @@
 import type { SavedSituation } from '@/domain/situation/saved-situation';
 
-import { JsonEntry } from './json-entry';
+import { JsonEntry, parseJson } from './json-entry';
 import type { KeyValueStorage } from './key-value-storage';
-import { newerRecordSchema, SCHEMA_VERSION, situationRecordSchema } from './schemas';
+import { migrateRecord } from './migrate-record';
+import type { ReadError } from './read-error';
+import { situationRecordSchemaV1 } from './schemas/version-1';
+import { newerRecordSchema, situationRecordSchema } from './schemas/version-2';
+import { encodeRecord } from './situation-codec';
+import { splitRecords } from './split-records';
 
-/** The saved situations. The constructor reads them, so no write can replace records that were never read. */
+/**
+ * The saved situations. The constructor reads them, so no write can replace records that were never read.
+ * Version 1 records stay in storage as they are until the next write.
+ */
 export class SituationRepository {
-  /** Whether unreadable data was moved to the backup. */
-  readonly hadInvalidRecords: boolean;
+  readonly readError: ReadError | null;
 
   private readonly entry: JsonEntry;
-  private recordsById = new Map<string, SavedSituation>();
+  private situationsById = new Map<string, SavedSituation>();
   /** Records of a later release; every write keeps them unchanged. */
   private readonly newerRecords: unknown[] = [];
 
   constructor(storage: KeyValueStorage) {
     this.entry = new JsonEntry(storage, 'situations');
-    const invalidTexts = this.readRecords();
-    this.hadInvalidRecords = invalidTexts.length > 0;
-    if (this.hadInvalidRecords) {
-      this.entry.backUpTexts(invalidTexts);
-      // Without this write, every start would report the same records again.
-      this.writeRecords(this.recordsById);
-    }
+    this.readError = this.readRecords();
   }
 
   /** In the order of creation. */
   listSituations(): SavedSituation[] {
-    return [...this.recordsById.values()];
+    return [...this.situationsById.values()];
   }
 
   countNewerRecords(): number {
     return this.newerRecords.length;
   }
 
-  /** Inserts or replaces by `situation.id`. Returns whether the situation was valid and stored. */
-  putSituation(situation: SavedSituation): boolean {
-    const record = { schemaVersion: SCHEMA_VERSION, ...situation };
-    if (!situationRecordSchema.allows(record)) return false;
-    return this.writeRecords(new Map(this.recordsById).set(record.id, record));
+  /** Inserts or replaces by `savedSituation.id`. Returns whether it was valid and stored. */
+  putSituation(savedSituation: SavedSituation): boolean {
+    if (!situationRecordSchema.allows(encodeRecord(savedSituation))) return false;
+    return this.writeRecords(new Map(this.situationsById).set(savedSituation.id, savedSituation));
   }
 
   /** Returns whether the deletion was stored. */
   deleteSituation(id: string): boolean {
-    const recordsById = new Map(this.recordsById);
-    recordsById.delete(id);
-    return this.writeRecords(recordsById);
+    const situationsById = new Map(this.situationsById);
+    situationsById.delete(id);
+    return this.writeRecords(situationsById);
   }
 
-  /** Fills `recordsById` and `newerRecords`, and returns the text of everything else. */
-  private readRecords(): string[] {
+  private readRecords(): ReadError | null {
     const stored = this.entry.readJson();
-    if (stored === undefined) return [];
-    if (!Array.isArray(stored.value)) return [stored.text];
+    if (stored.status !== 'found') return stored.status === 'failed' ? 'readFailed' : null;
 
-    const invalidTexts: string[] = [];
-    for (const record of stored.value as unknown[]) {
-      if (situationRecordSchema.allows(record) && !this.recordsById.has(record.id)) {
-        this.recordsById.set(record.id, record);
+    if (Array.isArray(stored.value)) {
+      const invalidRecords = this.addRecords(stored.value);
+      if (invalidRecords.length === 0) return null;
+      this.entry.backUpTexts(invalidRecords.map((record) => JSON.stringify(record)));
+    } else {
+      this.addRecords(splitRecords(stored.text).map(parseJson));
+      this.entry.backUpTexts([stored.text]);
+    }
+    // Without this write, every start would report the same records.
+    this.writeRecords(this.situationsById);
+    return this.situationsById.size + this.newerRecords.length === 0
+      ? 'allSituationsInvalid'
+      : 'someSituationsInvalid';
+  }
+
+  /** Adds each of `records` to `situationsById` or `newerRecords`, and returns the invalid ones. */
+  private addRecords(records: unknown[]): unknown[] {
+    const invalidRecords: unknown[] = [];
+    for (const record of records) {
+      const isValid = situationRecordSchema.allows(record) || situationRecordSchemaV1.allows(record);
+      if (isValid && !this.situationsById.has(record.id)) {
+        this.situationsById.set(record.id, migrateRecord(record));
       } else if (newerRecordSchema.allows(record)) {
         this.newerRecords.push(record);
       } else {
-        invalidTexts.push(JSON.stringify(record));
+        invalidRecords.push(record);
       }
     }
-    return invalidTexts;
+    return invalidRecords;
   }
 
-  private writeRecords(recordsById: Map<string, SavedSituation>): boolean {
-    const isStored = this.entry.writeJson([...recordsById.values(), ...this.newerRecords]);
-    if (isStored) this.recordsById = recordsById;
+  private writeRecords(situationsById: Map<string, SavedSituation>): boolean {
+    const records = [...situationsById.values()].map(encodeRecord);
+    const isStored = this.entry.writeJson([...records, ...this.newerRecords]);
+    if (isStored) this.situationsById = situationsById;
     return isStored;
   }
 }

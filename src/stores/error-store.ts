@@ -1,6 +1,8 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 
-export type ErrorCode = 'writeFailed' | 'draftWriteFailed' | 'invalidDraft' | 'invalidSituations';
+import type { ReadError } from '@/storage/read-error';
+
+type ErrorCode = ReadError | 'writeFailed' | 'draftWriteFailed';
 
 /** Errors of the other stores that the user has not been shown yet. */
 export class ErrorStore {
@@ -11,7 +13,7 @@ export class ErrorStore {
   }
 
   reportError(code: ErrorCode): void {
-    this.pendingCodes = [...this.pendingCodes, code];
+    if (!this.pendingCodes.includes(code)) this.pendingCodes = [...this.pendingCodes, code];
   }
 
   /** Returns the pending codes and clears them. */

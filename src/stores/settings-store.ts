@@ -15,7 +15,9 @@ export class SettingsStore {
     private readonly repository: SettingsRepository,
     private readonly errors: ErrorStore,
   ) {
-    this.values = repository.readSettings();
+    const { settings, error } = repository.readSettings();
+    if (error !== null) errors.reportError(error);
+    this.values = settings;
     makeAutoObservable(this, { values: observableShallow });
   }
 
@@ -26,7 +28,7 @@ export class SettingsStore {
 
   /** Returns whether `changes` were stored; if not, the settings stay as they were. */
   updateSettings(changes: Partial<Settings>): boolean {
-    const isStored = this.repository.writeSettings({ ...this.values, ...changes });
+    const isStored = this.repository.writeSettings(changes);
     if (isStored) Object.assign(this.values, changes);
     else this.errors.reportError('writeFailed');
     return isStored;

@@ -1,45 +1,44 @@
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
-import { EMPTY_HAND } from '@/domain/tiles/hand';
+import { encodeRecord, encodeSituation } from '@/storage/situation-codec';
+import { encodeTurns } from '@/storage/turn-codec';
 
-import { createInputs } from './create-inputs';
+import { createSituation } from './create-situation';
 
-/** A stored draft whose result is already shown. */
-export function createDraftRecord(inputOverrides = {}, overrides = {}) {
+/** A stored draft whose result is already shown. `situation` is whole, or overrides for `createSituation`. */
+export function createDraftRecord(situation = {}, { playedTurns = [], ...overrides } = {}) {
   return {
-    schemaVersion: 1,
-    inputs: createInputs(inputOverrides),
+    schemaVersion: 2,
+    situation: encodeSituation(createSituation(situation)),
+    turns: encodeTurns(playedTurns),
     hasCalculated: true,
-    loadedSituationId: null,
-    handEditor: { hand: EMPTY_HAND, impliedMeldCount: 0 },
+    savedSituationId: null,
+    editSteps: [],
+    migratedSituation: null,
     ...overrides,
   };
-}
-
-/** A stored draft with `hand` in the hand editor. */
-export function createEditorDraftRecord(hand, inputOverrides = {}) {
-  return createDraftRecord(inputOverrides, { handEditor: { hand, impliedMeldCount: 0 } });
 }
 
 export function createSettingsRecord(overrides = {}) {
-  return { schemaVersion: 1, ...DEFAULT_SETTINGS, ...overrides };
+  return { schemaVersion: 2, ...DEFAULT_SETTINGS, ...overrides };
 }
 
-export function createSituationRecord({ inputs = {}, ...overrides } = {}) {
-  return {
-    schemaVersion: 1,
+/** A stored saved situation. `situation` is whole, or overrides for `createSituation`. */
+export function createSituationRecord({ situation = {}, ...overrides } = {}) {
+  return encodeRecord({
     id: 'situation-1',
     name: 'Test A',
     note: '',
-    inputs: createInputs(inputs),
+    situation: createSituation(situation),
+    history: null,
     createdAt: '2027-01-08T12:00:00.000Z',
     updatedAt: '2027-01-08T12:00:00.000Z',
     ...overrides,
-  };
+  });
 }
 
-export function createSituationRecords(recordCount) {
+export function createSituationRecords(recordCount, situation = {}) {
   return Array.from({ length: recordCount }, (_, index) =>
-    createSituationRecord({ id: `situation-${index}`, name: `Situation ${index}` }),
+    createSituationRecord({ id: `situation-${index}`, name: `Situation ${index}`, situation }),
   );
 }
 

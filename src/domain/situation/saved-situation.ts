@@ -1,4 +1,4 @@
-import type { SituationInputs } from './situation-inputs';
+import type { Situation } from './situation';
 import { exceedsLength } from '../text-length';
 
 export const MAX_SITUATION_COUNT = 2000;
@@ -11,15 +11,20 @@ export type SituationText = { name: string; note: string };
 
 export type SavedSituation = SituationText & {
   id: string;
-  inputs: SituationInputs;
+  situation: Situation;
+  /** Refers to the played turns, which are stored separately. `null` if no turn was played. */
+  history: { id: string; turnCount: number } | null;
   createdAt: string;
   updatedAt: string;
 };
 
+/** White space, control characters, zero-width and direction marks, fillers and variation selectors. */
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
 export function findNameError(name: string): 'empty' | 'tooLong' | null {
   const trimmedName = name.trim();
-  if (trimmedName === '') return 'empty';
-  return exceedsLength(trimmedName, MAX_NAME_LENGTH) ? 'tooLong' : null;
+  if (exceedsLength(trimmedName, MAX_NAME_LENGTH)) return 'tooLong';
+  return INVISIBLE_TEXT_PATTERN.test(trimmedName) ? 'empty' : null;
 }
 
 export function findNoteError(note: string): 'tooLong' | null {

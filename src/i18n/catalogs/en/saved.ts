@@ -25,6 +25,10 @@ export const saved = {
     writeFailed: "Couldn't save",
     draftWriteFailed: 'Your inputs can’t be stored right now. They’ll be lost if the app closes.',
     invalidDraft: 'Your last inputs couldn’t be read, so the calculator starts fresh.',
-    invalidSituations: 'Some saved situations couldn’t be read and were left out.',
+    readFailed: 'Your stored data couldn’t be read. It stays untouched; restart the app to try again.',
+    invalidSettings: 'Some settings couldn’t be read and are back at their defaults.',
+    invalidHistory: 'The played turns of this round couldn’t be read.',
+    allSituationsInvalid: 'Your saved situations couldn’t be read.',
+    someSituationsInvalid: 'Some saved situations couldn’t be read and were left out.',
   },
 } as const;

@@ -28,6 +28,11 @@ export const saved: Translated<typeof source> = {
     writeFailed: '保存できませんでした',
     draftWriteFailed: '入力内容を記録できません。アプリを閉じると失われます。',
     invalidDraft: '前回の入力を読み込めなかったため、初期状態で開始します。',
-    invalidSituations: '読み込めない局面があったため、一覧から除外しました。',
+    readFailed:
+      '保存データを読み込めませんでした。データはそのまま残っています。アプリを再起動してください。',
+    invalidSettings: '読み込めなかった設定を初期値に戻しました。',
+    invalidHistory: 'この局の打牌履歴を読み込めませんでした。',
+    allSituationsInvalid: '保存した局面を読み込めませんでした。',
+    someSituationsInvalid: '読み込めない局面があったため、一覧から除外しました。',
   },
 };

@@ -27,6 +27,10 @@ export const saved: Translated<typeof source> = {
     writeFailed: '저장하지 못했습니다',
     draftWriteFailed: '지금은 입력 내용을 기록할 수 없습니다. 앱을 닫으면 사라집니다.',
     invalidDraft: '지난 입력을 읽지 못해 기본값으로 시작합니다.',
-    invalidSituations: '읽을 수 없는 상황이 있어 목록에서 제외했습니다.',
+    readFailed: '저장된 데이터를 읽지 못했습니다. 데이터는 그대로 있으니 앱을 다시 시작해 보세요.',
+    invalidSettings: '읽지 못한 설정을 기본값으로 되돌렸습니다.',
+    invalidHistory: '이 국의 타패 기록을 읽지 못했습니다.',
+    allSituationsInvalid: '저장한 상황을 읽지 못했습니다.',
+    someSituationsInvalid: '읽을 수 없는 상황이 있어 목록에서 제외했습니다.',
   },
 };

@@ -27,6 +27,10 @@ export const saved: Translated<typeof source> = {
     writeFailed: '无法保存',
     draftWriteFailed: '暂时无法记录输入内容，关闭应用后会丢失。',
     invalidDraft: '无法读取上次的输入，已从默认值开始。',
-    invalidSituations: '部分局面无法读取，未列入列表。',
+    readFailed: '无法读取已存数据。数据未被改动，请重启应用后再试。',
+    invalidSettings: '部分设置无法读取，已恢复为默认值。',
+    invalidHistory: '无法读取本局的打牌记录。',
+    allSituationsInvalid: '无法读取已保存的局面。',
+    someSituationsInvalid: '部分局面无法读取，未列入列表。',
   },
 };

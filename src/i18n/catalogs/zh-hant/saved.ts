@@ -27,6 +27,10 @@ export const saved: Translated<typeof source> = {
     writeFailed: '無法儲存',
     draftWriteFailed: '暫時無法記錄輸入內容，關閉 App 後會遺失。',
     invalidDraft: '無法讀取上次的輸入，已從預設值開始。',
-    invalidSituations: '部分局面無法讀取，未列入清單。',
+    readFailed: '無法讀取已存資料。資料未被更動，請重新啟動 App 後再試。',
+    invalidSettings: '部分設定無法讀取，已恢復為預設值。',
+    invalidHistory: '無法讀取本局的打牌紀錄。',
+    allSituationsInvalid: '無法讀取已儲存的局面。',
+    someSituationsInvalid: '部分局面無法讀取，未列入清單。',
   },
 };

@@ -1,0 +1,62 @@
+import type { Opponent } from '@/domain/situation/opponents';
+import type { SavedSituation } from '@/domain/situation/saved-situation';
+import type { Situation } from '@/domain/situation/situation';
+
+import {
+  SCHEMA_VERSION,
+  type SituationRecord,
+  type StoredOpponent,
+  type StoredSituation,
+} from './schemas/version-2';
+
+function encodeOpponent({
+  state,
+  discards,
+  riichiDiscardIndex,
+  passedTiles,
+  melds,
+}: Opponent): StoredOpponent {
+  return {
+    state,
+    discardedTiles: discards.map(({ tile }) => tile),
+    calledDiscardIndexes: discards.flatMap(({ isCalled }, index) => (isCalled ? [index] : [])),
+    riichiDiscardIndex,
+    passedTiles,
+    melds,
+  };
+}
+
+function decodeOpponent(opponent: StoredOpponent): Opponent {
+  const { state, discardedTiles, calledDiscardIndexes, riichiDiscardIndex, passedTiles, melds } = opponent;
+  const discards = discardedTiles.map((tile, index) => ({
+    tile,
+    isCalled: calledDiscardIndexes.includes(index),
+  }));
+  return { state, discards, riichiDiscardIndex, passedTiles, melds };
+}
+
+export function encodeSituation(situation: Situation): StoredSituation {
+  const { left, across, right } = situation.opponents;
+  return {
+    ...situation,
+    // A patch cannot remove a key, so the stored hand always has this one.
+    hand: { ...situation.hand, calledDiscardIndexes: situation.hand.calledDiscardIndexes ?? [] },
+    opponents: { left: encodeOpponent(left), across: encodeOpponent(across), right: encodeOpponent(right) },
+  };
+}
+
+export function decodeSituation(situation: StoredSituation): Situation {
+  const { left, across, right } = situation.opponents;
+  const { concealedTiles, melds, discardedTiles, seenTiles, calledDiscardIndexes } = situation.hand;
+  return {
+    ...situation,
+    hand:
+      calledDiscardIndexes.length > 0 ? situation.hand : { concealedTiles, melds, discardedTiles, seenTiles },
+    opponents: { left: decodeOpponent(left), across: decodeOpponent(across), right: decodeOpponent(right) },
+  };
+}
+
+/** `splitRecords` relies on `schemaVersion` being the first key and `updatedAt` the last. */
+export function encodeRecord({ situation, updatedAt, ...otherFields }: SavedSituation): SituationRecord {
+  return { schemaVersion: SCHEMA_VERSION, ...otherFields, situation: encodeSituation(situation), updatedAt };
+}
