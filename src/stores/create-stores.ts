@@ -1,11 +1,12 @@
+import { when } from 'mobx';
+
 import { DraftRepository } from '@/storage/draft-repository';
 import type { KeyValueStorage } from '@/storage/key-value-storage';
 import { SettingsRepository } from '@/storage/settings-repository';
 
-import { CalculatorStore } from './calculator-store';
 import { DraftStore } from './draft-store';
 import { ErrorStore } from './error-store';
-import { HandEditorStore } from './hand-editor-store';
+import { EvaluationQueue, scheduleAfterFrame, type TaskScheduler } from './evaluation-queue';
 import { ResultsStore } from './results-store';
 import { SavedSituationsStore } from './saved-situations-store';
 import { SettingsStore } from './settings-store';
@@ -13,25 +14,38 @@ import { SettingsStore } from './settings-store';
 export type Stores = {
   errors: ErrorStore;
   settings: SettingsStore;
-  calculator: CalculatorStore;
+  draft: DraftStore;
+  evaluations: EvaluationQueue;
   results: ResultsStore;
-  handEditor: HandEditorStore;
   savedSituations: SavedSituationsStore;
+  createId: () => string;
 };
 
-type StoreDependencies = { storage: KeyValueStorage; createId: () => string };
+type StoreDependencies = { storage: KeyValueStorage; createId: () => string; scheduleTask?: TaskScheduler };
 
-export function createStores({ storage, createId }: StoreDependencies): Stores {
+export function createStores({
+  storage,
+  createId,
+  scheduleTask = scheduleAfterFrame,
+}: StoreDependencies): Stores {
   const errors = new ErrorStore();
   const settings = new SettingsStore(new SettingsRepository(storage), errors);
   const draft = new DraftStore(new DraftRepository(storage), errors);
-  const calculator = new CalculatorStore(draft, createId);
-  return {
-    errors,
-    settings,
-    calculator,
-    results: new ResultsStore(draft, settings),
-    handEditor: new HandEditorStore(draft, calculator, settings),
-    savedSituations: new SavedSituationsStore(storage, errors, createId),
-  };
+  const evaluations = new EvaluationQueue(scheduleTask);
+  const results = new ResultsStore(draft, settings, evaluations);
+  const savedSituations = new SavedSituationsStore(storage, errors, createId);
+  saveMigratedSituation(draft, savedSituations);
+  return { errors, settings, draft, evaluations, results, savedSituations, createId };
+}
+
+/** After a failed write the draft keeps the situation, and the next start tries again. */
+function saveMigratedSituation(draft: DraftStore, savedSituations: SavedSituationsStore): void {
+  const { migratedSituation } = draft;
+  if (migratedSituation === null) return;
+  when(
+    () => savedSituations.status === 'loaded',
+    () => {
+      if (savedSituations.addMigratedSituation(migratedSituation)) draft.clearMigratedSituation();
+    },
+  );
 }

@@ -1,50 +1,192 @@
 import { makeAutoObservable, observableRef, observableShallow, reaction } from 'mobx';
+import { isDeepEqual, pickBy, takeLastWhile } from 'remeda';
 
-import type { SituationInputs } from '@/domain/situation/situation-inputs';
-import type { Draft, DraftRepository, HandEditorState } from '@/storage/draft-repository';
+import { discardTile, drawTile, findForcedDiscard } from '@/domain/situation/commands/turns';
+import type { SavedSituation } from '@/domain/situation/saved-situation';
+import type { Situation } from '@/domain/situation/situation';
+import type { Discard, PlayedTurn } from '@/domain/situation/turn-history';
+import type { Tile } from '@/domain/tiles/tile';
+import type { Draft, EditStep } from '@/storage/draft';
+import type { DraftRepository } from '@/storage/draft-repository';
+import { applySituationPatch, createSituationPatch } from '@/storage/situation-patch';
 
 import type { ErrorStore } from './error-store';
 
-/** The working state behind the calculator and the hand editor, stored on each change. */
+/** A round of 18 turns with all three opponents' piles and passed tiles takes about 150 steps. */
+const MAX_UNDO_STEP_COUNT = 300;
+
+export type ReplacementReason = 'reset' | 'clear' | 'nextRound' | 'paste' | 'load';
+
+type RoundState = Pick<Draft, 'situation' | 'playedTurns' | 'savedSituationId'>;
+type UndoStep = EditStep | { replacedState: RoundState };
+
+function isEditStep(step: UndoStep): step is EditStep {
+  return 'patch' in step;
+}
+
+/** The working situation, its played turns and the undo history. Every change is written to storage. */
 export class DraftStore {
-  /** Each property is observed separately, so a control re-renders only for its own input. */
-  readonly inputFields: Readonly<SituationInputs>;
+  /** For domain functions: changes with every edit. */
+  situation: Situation;
+  /** For controls: the fields of `situation`, each observed separately. */
+  readonly fields: Readonly<Situation>;
+  playedTurns: PlayedTurn[];
   hasCalculated: boolean;
-  loadedSituationId: string | null;
-  handEditor: HandEditorState;
+  savedSituationId: string | null;
+  migratedSituation: Situation | null;
+  /** The replacement that `undo` would revert, until it is dismissed. */
+  lastReplacement: { reason: ReplacementReason } | null = null;
+  private undoSteps: UndoStep[];
   private hasReportedWriteFailure = false;
 
   constructor(
     private readonly repository: DraftRepository,
     private readonly errors: ErrorStore,
   ) {
-    const { draft, wasInvalid } = repository.readDraft();
-    if (wasInvalid) errors.reportError('invalidDraft');
-    this.inputFields = draft.inputs;
+    const { draft, error } = repository.readDraft();
+    if (error !== null) errors.reportError(error);
+    this.situation = draft.situation;
+    this.fields = draft.situation;
+    this.playedTurns = draft.playedTurns;
     this.hasCalculated = draft.hasCalculated;
-    this.loadedSituationId = draft.loadedSituationId;
-    this.handEditor = draft.handEditor;
+    this.savedSituationId = draft.savedSituationId;
+    this.migratedSituation = draft.migratedSituation;
+    this.undoSteps = draft.editSteps;
 
-    makeAutoObservable(this, { inputFields: observableShallow, handEditor: observableRef });
+    makeAutoObservable<this, 'undoSteps'>(this, {
+      situation: observableRef,
+      fields: observableShallow,
+      playedTurns: observableRef,
+      migratedSituation: observableRef,
+      lastReplacement: observableRef,
+      undoSteps: observableRef,
+    });
     reaction(
-      () => this.snapshot,
+      () => this.createSnapshot(),
       (snapshot) => this.writeDraft(snapshot),
     );
   }
 
-  /** A plain copy of `inputFields` for domain functions; it changes with every input. */
-  get inputs(): SituationInputs {
-    return { ...this.inputFields };
+  get canUndo(): boolean {
+    return this.undoSteps.length > 0;
   }
 
-  get snapshot(): Draft {
-    const { inputs, hasCalculated, loadedSituationId, handEditor } = this;
-    return { inputs, hasCalculated, loadedSituationId, handEditor };
+  /** Returns whether `command` changed the situation. If it did, the change is one undo step. */
+  applyCommand<Args extends unknown[]>(
+    command: (situation: Situation, ...args: Args) => Situation,
+    ...args: Args
+  ): boolean {
+    return this.commitEdit(command(this.situation, ...args), this.playedTurns);
   }
 
-  updateDraft({ inputs, ...otherChanges }: Partial<Draft>): void {
-    Object.assign(this.inputFields, inputs);
-    Object.assign(this, otherChanges);
+  /** In riichi, a drawn tile that neither wins nor allows a kan is discarded within the same undo step. */
+  playDraw(tile: Tile): boolean {
+    const situation = drawTile(this.situation, tile);
+    if (situation === this.situation) return false;
+
+    const discard = findForcedDiscard(situation);
+    return discard ? this.commitTurn({ situation, discard }) : this.commitEdit(situation, this.playedTurns);
+  }
+
+  playDiscard(discard: Discard): boolean {
+    return this.commitTurn({ situation: this.situation, discard });
+  }
+
+  /** Starts from `situation`, with no played turns and no link to a saved situation. */
+  replaceSituation(situation: Situation, reason: ReplacementReason): void {
+    this.commitReplacement({ situation, playedTurns: [], savedSituationId: null }, reason);
+  }
+
+  loadSavedSituation({ id, situation }: SavedSituation, playedTurns: PlayedTurn[]): void {
+    this.commitReplacement({ situation, playedTurns, savedSituationId: id }, 'load');
+    this.showResult();
+  }
+
+  /** Makes `id` the target of Update. Undoing an edit keeps the link. */
+  linkSavedSituation(id: string): void {
+    this.savedSituationId = id;
+  }
+
+  showResult(): void {
+    this.hasCalculated = true;
+  }
+
+  undo(): void {
+    const step = this.undoSteps.at(-1);
+    if (step === undefined) return;
+
+    this.undoSteps = this.undoSteps.slice(0, -1);
+    if (isEditStep(step)) this.revertEdit(step);
+    else this.setRoundState(step.replacedState);
+  }
+
+  dismissReplacement(): void {
+    this.lastReplacement = null;
+  }
+
+  clearMigratedSituation(): void {
+    this.migratedSituation = null;
+  }
+
+  private commitTurn(turn: PlayedTurn): boolean {
+    const situation = discardTile(turn.situation, turn.discard);
+    return situation !== turn.situation && this.commitEdit(situation, [...this.playedTurns, turn]);
+  }
+
+  private commitEdit(situation: Situation, playedTurns: PlayedTurn[]): boolean {
+    if (isDeepEqual(situation, this.situation)) return false;
+
+    const patch = createSituationPatch(situation, this.situation);
+    this.pushUndoStep({ patch, playedTurnCount: this.playedTurns.length });
+    this.setRoundState({ situation, playedTurns, savedSituationId: this.savedSituationId });
+    return true;
+  }
+
+  private revertEdit({ patch, playedTurnCount }: EditStep): void {
+    const situation = applySituationPatch(this.situation, patch);
+    if (situation === null) {
+      // The patch was damaged in storage, and every earlier edit step depends on it.
+      this.undoSteps = [];
+      this.errors.reportError('invalidHistory');
+      return;
+    }
+    const playedTurns =
+      playedTurnCount < this.playedTurns.length
+        ? this.playedTurns.slice(0, playedTurnCount)
+        : this.playedTurns;
+    this.setRoundState({ situation, playedTurns, savedSituationId: this.savedSituationId });
+  }
+
+  private commitReplacement(state: RoundState, reason: ReplacementReason): void {
+    const { situation, playedTurns, savedSituationId } = this;
+    const replacedState = { situation, playedTurns, savedSituationId };
+    // After a repeated tap, `undo` must still return to the state before the first tap.
+    if (isDeepEqual(state, replacedState)) return;
+
+    this.pushUndoStep({ replacedState });
+    this.setRoundState(state);
+    this.lastReplacement = { reason };
+  }
+
+  private pushUndoStep(step: UndoStep): void {
+    this.undoSteps = [...this.undoSteps, step].slice(-MAX_UNDO_STEP_COUNT);
+  }
+
+  private setRoundState({ situation, playedTurns, savedSituationId }: RoundState): void {
+    // An unchanged field keeps its identity, so that its observers do not render.
+    const changedFields = pickBy(situation, (value, field) => !isDeepEqual(value, this.situation[field]));
+    this.situation = { ...this.situation, ...changedFields };
+    Object.assign(this.fields, changedFields);
+    this.playedTurns = playedTurns;
+    this.savedSituationId = savedSituationId;
+    this.lastReplacement = null;
+  }
+
+  private createSnapshot(): Draft {
+    const { situation, playedTurns, hasCalculated, savedSituationId, migratedSituation } = this;
+    // A replacement holds a whole round, so only the edits after the last one are stored.
+    const editSteps = takeLastWhile(this.undoSteps, isEditStep);
+    return { situation, playedTurns, hasCalculated, savedSituationId, migratedSituation, editSteps };
   }
 
   /** A failed write never blocks input, and is reported only once. */

@@ -25,9 +25,9 @@ export async function renderApp({
   return { storage, stores };
 }
 
-/** Starts the app at `path` with a calculated result for `inputOverrides`. */
-export function renderWithInputs(inputOverrides, path = '/') {
-  return renderApp({ path, records: { draft: createDraftRecord(inputOverrides) } });
+/** Starts the app at `path` with a calculated result for `situation`, which may be partial. */
+export function renderWithSituation(situation, path = '/') {
+  return renderApp({ path, records: { draft: createDraftRecord(situation) } });
 }
 
 /** A restart is new stores over the same storage. */

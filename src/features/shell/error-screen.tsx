@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/empty-state';
+import { DEFAULT_SITUATION } from '@/domain/situation/situation';
 import { useStores } from '@/stores/stores-context';
 import { Button } from '@/ui/controls/button';
 import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 
 export function ErrorScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
-  const { calculator } = useStores();
+  const { draft } = useStores();
 
   function resetAndRetry() {
-    calculator.resetInputs();
+    draft.replaceSituation(DEFAULT_SITUATION, 'reset');
     // Undo would restore the inputs that may have caused the error.
-    calculator.clearUndoEntry();
+    draft.dismissReplacement();
     onRetry();
   }
 
