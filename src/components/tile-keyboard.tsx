@@ -27,12 +27,20 @@ const RED_FIVE_KEYS: Partial<Record<TileValue, TileValue>> = { '5m': '0m', '5p':
 type TileKeyboardProps = {
   canEnterTile: (tile: TileValue, hasRedFive: boolean) => boolean;
   canRemove: boolean;
+  /** Whether a double tap enters two tiles; true by default. */
+  isRepeatable?: boolean;
   onEnterTile: (tile: TileValue, hasRedFive: boolean) => void;
   onRemove: () => void;
 };
 
 /** A key for each tile kind, a red-five switch and a backspace. Only keys whose state changes re-render. */
-export function TileKeyboard({ canEnterTile, canRemove, onEnterTile, onRemove }: TileKeyboardProps) {
+export function TileKeyboard({
+  canEnterTile,
+  canRemove,
+  isRepeatable,
+  onEnterTile,
+  onRemove,
+}: TileKeyboardProps) {
   const styles = useStyles();
   const keySize = useKeySize();
   const [hasRedFive, setHasRedFive] = useState(false);
@@ -47,7 +55,16 @@ export function TileKeyboard({ canEnterTile, canRemove, onEnterTile, onRemove }:
       {TILE_KINDS.map((kind) => {
         const tile = hasRedFive ? (RED_FIVE_KEYS[kind] ?? kind) : kind;
         const isDisabled = !canEnterTile(tile, hasRedFive);
-        return <TileKey key={kind} tile={tile} {...keySize} isDisabled={isDisabled} onPress={enterTile} />;
+        return (
+          <TileKey
+            key={kind}
+            tile={tile}
+            {...keySize}
+            isDisabled={isDisabled}
+            isRepeatable={isRepeatable}
+            onPress={enterTile}
+          />
+        );
       })}
       <RedFiveKey {...keySize} isChecked={hasRedFive} onChange={setHasRedFive} />
       <BackspaceKey {...keySize} isDisabled={!canRemove} onPress={removeTile} />
@@ -65,20 +82,25 @@ function useKeySize(): KeySize {
   return { width, height: Math.floor(clamp(windowHeight * KEY_SHARE_OF_WINDOW_HEIGHT, heightLimits)) };
 }
 
-type TileKeyProps = KeySize & { tile: TileValue; isDisabled: boolean; onPress: (tile: TileValue) => void };
+type TileKeyProps = KeySize & {
+  tile: TileValue;
+  isDisabled: boolean;
+  isRepeatable?: boolean;
+  onPress: (tile: TileValue) => void;
+};
 
-const TileKey = memo(function TileKey({ tile, isDisabled, onPress, ...size }: TileKeyProps) {
+const TileKey = memo(function TileKey({ tile, width, height, onPress, ...props }: TileKeyProps) {
   const { t } = useTranslation();
   return (
     <Pressable
       accessibilityLabel={getTileName(t, tile)}
-      isDisabled={isDisabled}
       // Otherwise Android fades each layer separately, and the border shows through a disabled key's face.
       needsOffscreenAlphaCompositing
       style={useStyles().key}
       onPress={() => onPress(tile)}
+      {...props}
     >
-      <Tile tile={tile} {...size} />
+      <Tile tile={tile} width={width} height={height} />
     </Pressable>
   );
 });

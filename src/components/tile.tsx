@@ -44,6 +44,7 @@ type TileProps = {
   height?: number;
   /** Omits the corner label. */
   isDecorative?: boolean;
+  isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -53,6 +54,7 @@ export const Tile = memo(function Tile({
   width,
   height = width * TILE_HEIGHT_RATIO,
   isDecorative,
+  isDimmed,
   style,
 }: TileProps) {
   const styles = useStyles();
@@ -65,7 +67,13 @@ export const Tile = memo(function Tile({
   return (
     <View
       aria-hidden
-      style={[styles.tile, getTileShape(width, height), { borderBottomWidth: edgeHeight }, style]}
+      style={[
+        styles.tile,
+        getTileShape(width, height),
+        { borderBottomWidth: edgeHeight },
+        isDimmed && styles.dimmed,
+        style,
+      ]}
     >
       <Image
         source={TILE_IMAGES[tile]}
@@ -117,6 +125,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.tileFace,
   },
   label: { position: 'absolute', top: 0, right: '7%' },
+  dimmed: { opacity: 0.45 },
   back: { backgroundColor: colors.tileEdge },
   next: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.primary },
   empty: { backgroundColor: colors.surfaceVariant },

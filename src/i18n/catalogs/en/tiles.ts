@@ -2,6 +2,7 @@ export const tiles = {
   tiles: {
     suits: { m: '{{rank}} man', p: '{{rank}} pin', s: '{{rank}} sou' },
     redFive: 'Red {{name}}',
+    dora: 'Dora',
     remove: 'Remove {{name}}',
     keyboard: { backspace: 'Backspace', red: 'Red', redFive: 'Red five' },
     honors: {

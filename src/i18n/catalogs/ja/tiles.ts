@@ -5,6 +5,7 @@ export const tiles: Translated<typeof source> = {
   tiles: {
     suits: { m: '{{rank}}マン', p: '{{rank}}ピン', s: '{{rank}}ソー' },
     redFive: '赤{{name}}',
+    dora: 'ドラ',
     remove: '{{name}}を外す',
     keyboard: { backspace: '1つ消す', red: '赤', redFive: '赤5' },
     honors: {

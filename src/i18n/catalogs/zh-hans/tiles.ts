@@ -5,6 +5,7 @@ export const tiles: Translated<typeof source> = {
   tiles: {
     suits: { m: '{{rank}}万', p: '{{rank}}筒', s: '{{rank}}索' },
     redFive: '赤{{name}}',
+    dora: '宝牌',
     remove: '移除{{name}}',
     keyboard: { backspace: '退格', red: '赤', redFive: '赤5' },
     honors: {
