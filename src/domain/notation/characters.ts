@@ -29,26 +29,33 @@ function normalizeCharacter(character: string): string {
   return SEPARATOR.test(symbol) ? ' ' : symbol;
 }
 
-export function joinSymbols(characters: Character[]): string {
-  return characters.map(({ symbol }) => symbol).join('');
-}
-
-/** Replaces a leading Tenhou hand link with the hand in it. */
-function unwrapLink(characters: Character[]): Character[] {
-  const text = joinSymbols(characters);
-  if (REPLAY_LINK.test(text)) throw new NotationError({ code: 'replayLink' });
-
-  const groups = HAND_LINK.exec(text) ?? [];
-  const [linkLength = 0, prefixLength = 0, handLength = 0] = groups.map((group) => Array.from(group).length);
-  return [...characters.slice(prefixLength, prefixLength + handLength), ...characters.slice(linkLength)];
-}
-
-/** The characters of `text` that describe the hand, without separators or a surrounding link. */
 export function readCharacters(text: string): Character[] {
-  const characters = Array.from(text, (character, index) => ({
+  return Array.from(text, (character, index) => ({
     character,
     position: index + 1,
     symbol: normalizeCharacter(character),
   }));
-  return unwrapLink(characters).filter(({ symbol }) => symbol !== ' ');
+}
+
+/** The first UTF-16 unit of each symbol, so that an index in the result is an index in `characters`. */
+export function joinSymbols(characters: Character[]): string {
+  return characters.map(({ symbol }) => symbol.charAt(0)).join('');
+}
+
+/** The text of `characters` as typed. */
+export function joinCharacters(characters: Character[]): string {
+  return characters
+    .map(({ character }) => character)
+    .join('')
+    .trim();
+}
+
+/** Replaces a leading Tenhou hand link with the hand in it. */
+export function unwrapLink(characters: Character[]): Character[] {
+  const text = joinSymbols(characters);
+  if (REPLAY_LINK.test(text)) throw new NotationError({ code: 'replayLink' });
+
+  const groups = HAND_LINK.exec(text) ?? [];
+  const [linkLength = 0, prefixLength = 0, handLength = 0] = groups.map((group) => group.length);
+  return [...characters.slice(prefixLength, prefixLength + handLength), ...characters.slice(linkLength)];
 }

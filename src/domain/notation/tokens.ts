@@ -7,7 +7,9 @@ type SymbolDefinition =
   | { kind: 'digit'; digit: number; printSuit: Suit }
   | { kind: 'suit'; suit: Suit }
   | { kind: 'tile'; digit: number; suit: Suit }
-  | { kind: 'meldStart' | 'meldEnd'; isClosed: boolean };
+  | { kind: 'meldStart' | 'meldEnd'; isClosed: boolean }
+  /** `+` precedes a drawn tile, `*` follows a riichi tile and `^` follows a called discard. */
+  | { kind: 'mark' };
 
 export type Token = Character & SymbolDefinition;
 
@@ -38,6 +40,7 @@ const SYMBOL_DEFINITIONS = new Map([
   ...defineSymbols(']】', () => ({ kind: 'meldEnd', isClosed: false })),
   ...defineSymbols('(', () => ({ kind: 'meldStart', isClosed: true })),
   ...defineSymbols(')', () => ({ kind: 'meldEnd', isClosed: true })),
+  ...defineSymbols('+*^', () => ({ kind: 'mark' })),
 ]);
 
 /** `r5m`, `5rm` and `5mr`, then `mr5` and `m5r` in text that starts with a suit. Each captures the suit. */
@@ -54,11 +57,16 @@ export function createUnexpectedCharacterError({ character, position }: Characte
   return new NotationError({ code: 'unexpectedCharacter', character, position });
 }
 
-/** One token for each character. Throws a `NotationError` at the first one that has no definition. */
-export function readTokens(characters: Character[]): Token[] {
+/**
+ * One token for each character other than a separator. Throws a `NotationError` at the first one that has no
+ * definition, or is a mark outside `allowedMarks`.
+ */
+export function readTokens(allCharacters: Character[], allowedMarks = ''): Token[] {
+  const characters = allCharacters.filter(({ symbol }) => symbol !== ' ');
   return characters.map((character) => {
     const definition = SYMBOL_DEFINITIONS.get(character.symbol);
-    if (definition) return { ...character, ...definition };
+    const isAllowed = definition?.kind !== 'mark' || allowedMarks.includes(character.symbol);
+    if (definition && isAllowed) return { ...character, ...definition };
 
     const suit = character.symbol === 'r' ? findRedFiveSuit(joinSymbols(characters)) : undefined;
     throw suit

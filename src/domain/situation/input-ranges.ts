@@ -29,6 +29,7 @@ export const MAX_MANUAL_WINNING_TILE_COUNT = 34;
 export const REGULAR_DISCARD_COUNT = 18;
 
 export const MAX_DORA_INDICATOR_COUNT = 5;
+export const MAX_MELD_COUNT = 4;
 
 export function isIntegerInRange(value: number, { min, max }: NumberRange): boolean {
   return Number.isInteger(value) && value >= min && value <= max;

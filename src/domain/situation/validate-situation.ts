@@ -2,7 +2,7 @@ import { difference } from 'remeda';
 
 import { countCalls, MAX_CALL_COUNT, MAX_KAN_COUNT } from './calls';
 import { getHandPhase } from './hand-phase';
-import { INPUT_RANGES, isIntegerInRange, MAX_DORA_INDICATOR_COUNT } from './input-ranges';
+import { INPUT_RANGES, isIntegerInRange, MAX_DORA_INDICATOR_COUNT, MAX_MELD_COUNT } from './input-ranges';
 import type { Situation } from './situation';
 import { countVisibleCopies, listVisibleTiles } from './visible-tiles';
 import { countKans } from './wall';
@@ -11,8 +11,6 @@ import { countHandTiles, MAX_HAND_TILE_COUNT } from '../tiles/hand';
 import { isValidMeld } from '../tiles/meld';
 import { COPIES_PER_KIND, getTileKind, type Tile } from '../tiles/tile';
 import { type HandError, listExcessRedFives } from '../tiles/validate-hand';
-
-const MAX_MELD_COUNT = 4;
 
 type RangeName = keyof typeof INPUT_RANGES;
 type ListName = 'calls' | 'kans' | 'indicators' | 'melds' | 'discards';
