@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { measure } from 'react-native-reanimated';
 
@@ -47,8 +47,13 @@ export function selectOption(name) {
   return pressButton(name, 'radio');
 }
 
-export function openTab(name) {
-  return pressButton(name, 'tab');
+export function getTab(name) {
+  return within(screen.getByTestId('tab-bar')).getByLabelText(name);
+}
+
+export async function openTab(name) {
+  await fireEvent.press(getTab(name));
+  await finishAnimations();
 }
 
 /** Presses a control that opens a sheet, and lays the sheet out. */
@@ -61,6 +66,10 @@ export async function openSheet(name, role = 'button') {
 
 export async function setStepper(label, value) {
   await openSheet(label, 'adjustable');
+  const pageOption = screen
+    .queryAllByLabelText(/^\d+–\d+$/)
+    .find(({ props }) => value <= Number(props.accessibilityLabel.split('–')[1]));
+  if (pageOption !== undefined) await selectOption(pageOption.props.accessibilityLabel);
   await selectOption(String(value));
 }
 

@@ -80,7 +80,8 @@ export function Pressable({
         accessible
         activeOpacity={PRESSED_OPACITY}
         defaultOpacity={isDisabled ? DISABLED_OPACITY : 1}
-        style={[styles.touchTarget, style]}
+        // Android applies a changed `defaultOpacity` only after the next press, so `style` sets it too.
+        style={[styles.touchTarget, style, isDisabled && styles.disabled]}
       />
     );
   }

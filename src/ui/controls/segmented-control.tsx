@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { isDeepEqual } from 'remeda';
 
 import { Pressable } from './pressable';
+import { useStableCallback } from './use-stable-callback';
 import { Text } from '../content/text';
 import { ANIMATION_TIMING, RADII } from '../theme/theme';
 import { createStylesHook } from '../theme/themed-styles';
@@ -10,7 +12,8 @@ import { createStylesHook } from '../theme/themed-styles';
 type SegmentedControlProps<Value> = {
   label: string;
   values: readonly Value[];
-  selectedValue: Value;
+  /** `null` selects no segment. */
+  selectedValue: Value | null;
   getValueLabel: (value: Value) => string;
   /** For a control that shares a row: with growing segments, Yoga would give it the whole width. */
   isContentSized?: boolean;
@@ -29,44 +32,80 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const [segmentLayouts, setSegmentLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
-  const selectedLayout = segmentLayouts[selectedValue];
+  const [layoutsByKey, setLayoutsByKey] = useState<Record<SegmentKey, LayoutRectangle>>({});
+  const selectedLayout = selectedValue === null ? undefined : layoutsByKey[selectedValue];
+
+  const storeLayout = useCallback((key: SegmentKey, { x, y, width, height }: LayoutRectangle) => {
+    const layout = { x, y, width, height };
+    setLayoutsByKey((layouts) =>
+      isDeepEqual(layouts[key], layout) ? layouts : { ...layouts, [key]: layout },
+    );
+  }, []);
+  const selectSegment = useStableCallback((key: SegmentKey) => {
+    const value = values.find((candidate) => candidate === key);
+    if (value !== undefined && value !== selectedValue) onChange(value);
+  });
 
   return (
     <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.track}>
-      {selectedLayout && <Indicator layout={selectedLayout} />}
-      {values.map((value) => {
-        const isSelected = value === selectedValue;
-        return (
-          <Pressable
-            key={value}
-            accessibilityRole="radio"
-            accessibilityLabel={getValueLabel(value)}
-            accessibilityState={{ checked: isSelected }}
-            style={[styles.segment, isContentSized ? styles.contentSized : styles.growing]}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setSegmentLayouts((layouts) => ({ ...layouts, [value]: layout }))
-            }
-            onPress={() => {
-              if (!isSelected) onChange(value);
-            }}
-          >
-            <Text
-              weight={isSelected ? 'bold' : 'semibold'}
-              color={isSelected ? 'text' : 'textMuted'}
-              align="center"
-              style={styles.label}
-            >
-              {getValueLabel(value)}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {selectedLayout && <Indicator {...selectedLayout} />}
+      {values.map((value) => (
+        <Segment
+          key={value}
+          segmentKey={value}
+          label={getValueLabel(value)}
+          isSelected={value === selectedValue}
+          isContentSized={isContentSized}
+          onLayout={storeLayout}
+          onSelect={selectSegment}
+        />
+      ))}
     </View>
   );
 }
 
-function Indicator({ layout: { x, y, width, height } }: { layout: LayoutRectangle }) {
+type SegmentKey = string | number;
+
+type SegmentProps = {
+  segmentKey: SegmentKey;
+  label: string;
+  isSelected: boolean;
+  isContentSized?: boolean;
+  onLayout: (key: SegmentKey, layout: LayoutRectangle) => void;
+  onSelect: (key: SegmentKey) => void;
+};
+
+const Segment = memo(function Segment({
+  segmentKey,
+  label,
+  isSelected,
+  isContentSized,
+  onLayout,
+  onSelect,
+}: SegmentProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      accessibilityRole="radio"
+      accessibilityLabel={label}
+      accessibilityState={{ checked: isSelected }}
+      style={[styles.segment, isContentSized ? styles.contentSized : styles.growing]}
+      onLayout={({ nativeEvent }) => onLayout(segmentKey, nativeEvent.layout)}
+      onPress={() => onSelect(segmentKey)}
+    >
+      <Text
+        weight={isSelected ? 'bold' : 'semibold'}
+        color={isSelected ? 'text' : 'textMuted'}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+});
+
+const Indicator = memo(function Indicator({ x, y, width, height }: LayoutRectangle) {
   const styles = useStyles();
   const animatedStyle = useAnimatedStyle(() => ({
     left: withTiming(x + INDICATOR_INSET, ANIMATION_TIMING),
@@ -75,7 +114,7 @@ function Indicator({ layout: { x, y, width, height } }: { layout: LayoutRectangl
     height: height - 2 * INDICATOR_INSET,
   }));
   return <Animated.View style={[styles.indicator, animatedStyle]} />;
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   track: {

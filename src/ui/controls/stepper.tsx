@@ -5,18 +5,20 @@ import { clamp } from 'remeda';
 
 import { Pressable } from './pressable';
 import { StepButton } from './step-button';
+import { useStableCallback } from './use-stable-callback';
 import { LabelWithCaption } from '../content/label-with-caption';
 import { Text } from '../content/text';
-import { Column, Row } from '../layout/stack';
 import { useWindowLayout } from '../layout/use-window-layout';
-import { NumberGridSheet } from '../sheet/number-grid-sheet';
-import { MIN_TOUCH_SIZE } from '../theme/theme';
+import { type IntegerRange, NumberGridSheet } from '../sheet/number-grid-sheet';
+import { GAP, MIN_TOUCH_SIZE } from '../theme/theme';
 
 type StepperProps = {
   label: string;
-  value: number;
-  /** Inclusive. */
-  range: { min: number; max: number };
+  /** `null` while the value is being calculated; the stepper then ignores input. */
+  value: number | null;
+  range: IntegerRange;
+  /** The values that the grid offers, if `onChange` rejects part of `range`. */
+  gridRange?: IntegerRange;
   unit?: string;
   /** Shows the value as derived rather than entered. */
   isMuted?: boolean;
@@ -24,20 +26,34 @@ type StepperProps = {
 };
 
 const BUTTON_WIDTH_RANGE = { min: MIN_TOUCH_SIZE, max: 56 };
-const BUTTON_WIDTH_SHARE = 0.15;
+const BUTTON_WIDTH_RATIO = 0.15;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** An integer input. Tapping the value opens a grid with the whole range. */
-export function Stepper({ label, value, range, unit = '', isMuted, onChange }: StepperProps) {
+/** An integer input. Tapping the value opens a grid of numbers. */
+export function Stepper({
+  label,
+  value,
+  range,
+  gridRange = range,
+  unit = '',
+  isMuted,
+  onChange,
+}: StepperProps) {
   const { t } = useTranslation();
   const { contentWidth, isStacked } = useWindowLayout();
   const [isGridOpen, setIsGridOpen] = useState(false);
-  const valueText = `${value}${unit}`;
-  const canDecrease = value > range.min;
-  const canIncrease = value < range.max;
+  const valueText = value === null ? '–' : `${value}${unit}`;
+  const isAtMin = value !== null && value <= range.min;
+  const isAtMax = value !== null && value >= range.max;
   // Beside a label the buttons need a fixed width: with flexible ones, Yoga gives the stepper the whole row.
   const buttonWidth = isStacked
     ? undefined
-    : clamp(Math.round(contentWidth * BUTTON_WIDTH_SHARE), BUTTON_WIDTH_RANGE);
+    : clamp(Math.round(contentWidth * BUTTON_WIDTH_RATIO), BUTTON_WIDTH_RANGE);
+
+  const stepValue = useStableCallback((delta: 1 | -1) => {
+    const isAtLimit = delta === 1 ? isAtMax : isAtMin;
+    if (value !== null && !isAtLimit) onChange(value + delta);
+  });
 
   return (
     <View style={styles.stepper}>
@@ -45,19 +61,19 @@ export function Stepper({ label, value, range, unit = '', isMuted, onChange }: S
         direction="decrease"
         width={buttonWidth}
         valueLabel={label}
-        isDisabled={!canDecrease}
-        onStep={() => onChange(value - 1)}
+        isDisabled={isAtMin}
+        onStep={stepValue}
       />
       <Pressable
         accessibilityRole="adjustable"
         accessibilityLabel={label}
         accessibilityHint={t('stepper.gridHint')}
-        accessibilityValue={{ ...range, now: value, text: valueText }}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityValue={value === null ? { text: valueText } : { ...range, now: value, text: valueText }}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
         style={styles.value}
         onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          if (actionName === 'increment' && canIncrease) onChange(value + 1);
-          if (actionName === 'decrement' && canDecrease) onChange(value - 1);
+          if (actionName === 'increment') stepValue(1);
+          if (actionName === 'decrement') stepValue(-1);
         }}
         onPress={() => setIsGridOpen(true)}
       >
@@ -73,14 +89,14 @@ export function Stepper({ label, value, range, unit = '', isMuted, onChange }: S
         direction="increase"
         width={buttonWidth}
         valueLabel={label}
-        isDisabled={!canIncrease}
-        onStep={() => onChange(value + 1)}
+        isDisabled={isAtMax}
+        onStep={stepValue}
       />
       {isGridOpen && (
         <NumberGridSheet
           title={label}
           value={value}
-          range={range}
+          range={gridRange}
           onSelect={onChange}
           onDismiss={() => setIsGridOpen(false)}
         />
@@ -89,25 +105,27 @@ export function Stepper({ label, value, range, unit = '', isMuted, onChange }: S
   );
 }
 
-/** A stepper beside its label and caption, or beside `children` in their place. */
+/** A stepper beside its label and caption, or beside `children`, which replace them. */
 export function StepperRow({
   caption,
   children,
   ...props
 }: StepperProps & { caption?: string; children?: ReactNode }) {
   const { isStacked } = useWindowLayout();
-  const Container = isStacked ? Column : Row;
   return (
-    <Container>
-      <Column gap={0} isFlexible={!isStacked}>
+    <View style={isStacked ? styles.column : styles.row}>
+      <View style={!isStacked && styles.flexible}>
         {children ?? <LabelWithCaption label={props.label} caption={caption} />}
-      </Column>
+      </View>
       <Stepper {...props} />
-    </Container>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  column: { gap: GAP },
+  flexible: { flex: 1 },
   stepper: { minHeight: 48, flexDirection: 'row' },
   value: { minWidth: 52, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 5 },
 });

@@ -7,7 +7,6 @@ import {
   BottomSheetModal,
   BottomSheetModalProvider,
   BottomSheetScrollView,
-  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {
   type ComponentType,
@@ -53,8 +52,6 @@ type SheetProps = SheetBodyProps & {
   closeAction?: 'done' | 'cancel';
   /** Controls that stay above the close button while the content scrolls. */
   PinnedControls?: ComponentType;
-  /** Applied once the sheet is open, because the library locks scrolling until then. */
-  initialScrollOffset?: number;
   onDismiss: () => void;
 };
 
@@ -64,19 +61,12 @@ type SheetProps = SheetBodyProps & {
  * `dismiss()` on a modal that is not presented stops it from reopening. Here each opening has its own modal,
  * and only presented content can close it.
  */
-export function Sheet({
-  closeAction = 'done',
-  PinnedControls,
-  initialScrollOffset,
-  onDismiss,
-  ...bodyProps
-}: SheetProps) {
+export function Sheet({ closeAction = 'done', PinnedControls, onDismiss, ...bodyProps }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const onClosedRef = useRef<() => void>(undefined);
   const bottomPadding = Math.max(insets.bottom, SCREEN_PADDING);
   const [footerHeight, setFooterHeight] = useState(GAP + MIN_BUTTON_HEIGHT + bottomPadding);
@@ -126,17 +116,13 @@ export function Sheet({
       backgroundComponent={Background}
       handleComponent={Handle}
       footerComponent={renderFooter}
-      onChange={(index) => {
-        if (index === 0 && initialScrollOffset !== undefined)
-          scrollViewRef.current?.scrollTo({ y: initialScrollOffset, animated: false });
-      }}
       onDismiss={() => {
         onDismiss();
         onClosedRef.current?.();
         onClosedRef.current = undefined;
       }}
     >
-      <BottomSheetScrollView ref={scrollViewRef}>
+      <BottomSheetScrollView>
         <SheetContext value={closeSheet}>
           <SheetBody {...bodyProps} />
         </SheetContext>
