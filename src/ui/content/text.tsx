@@ -1,15 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { FONT_FAMILIES } from '../theme/fonts';
-import { type ColorName, TEXT_SIZES } from '../theme/theme';
+import { type ColorName, FONT_FAMILY, FONT_WEIGHTS, TEXT_SIZES } from '../theme/theme';
 import { useColors } from '../theme/themed-styles';
 
 type TextSize = keyof typeof TEXT_SIZES;
 
 type TextProps = NativeTextProps & {
   size?: TextSize;
-  weight?: keyof typeof FONT_FAMILIES;
+  weight?: keyof typeof FONT_WEIGHTS;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
 };
@@ -39,7 +38,7 @@ export const Text = memo(function Text({
         styles.text,
         isNumericValue(props.children) && styles.numeric,
         TEXT_SIZES[size],
-        { fontFamily: FONT_FAMILIES[weight], color: colors[color], textAlign: align },
+        { fontWeight: FONT_WEIGHTS[weight], color: colors[color], textAlign: align },
         style,
       ]}
       {...props}
@@ -49,6 +48,6 @@ export const Text = memo(function Text({
 
 const styles = StyleSheet.create({
   // `flexShrink` makes text in a row wrap instead of overflowing.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, fontFamily: FONT_FAMILY },
   numeric: { fontVariant: ['tabular-nums'] },
 });

@@ -1,27 +1,55 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { FONT_FAMILIES } from '../theme/fonts';
-import { RADII, TEXT_SIZES } from '../theme/theme';
+import { useShowToast } from '../feedback/toast';
+import { FONT_FAMILY, FONT_WEIGHTS, RADII, TEXT_SIZES } from '../theme/theme';
 import { createStylesHook, useColors } from '../theme/themed-styles';
 
 /** Always uncontrolled: `value` and `maxLength` break CJK composition on iOS. */
-type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength' | 'onFocus' | 'onBlur'> & {
+type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength'> & {
   accessibilityLabel: string;
   hasError: boolean;
 };
 
+/** Above the limit of every form, which reports its own. Laying out a much longer text blocks the screen. */
+const MAX_TEXT_LENGTH = 10_000;
+
 /** `defaultValue` is read on mount only; change the `key` to replace the text. */
-export function TextField({ defaultValue, hasError, style, ...props }: TextFieldProps) {
+export function TextField({
+  defaultValue = '',
+  hasError,
+  style,
+  onChangeText,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const showToast = useShowToast();
 
   // React Native would send a changed `defaultValue` to the native field and overwrite the typed text.
-  const [initialText] = useState(defaultValue);
+  const [mountedInput, setMountedInput] = useState({ key: 0, initialText: defaultValue });
+  const acceptedTextRef = useRef(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleTextChange(text: string) {
+    if (text.length > MAX_TEXT_LENGTH) {
+      setMountedInput({ key: mountedInput.key + 1, initialText: acceptedTextRef.current });
+      setIsFocused(false);
+      showToast({ kind: 'error', message: t('textField.tooLong') });
+      return;
+    }
+    acceptedTextRef.current = text;
+    onChangeText?.(text);
+  }
+
   return (
     <TextInput
-      defaultValue={initialText}
+      key={mountedInput.key}
+      defaultValue={mountedInput.initialText}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       style={[
@@ -31,8 +59,15 @@ export function TextField({ defaultValue, hasError, style, ...props }: TextField
         hasError && styles.invalid,
         style,
       ]}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
+      onChangeText={handleTextChange}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       {...props}
     />
   );
@@ -48,7 +83,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
     color: colors.text,
-    fontFamily: FONT_FAMILIES.semibold,
+    fontFamily: FONT_FAMILY,
+    fontWeight: FONT_WEIGHTS.semibold,
     fontSize: TEXT_SIZES.body.fontSize,
   },
   multiline: { minHeight: 112, maxHeight: 200, textAlignVertical: 'top' },

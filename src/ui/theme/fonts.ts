@@ -1,12 +1,18 @@
 import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
+import type { FontFamilyDefinition } from 'expo-font';
 
-export const FONT_SOURCES = { Manrope_500Medium, Manrope_600SemiBold, Manrope_800ExtraBold };
+import { FONT_FAMILY, FONT_WEIGHTS } from './theme';
 
-/** One family for each weight: Android ignores `fontWeight` on a font that is loaded at run time. */
-export const FONT_FAMILIES = {
-  medium: 'Manrope_500Medium',
-  semibold: 'Manrope_600SemiBold',
-  bold: 'Manrope_800ExtraBold',
-} satisfies Record<string, keyof typeof FONT_SOURCES>;
+/** One family with three weights: Android selects the weight of fallback CJK glyphs by `fontWeight` alone. */
+export const FONT_SOURCES: FontFamilyDefinition[] = [
+  {
+    fontFamily: FONT_FAMILY,
+    fontDefinitions: [
+      { path: Manrope_500Medium, weight: FONT_WEIGHTS.medium },
+      { path: Manrope_600SemiBold, weight: FONT_WEIGHTS.semibold },
+      { path: Manrope_800ExtraBold, weight: FONT_WEIGHTS.bold },
+    ],
+  },
+];

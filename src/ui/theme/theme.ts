@@ -81,6 +81,9 @@ export const TONES = {
 } as const satisfies Record<string, { background: ColorName; text: ColorName }>;
 export type Tone = keyof typeof TONES;
 
+export const FONT_FAMILY = 'Manrope';
+export const FONT_WEIGHTS = { medium: '500', semibold: '600', bold: '800' } as const;
+
 export const TEXT_SIZES = {
   display: { fontSize: 56, lineHeight: 64, letterSpacing: -1.5 },
   title: { fontSize: 30, lineHeight: 40, letterSpacing: -0.5 },

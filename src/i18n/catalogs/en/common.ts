@@ -14,6 +14,7 @@ export const common = {
     increase: 'Increase {{label}}',
     gridHint: 'Opens a grid of numbers',
   },
+  textField: { tooLong: 'That text is far too long, so it was not entered.' },
   unsavedText: { title: 'Leave without saving?', message: 'What you typed will be lost.', confirm: 'Leave' },
   errorScreen: {
     title: 'Something went wrong',
