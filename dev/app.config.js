@@ -10,5 +10,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   experiments,
+  extra: { supportsRTL: false },
   platforms: ['ios', 'android', 'web'],
 };

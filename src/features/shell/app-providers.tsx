@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { observer } from 'mobx-react-lite';
@@ -26,6 +27,7 @@ export const AppProviders = observer(function AppProviders({ children }: { child
 
   const language = settings.language === 'system' ? systemLanguage : settings.language;
   const colorScheme: ColorScheme = theme === 'system' ? systemColorScheme : theme;
+  const barContentStyle = colorScheme === 'dark' ? 'light' : 'dark';
   const showTileLabels = settings.showTileLabels ?? !usesHanCharacters(language);
   const i18n = useMemo(() => createI18n(language), [language]);
   const preferences = useMemo(
@@ -44,10 +46,12 @@ export const AppProviders = observer(function AppProviders({ children }: { child
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* Preloading can flash the iOS keyboard at launch. */}
+        <KeyboardProvider preload={false}>
           <I18nextProvider i18n={i18n}>
             <PreferencesContext value={preferences}>
-              <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+              <StatusBar style={barContentStyle} />
+              <NavigationBar style={barContentStyle} />
               <ToastProvider>
                 {/* Innermost: a sheet renders here and sees no context that is declared below. */}
                 <SheetProvider>{children}</SheetProvider>

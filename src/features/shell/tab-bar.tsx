@@ -31,7 +31,11 @@ export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps) {
   const tabWidth = (useWindowLayout().contentWidth + 2 * SCREEN_PADDING) / TABS.length;
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 4) }]}>
-      <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
+      <View
+        testID="tab-bar"
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        style={styles.tabs}
+      >
         {state.routes.map((route, index) => {
           const tab = TABS.find(({ routeName }) => routeName === route.name);
           if (tab === undefined) throw new Error(`TABS has no entry for route "${route.name}"`);
@@ -40,7 +44,8 @@ export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps) {
           return (
             <Pressable
               key={route.key}
-              accessibilityRole="tab"
+              // The role `tab` has no trait on iOS, where VoiceOver would read the tab as plain text.
+              accessibilityRole={Platform.OS === 'ios' ? 'button' : 'tab'}
               accessibilityLabel={t(tab.labelKey)}
               accessibilityState={{ selected: isSelected }}
               style={[styles.tab, { width: tabWidth }]}
