@@ -20,6 +20,16 @@ const ALLOWED_IMPORTS = {
   domain: [],
 };
 
+/** The directories of src/domain. Each imports only from the rows above its own. */
+const DOMAIN_ROWS = [
+  ['tiles', 'rules'],
+  ['shanten', 'scoring', 'placement'],
+  ['situation'],
+  ['notation', 'odds', 'danger'],
+  ['round-model', 'settings'],
+  ['advice'],
+];
+
 /** Packages that only one module may import. */
 const WRAPPER_MODULES = {
   'react-native-mmkv': 'src/storage/mmkv-storage.ts',
@@ -27,6 +37,14 @@ const WRAPPER_MODULES = {
   'react-native-gifted-charts': 'src/ui/chart/line-chart.tsx',
   'expo-haptics': 'src/ui/controls/haptics.ts',
 };
+
+/** Controls that lack the double-tap guard, the font or the input workarounds of their src/ui counterparts. */
+const UNWRAPPED_CONTROLS = ['react-native', 'react-native-gesture-handler'].map((name) => ({
+  name,
+  importNames: ['Pressable', 'Touchable', 'TouchableOpacity', 'Button', 'TextInput'],
+  message: 'Use the control from src/ui/controls.',
+  allowTypeImports: true,
+}));
 
 const layerNames = Object.keys(ALLOWED_IMPORTS);
 const layerZones = layerNames.map((layerName) => ({
@@ -40,13 +58,21 @@ const featureZones = readdirSync(path.join(__dirname, 'src/features')).map((feat
   from: './src/features',
   except: [`./${featureName}`],
 }));
+const domainZones = DOMAIN_ROWS.flatMap((directoryNames, rowIndex) =>
+  directoryNames.map((directoryName) => ({
+    target: `./src/domain/${directoryName}`,
+    from: './src/domain',
+    except: [directoryName, ...DOMAIN_ROWS.slice(0, rowIndex).flat(), 'text-length.ts'],
+    message: 'A domain directory imports only from earlier rows of DOMAIN_ROWS.',
+  })),
+);
 const releaseZone = { target: ['./src', './index.ts'], from: ['./dev', './e2e', './test', './tools'] };
 
 function restrictWrappedPackages(allowedPackageName) {
   const paths = Object.entries(WRAPPER_MODULES)
     .filter(([name]) => name !== allowedPackageName)
     .map(([name, modulePath]) => ({ name, message: `Import ${modulePath}.`, allowTypeImports: true }));
-  return { 'no-restricted-imports': ['error', { paths }] };
+  return { 'no-restricted-imports': ['error', { paths: [...paths, ...UNWRAPPED_CONTROLS] }] };
 }
 
 module.exports = defineConfig([
@@ -76,7 +102,10 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, releaseZone] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, ...featureZones, ...domainZones, releaseZone] },
+      ],
     },
   },
   {
@@ -99,7 +128,28 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name="signDisplay"]', message: 'Hermes on iOS ignores signDisplay.' },
-        { selector: 'Property[key.name="fontWeight"]', message: 'Android needs one fontFamily per weight.' },
+        {
+          selector: 'ObjectExpression:has(> [key.name="fontFamily"][value.type="Literal"])',
+          message:
+            'Use FONT_FAMILY with a fontWeight; Android selects the weight of CJK glyphs by fontWeight.',
+        },
+        {
+          selector:
+            'JSXOpeningElement:has(> [name.name="selectTextOnFocus"]):not(:has(> [name.name="autoFocus"]))',
+          message: 'Without autoFocus, selectTextOnFocus can select the text during typing on Android.',
+        },
+        {
+          selector: 'JSXElement[openingElement.name.name="Sheet"] JSXOpeningElement[name.name="TextField"]',
+          message: 'The keyboard covers a text field in a sheet on edge-to-edge Android.',
+        },
+        {
+          selector: 'JSXAttribute[name.name=/^(accessibilityLiveRegion|aria-live)$/]',
+          message: 'Live regions are Android-only; use useAnnouncement.',
+        },
+        {
+          selector: 'Property[key.name="isAnimated"]',
+          message: 'The chart throws when animated data changes.',
+        },
         { selector: 'Literal[value="web"]', message: 'src/ has no web-only code.' },
         {
           selector:
@@ -113,6 +163,7 @@ module.exports = defineConfig([
     files: [modulePath],
     rules: restrictWrappedPackages(packageName),
   })),
+  { files: ['src/ui/controls/{pressable,text-field}.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/domain/**'],
     ignores: TEST_FILES,
