@@ -1,29 +1,24 @@
-import type { Outcomes } from '../round-model/outcomes';
+import { type OutcomePlacement, POINTS_PER_RANK_POINT } from '../placement/evaluate-outcome';
+import type { PlanResult } from '../round-model/evaluate-plan';
 import type { PlanKey } from '../situation/situation';
 
-export type PlanPlacement = {
-  expectedRankPoints: number;
-  /** From first place to fourth. */
-  placeProbabilities: [number, number, number, number];
-};
+export type PlanPlacement = OutcomePlacement;
 
-/** One way to play the rest of the round. */
-export type Plan = PlanKey & {
-  /** After the discard. */
-  shanten: number;
-  /** Includes the option to fold later. */
-  expectedPoints: number;
-  /** For a pushing plan, `winProbability` and `outcomes` are those of pushing to the end. */
-  winProbability: number;
-  outcomes: Outcomes;
-  /** Probability that the present discard deals in; 0 if there is none. */
-  discardRisk: number;
-  /** `null` without valid scores. */
-  placement: PlanPlacement | null;
-};
+/** One way to play the rest of the round. `shanten` is that after the discard. */
+export type Plan = PlanKey & PlanResult & { shanten: number };
 
 export type VerdictKind =
   'push' | 'keepTenpai' | 'fold' | 'safeDiscard' | 'noThreat' | 'marginal' | 'inRiichi';
 
-/** `marginPoints` is the pushing plan's expected points minus Fold's; 0 for `inRiichi`. */
-export type Verdict = { kind: VerdictKind; marginPoints: number };
+/** Each margin is the pushing plan's value minus Fold's. `inRiichi` has 0 and `null`. */
+export type Verdict = {
+  kind: VerdictKind;
+  marginPoints: number;
+  /** `null` without valid scores. Otherwise `kind` follows this margin, whose sign may differ. */
+  marginRankPoints: number | null;
+};
+
+/** The quantity that ranks plans: expected points, or with valid scores 1,000 × the expected rank points. */
+export function getPlanUtility({ expectedPoints, placement }: PlanResult): number {
+  return placement ? POINTS_PER_RANK_POINT * placement.expectedRankPoints : expectedPoints;
+}

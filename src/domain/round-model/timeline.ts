@@ -1,0 +1,115 @@
+import type { EndPayoffs } from './end-payoffs';
+import { AVERAGE_DANGER_WEIGHT, USELESS_DRAW_DANGERS } from './model-constants';
+import { estimateTenpaiRate, listTypicalReleaseRates, type RateContext } from './opponent-rates';
+import { createRoundEvent, type RoundEvent } from './round-event';
+import { OPPONENT_POSITIONS, TURN_OFFSETS } from '../rules/seats';
+
+/** The opponents' draws and discards between two of the player's. The player's ron lies between the events. */
+export type OpponentPhase = {
+  opponentTsumo: RoundEvent;
+  /** The factor on a hand's `ronRate` in this phase. */
+  ronFactor: number;
+  otherRon: RoundEvent;
+};
+
+/** The opponents' phase, the player's draw and the player's discard. */
+export type Turn = OpponentPhase & {
+  /** For each opponent, the factor from a tile's deal-in rate given tenpai to its deal-in probability. */
+  dealInFactors: number[];
+  /** The discard of a draw that neither wins nor advances the hand, by how dangerous the tile is. */
+  uselessDiscards: { probability: number; dealIn: RoundEvent }[];
+};
+
+/** Everything about the rest of the round that does not depend on the hand, given `context.isRiichi`. */
+export type Timeline = {
+  context: RateContext;
+  payoffs: EndPayoffs;
+  presentDealInFactors: number[];
+  /** One for each remaining draw. */
+  turns: Turn[];
+  /** After the player's last discard. */
+  finalPhase: OpponentPhase;
+  tenpaiDraw: RoundEvent;
+  notenDraw: RoundEvent;
+};
+
+/** A player in riichi has no choice, so only the mean danger matters. */
+const FORCED_DRAW_DANGERS = [{ probability: 1, relativeDanger: 1 }];
+
+function limitProbability(value: number): number {
+  return value < 0 ? 0 : Math.min(value, 1);
+}
+
+/** W / T: the probability that an average tile completes a tenpai opponent's hand. */
+export function getAverageTileRate({ inputs }: RateContext): number {
+  return AVERAGE_DANGER_WEIGHT / inputs.tableUnseenTileCount;
+}
+
+/** For each opponent, the probability that an average tile completes their hand. */
+function listWinRates(context: RateContext, turnIndex: number): number[] {
+  const tileRate = getAverageTileRate(context);
+  return context.inputs.opponents.map(
+    (opponent) => tileRate * estimateTenpaiRate(context, opponent, turnIndex),
+  );
+}
+
+function listDealInFactors(context: RateContext, winRates: number[]): number[] {
+  const tileRate = getAverageTileRate(context);
+  return context.inputs.opponents.map(
+    ({ state }, opponentIndex) =>
+      limitProbability((winRates[opponentIndex] ?? 0) + context.coefficientShifts[state].dealIn) / tileRate,
+  );
+}
+
+export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timeline {
+  const { opponents, drawCount, finalOpponentDrawCount } = context.inputs;
+  const releaseRates = listTypicalReleaseRates(context);
+  const tileRate = getAverageTileRate(context);
+  const drawDangers = context.isRiichi ? FORCED_DRAW_DANGERS : USELESS_DRAW_DANGERS;
+
+  /** Only the first `drawingCount` opponents from the right draw and discard. */
+  function createOpponentPhase(winRates: number[], drawingCount: number): OpponentPhase {
+    const tsumoRates: number[] = [];
+    const activeReleaseRates: number[] = [];
+    let activeReleaseSum = 0;
+    let releaseSum = 0;
+    opponents.forEach(({ position, state }, opponentIndex) => {
+      const activity = TURN_OFFSETS[position] <= drawingCount ? 1 : 0;
+      const releaseRate = releaseRates[opponentIndex] ?? 0;
+      const hazardShift = context.coefficientShifts[state].hazard;
+      tsumoRates.push(activity * limitProbability((winRates[opponentIndex] ?? 0) + hazardShift));
+      activeReleaseRates.push(activity * releaseRate);
+      activeReleaseSum += activity * releaseRate;
+      releaseSum += releaseRate;
+    });
+    const ronRates = winRates.map(
+      (winRate, winnerIndex) => winRate * (activeReleaseSum - (activeReleaseRates[winnerIndex] ?? 0)),
+    );
+    return {
+      opponentTsumo: createRoundEvent('opponentTsumo', payoffs.opponentTsumo, tsumoRates),
+      ronFactor: releaseSum > 0 ? activeReleaseSum / releaseSum : drawingCount / opponents.length,
+      otherRon: createRoundEvent('otherRon', payoffs.otherRon, ronRates),
+    };
+  }
+
+  function createTurn(turnIndex: number): Turn {
+    const winRates = listWinRates(context, turnIndex);
+    const { opponentTsumo, ronFactor, otherRon } = createOpponentPhase(winRates, OPPONENT_POSITIONS.length);
+    const dealInFactors = listDealInFactors(context, winRates);
+    const uselessDiscards = drawDangers.map(({ probability, relativeDanger }) => {
+      const rates = dealInFactors.map((factor) => factor * relativeDanger * tileRate);
+      return { probability, dealIn: createRoundEvent('dealIn', payoffs.laterDealIn, rates) };
+    });
+    return { opponentTsumo, ronFactor, otherRon, dealInFactors, uselessDiscards };
+  }
+
+  return {
+    context,
+    payoffs,
+    presentDealInFactors: listDealInFactors(context, listWinRates(context, 0)),
+    turns: Array.from({ length: drawCount }, (_turn, index) => createTurn(index + 1)),
+    finalPhase: createOpponentPhase(listWinRates(context, drawCount + 1), finalOpponentDrawCount),
+    tenpaiDraw: createRoundEvent('exhaustiveDraw', [payoffs.tenpaiDraw], [1]),
+    notenDraw: createRoundEvent('exhaustiveDraw', [payoffs.notenDraw], [1]),
+  };
+}
