@@ -1,19 +1,35 @@
+import { range, takeLastWhile } from 'remeda';
+
 import { calculateOdds, getPrimaryProbability, type Odds } from './calculate-odds';
 import type { Coefficients } from './coefficients';
-import { listRemainingTurns } from '../situation/list-remaining-turns';
-import type { SituationInputs } from '../situation/situation-inputs';
+import { advanceOddsInputs, type OddsInputs } from './odds-inputs';
 
 export type TrendRow = Odds & { discardCount: number };
 
 /** The odds now and at each later turn, through the first turn without a draw. */
-export function calculateTrend(inputs: SituationInputs, coefficients: Coefficients): TrendRow[] {
-  return listRemainingTurns(inputs).map((turnInputs) => ({
-    ...calculateOdds(turnInputs, coefficients),
-    discardCount: turnInputs.discardCount,
-  }));
+export function calculateTrend(inputs: OddsInputs, coefficients: Coefficients): TrendRow[] {
+  return range(0, inputs.drawCount + 1).map((turnCount) => {
+    const turnInputs = advanceOddsInputs(inputs, turnCount);
+    return { ...calculateOdds(turnInputs, coefficients), discardCount: turnInputs.discardCount };
+  });
 }
 
-/** The first row whose percentage, rounded to one decimal as displayed, is below `thresholdPercent`. */
-export function findFirstRowBelow(rows: readonly TrendRow[], thresholdPercent: number): TrendRow | undefined {
-  return rows.find((row) => Math.round(getPrimaryProbability(row) * 1000) / 10 < thresholdPercent);
+/** Compares the percentage rounded to one decimal, as it is displayed. */
+function isBelowThreshold(row: TrendRow, thresholdPercent: number): boolean {
+  return Math.round(getPrimaryProbability(row) * 1000) / 10 < thresholdPercent;
+}
+
+export function findFirstRowBelow<Row extends TrendRow>(
+  rows: readonly Row[],
+  thresholdPercent: number,
+): Row | undefined {
+  return rows.find((row) => isBelowThreshold(row, thresholdPercent));
+}
+
+/** The row from which all rows are below `thresholdPercent`. It is the first row below unless Net recovers. */
+export function findLastingDropRow<Row extends TrendRow>(
+  rows: readonly Row[],
+  thresholdPercent: number,
+): Row | undefined {
+  return takeLastWhile(rows, (row) => isBelowThreshold(row, thresholdPercent))[0];
 }

@@ -2,9 +2,7 @@ import { product, range, sumBy } from 'remeda';
 
 import { COEFFICIENT_SCALE, type Coefficients, convertToThousandths } from './coefficients';
 import { calculateMissProbability } from './hypergeometric';
-import { countRemainingDraws } from '../situation/draw-count';
-import type { SituationInputs } from '../situation/situation-inputs';
-import { countUnseenTiles } from '../situation/tile-counts';
+import type { OddsInputs } from './odds-inputs';
 
 /** One term of the Net sum. */
 export type WinStep = {
@@ -21,20 +19,22 @@ export type WinStep = {
 };
 
 /** The sum of the opponents' release coefficients in thousandths; 0 if the hand cannot win by ron. */
-export function sumReleaseThousandths(inputs: SituationInputs, coefficients: Coefficients): number {
+export function sumReleaseThousandths(inputs: OddsInputs, coefficients: Coefficients): number {
   if (inputs.isTsumoOnly) return 0;
-  return sumBy(inputs.opponents, (state) => convertToThousandths(coefficients[state].release));
+  return sumBy(inputs.opponentStates, (state) => convertToThousandths(coefficients[state].release));
 }
 
 /** One step for each remaining draw of a tenpai hand. */
-export function calculateWinSteps(inputs: SituationInputs, coefficients: Coefficients): WinStep[] {
-  const populationSize = countUnseenTiles(inputs);
-  const successCount = inputs.winningTileCount;
+export function calculateWinSteps(inputs: OddsInputs, coefficients: Coefficients): WinStep[] {
+  const populationSize = inputs.unseenTileCount;
+  const successCount = inputs.tileCount;
   const releaseThousandths = sumReleaseThousandths(inputs, coefficients);
-  const turnSurvivalProbability = product(inputs.opponents.map((state) => 1 - coefficients[state].hazard));
+  const turnSurvivalProbability = product(
+    inputs.opponentStates.map((state) => 1 - coefficients[state].hazard),
+  );
 
   let previousHitProbability = 0;
-  return range(1, countRemainingDraws(inputs) + 1).map((turnNumber) => {
+  return range(1, inputs.drawCount + 1).map((turnNumber) => {
     // Integer arithmetic keeps halves exact: 15 × (0.3 + 0.3 + 0.3) is 13.4999… in floating point.
     const releasedTileCount = Math.round((turnNumber * releaseThousandths) / COEFFICIENT_SCALE);
     const effectiveDrawCount = Math.min(populationSize, turnNumber + releasedTileCount);
