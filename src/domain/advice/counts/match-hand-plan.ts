@@ -1,0 +1,27 @@
+import { firstBy } from 'remeda';
+
+import { findMinHan } from './advise-counts';
+import { DANGER_WEIGHTS } from '../../danger/danger-weights';
+import { calculatePresentWeightRisk } from '../../round-model/discard-risk';
+import { createInduction } from '../../round-model/induction';
+import type { RoundModel } from '../../round-model/round-model';
+import { DEFAULT_HAND_ASSUMPTIONS, DISCARD_CLASSES } from '../../situation/hand-assumptions';
+import { INPUT_RANGES } from '../../situation/input-ranges';
+import type { ModelInputs } from '../model-inputs';
+import { getPlanUtility, type Plan } from '../plan';
+import { VERDICT_MARGIN_POINTS } from '../select-verdict';
+
+/**
+ * `inputs` with the assumptions that behave like `plan` in the present turn: a tile class of the same risk,
+ * and the han that give about the same utility. They stand for the hand in turns whose tiles are unknown.
+ */
+export function matchHandPlan(model: RoundModel, inputs: ModelInputs, plan: Plan): ModelInputs {
+  const discardClass = firstBy(DISCARD_CLASSES, (candidate) =>
+    Math.abs(calculatePresentWeightRisk(model, DANGER_WEIGHTS[candidate]) - plan.discardRisk),
+  );
+  const { fu, waitKind } = DEFAULT_HAND_ASSUMPTIONS;
+  const assumptions = { ...inputs.assumptions, fu, waitKind, discardClass };
+  const minUtility = getPlanUtility(plan) - VERDICT_MARGIN_POINTS;
+  const han = findMinHan(createInduction(model), { ...inputs, assumptions }, minUtility);
+  return { ...inputs, assumptions: { ...assumptions, han: han ?? INPUT_RANGES.han.max } };
+}
