@@ -1,11 +1,10 @@
 import { Stack } from 'expo-router';
-import { reaction } from 'mobx';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStores } from '@/stores/stores-context';
-import { useShowToast } from '@/ui/feedback/toast';
 import { useColors } from '@/ui/theme/themed-styles';
+
+import { useErrorToasts, useReplacementToast } from './use-store-toasts';
 
 /**
  * `activityEnabled` puts each covered screen in a hidden React `Activity`. That unsubscribes its observers, so
@@ -14,31 +13,13 @@ import { useColors } from '@/ui/theme/themed-styles';
 export function RootStack() {
   const colors = useColors();
   useErrorToasts();
+  useReplacementToast();
   useDeferredSituationLoad();
   return (
     <Stack
       activityEnabled={1}
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
     />
-  );
-}
-
-function useErrorToasts(): void {
-  const { t } = useTranslation();
-  const { errors } = useStores();
-  const showToast = useShowToast();
-  useEffect(
-    () =>
-      reaction(
-        () => errors.pendingCodes.length,
-        (codeCount) => {
-          if (codeCount === 0) return;
-          for (const code of errors.takePendingCodes())
-            showToast({ kind: 'error', message: t(`errors.${code}`) });
-        },
-        { fireImmediately: true },
-      ),
-    [errors, showToast, t],
   );
 }
 

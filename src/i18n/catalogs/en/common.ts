@@ -14,6 +14,13 @@ export const common = {
     increase: 'Increase {{label}}',
     gridHint: 'Opens a grid of numbers',
   },
+  replacements: {
+    reset: 'Inputs reset',
+    clear: 'Tiles cleared',
+    nextRound: 'Next round started',
+    paste: 'Table replaced',
+    load: 'Situation loaded',
+  },
   textField: { tooLong: 'That text is far too long, so it was not entered.' },
   unsavedText: { title: 'Leave without saving?', message: 'What you typed will be lost.', confirm: 'Leave' },
   errorScreen: {

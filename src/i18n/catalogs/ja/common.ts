@@ -13,6 +13,13 @@ export const common: Translated<typeof source> = {
   },
   tabs: { calculator: '計算', hand: '手牌', saved: '保存済み', settings: '設定' },
   stepper: { decrease: '{{label}}を減らす', increase: '{{label}}を増やす', gridHint: '数字の一覧を開きます' },
+  replacements: {
+    reset: 'リセットしました',
+    clear: '牌を消去しました',
+    nextRound: '次の局に進みました',
+    paste: '局面を置換しました',
+    load: '読み込みました',
+  },
   textField: { tooLong: 'テキストが長すぎるため、入力されませんでした。' },
   unsavedText: {
     title: '保存せずに戻りますか？',

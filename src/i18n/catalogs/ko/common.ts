@@ -13,6 +13,13 @@ export const common: Translated<typeof source> = {
   },
   tabs: { calculator: '계산', hand: '손패', saved: '저장됨', settings: '설정' },
   stepper: { decrease: '{{label}} 줄이기', increase: '{{label}} 늘리기', gridHint: '숫자 목록을 엽니다' },
+  replacements: {
+    reset: '초기화했습니다',
+    clear: '패를 지웠습니다',
+    nextRound: '다음 국입니다',
+    paste: '상황을 바꿨습니다',
+    load: '불러왔습니다',
+  },
   textField: { tooLong: '텍스트가 너무 길어서 입력되지 않았습니다.' },
   unsavedText: { title: '저장하지 않고 나갈까요?', message: '입력한 내용이 사라집니다.', confirm: '나가기' },
   errorScreen: {

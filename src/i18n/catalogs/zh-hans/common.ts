@@ -13,6 +13,13 @@ export const common: Translated<typeof source> = {
   },
   tabs: { calculator: '计算', hand: '手牌', saved: '已保存', settings: '设置' },
   stepper: { decrease: '减少{{label}}', increase: '增加{{label}}', gridHint: '打开数字列表' },
+  replacements: {
+    reset: '已重置',
+    clear: '已清空所有牌',
+    nextRound: '已进入下一局',
+    paste: '已替换局面',
+    load: '已载入局面',
+  },
   textField: { tooLong: '文本过长，未能输入。' },
   unsavedText: { title: '不保存就离开？', message: '输入的内容将会丢失。', confirm: '离开' },
   errorScreen: {

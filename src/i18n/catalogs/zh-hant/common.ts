@@ -13,6 +13,13 @@ export const common: Translated<typeof source> = {
   },
   tabs: { calculator: '計算', hand: '手牌', saved: '已儲存', settings: '設定' },
   stepper: { decrease: '減少{{label}}', increase: '增加{{label}}', gridHint: '開啟數字清單' },
+  replacements: {
+    reset: '已重設',
+    clear: '已清空所有牌',
+    nextRound: '已進入下一局',
+    paste: '已取代局面',
+    load: '已載入局面',
+  },
   textField: { tooLong: '文字過長，未能輸入。' },
   unsavedText: { title: '不儲存就離開？', message: '輸入的內容將會遺失。', confirm: '離開' },
   errorScreen: {
