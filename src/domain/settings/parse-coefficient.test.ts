@@ -15,7 +15,7 @@ describe('parseCoefficient', () => {
     '03.50',
     '+3.5',
   ])('reads "%s" as 0.035', (text) => {
-    expect(parseCoefficient(text)).toEqual({ ok: true, coefficient: 0.035 });
+    expect(parseCoefficient(text)).toEqual({ ok: true, value: 0.035 });
   });
 
   it.each([
@@ -23,8 +23,8 @@ describe('parseCoefficient', () => {
     ['100', 1],
     [',5', 0.005],
     ['3.', 0.03],
-  ])('reads "%s" as %d', (text, coefficient) => {
-    expect(parseCoefficient(text)).toEqual({ ok: true, coefficient });
+  ])('reads "%s" as %d', (text, value) => {
+    expect(parseCoefficient(text)).toEqual({ ok: true, value });
   });
 
   it.each([
@@ -36,8 +36,9 @@ describe('parseCoefficient', () => {
     ['-1', 'outOfRange'],
     ['100.1', 'outOfRange'],
     ['3.55', 'tooManyDecimals'],
-    ['1,000', 'tooManyDecimals'],
-  ])('refuses "%s" with %s', (text, error) => {
+    ['1,000', 'outOfRange'],
+    ['1.000', 'tooManyDecimals'],
+  ])('rejects "%s" with %s', (text, error) => {
     expect(parseCoefficient(text)).toEqual({ ok: false, error });
   });
 
@@ -46,7 +47,7 @@ describe('parseCoefficient', () => {
       fc.property(fc.integer({ min: 0, max: 1000 }), fc.constantFrom('.', ','), (thousandths, separator) => {
         const text = `${Math.floor(thousandths / 10)}${separator}${thousandths % 10}`;
 
-        expect(parseCoefficient(text)).toEqual({ ok: true, coefficient: thousandths / 1000 });
+        expect(parseCoefficient(text)).toEqual({ ok: true, value: thousandths / 1000 });
       }),
       { seed: 1, numRuns: 500 },
     );

@@ -8,21 +8,23 @@ import {
   convertToThousandths,
   DEFAULT_COEFFICIENTS,
 } from '@/domain/odds/coefficients';
-import { type CoefficientError, parseCoefficient } from '@/domain/settings/parse-coefficient';
+import { parseCoefficient } from '@/domain/settings/parse-coefficient';
+import type { DecimalError } from '@/domain/settings/parse-decimal';
 import type { OpponentState } from '@/domain/situation/opponents';
 import { formatPercent, formatPercentNumber } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { LabelWithCaption } from '@/ui/content/label-with-caption';
 import { StepButton } from '@/ui/controls/step-button';
-import { TextField } from '@/ui/controls/text-field';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 import { Notice } from '@/ui/feedback/notice';
 import { Column, Row } from '@/ui/layout/stack';
 import { RADII, TEXT_SIZES } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
+import { NumberField } from './number-field';
+
 type CoefficientEditorProps = { state: OpponentState; name: CoefficientName };
 
-/** Stores valid text as it is typed, so that leaving the field in any way loses nothing. */
 export const CoefficientEditor = observer(function CoefficientEditor({
   state,
   name,
@@ -31,26 +33,17 @@ export const CoefficientEditor = observer(function CoefficientEditor({
   const styles = useStyles();
   const { settings } = useStores();
   const coefficient = settings.values.coefficients[state][name];
-  const [coefficientBeforeTyping, setCoefficientBeforeTyping] = useState(coefficient);
-  const [error, setError] = useState<CoefficientError | null>(null);
+  const [error, setError] = useState<DecimalError | null>(null);
   // The field is uncontrolled, so each step remounts it with the new text.
-  const [stepCount, setStepCount] = useState(0);
+  const [fieldKey, setFieldKey] = useState(0);
   const label = t('settings.coefficientInPercent', { name: t(`coefficients.names.${name}`) });
 
-  function handleTextChange(text: string) {
-    const result = parseCoefficient(text);
-    setError(result.ok ? null : result.error);
-    // Typing `150` passes through `15`, which must not stay stored.
-    settings.setCoefficient(state, name, result.ok ? result.coefficient : coefficientBeforeTyping);
-  }
-
-  function stepCoefficient(thousandths: number) {
-    const steppedCoefficient = (convertToThousandths(coefficient) + thousandths) / COEFFICIENT_SCALE;
+  const stepCoefficient = useStableCallback((deltaThousandths: number) => {
+    const steppedCoefficient = (convertToThousandths(coefficient) + deltaThousandths) / COEFFICIENT_SCALE;
     if (!settings.setCoefficient(state, name, steppedCoefficient)) return;
-    setCoefficientBeforeTyping(steppedCoefficient);
     setError(null);
-    setStepCount(stepCount + 1);
-  }
+    setFieldKey(fieldKey + 1);
+  });
 
   return (
     <Column style={styles.editor}>
@@ -63,25 +56,25 @@ export const CoefficientEditor = observer(function CoefficientEditor({
           direction="decrease"
           valueLabel={label}
           isDisabled={coefficient === 0}
-          onStep={() => stepCoefficient(-1)}
+          onStep={stepCoefficient}
         />
-        <TextField
-          key={stepCount}
+        <NumberField
+          key={fieldKey}
           accessibilityLabel={label}
-          defaultValue={formatPercentNumber(coefficient)}
+          value={coefficient}
+          formatValue={formatPercentNumber}
+          parseText={parseCoefficient}
           hasError={error !== null}
-          inputMode="decimal"
-          returnKeyType="done"
-          selectTextOnFocus
+          keyboardType="decimal-pad"
           style={styles.field}
-          onChangeText={handleTextChange}
-          onEndEditing={() => setCoefficientBeforeTyping(coefficient)}
+          onChange={(value) => settings.setCoefficient(state, name, value)}
+          onErrorChange={setError}
         />
         <StepButton
           direction="increase"
           valueLabel={label}
           isDisabled={coefficient === 1}
-          onStep={() => stepCoefficient(1)}
+          onStep={stepCoefficient}
         />
       </Row>
       {error !== null && <Notice tone="danger" message={t(`settings.coefficientErrors.${error}`)} />}

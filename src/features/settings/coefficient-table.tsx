@@ -1,4 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,19 +22,12 @@ import { CoefficientEditor } from './coefficient-editor';
 
 const CELL_GAP = 6;
 
-export const CoefficientTable = observer(function CoefficientTable() {
+export function CoefficientTable() {
   const { t } = useTranslation();
-  const { settings } = useStores();
   const { isStacked } = useWindowLayout();
   const [selectedCell, setSelectedCell] = useState<{ state: OpponentState; name: CoefficientName } | null>(
     null,
   );
-  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
-
-  function restoreDefaults() {
-    setSelectedCell(null);
-    settings.updateSettings({ coefficients: DEFAULT_COEFFICIENTS });
-  }
 
   return (
     <Card isPadded>
@@ -51,6 +45,23 @@ export const CoefficientTable = observer(function CoefficientTable() {
           />
         ))}
       </Column>
+      <RestoreButton onRestore={() => setSelectedCell(null)} />
+    </Card>
+  );
+}
+
+const RestoreButton = observer(function RestoreButton({ onRestore }: { onRestore: () => void }) {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+
+  function restoreDefaults() {
+    settings.updateSettings({ coefficients: DEFAULT_COEFFICIENTS });
+    onRestore();
+  }
+
+  return (
+    <>
       <Button
         label={t('settings.restoreDefaults')}
         icon={RotateCcw}
@@ -67,7 +78,7 @@ export const CoefficientTable = observer(function CoefficientTable() {
           onDismiss={() => setIsConfirmationOpen(false)}
         />
       )}
-    </Card>
+    </>
   );
 });
 
@@ -95,7 +106,9 @@ type StateRowProps = {
 const StateRow = observer(function StateRow({ state, selectedName, onSelect }: StateRowProps) {
   const { t } = useTranslation();
   const { isStacked } = useWindowLayout();
-  const coefficients = useStores().settings.values.coefficients[state];
+  const { settings } = useStores();
+  // `computed` keeps a change in another state's row from rendering this one.
+  const coefficients = computed(() => settings.values.coefficients[state]).get();
   const stateName = t(`opponents.states.${state}`);
   return (
     <>

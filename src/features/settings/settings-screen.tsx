@@ -1,17 +1,12 @@
-import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { findRankPointPreset } from '@/domain/placement/rank-point-presets';
 import { FOLD_THRESHOLD_RANGE, LANGUAGE_SETTINGS, THEME_SETTINGS } from '@/domain/settings/settings';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { useStores } from '@/stores/stores-context';
-import { Icon } from '@/ui/content/icon';
-import { LabelWithCaption } from '@/ui/content/label-with-caption';
 import { Text } from '@/ui/content/text';
 import { Choice } from '@/ui/controls/choice';
-import { Pressable } from '@/ui/controls/pressable';
 import { SegmentedControl } from '@/ui/controls/segmented-control';
 import { StepperRow } from '@/ui/controls/stepper';
 import { SwitchRow } from '@/ui/controls/switch-row';
@@ -21,30 +16,23 @@ import { Grid } from '@/ui/layout/grid';
 import { TabHeader } from '@/ui/layout/header';
 import { Screen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
-import { Row } from '@/ui/layout/stack';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { usePreferences } from '@/ui/theme/preferences';
-import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { CoefficientTable } from './coefficient-table';
+import { LinkRow } from './link-row';
 
-export const SettingsScreen = observer(function SettingsScreen() {
+export function SettingsScreen() {
   const { t } = useTranslation();
-  const { settings } = useStores();
-  const { showTileLabels } = usePreferences();
   return (
     <Screen isTab>
       <TabHeader title={t('tabs.settings')} />
       <FormScrollView>
+        <Card>
+          <GameLink />
+        </Card>
         <Card isPadded>
-          <StepperRow
-            label={t('settings.foldThreshold')}
-            caption={t('settings.foldThresholdCaption')}
-            value={settings.values.foldThreshold}
-            range={FOLD_THRESHOLD_RANGE}
-            unit="%"
-            onChange={(foldThreshold) => settings.updateSettings({ foldThreshold })}
-          />
+          <FoldThresholdStepper />
         </Card>
         <Section title={t('settings.coefficients')}>
           <CoefficientTable />
@@ -53,45 +41,80 @@ export const SettingsScreen = observer(function SettingsScreen() {
           <LanguageGrid />
         </Section>
         <Section title={t('settings.theme')}>
-          <SegmentedControl
-            label={t('settings.theme')}
-            values={THEME_SETTINGS}
-            selectedValue={settings.values.theme}
-            getValueLabel={(theme) => t(`settings.themes.${theme}`)}
-            onChange={(theme) => settings.updateSettings({ theme })}
-          />
+          <ThemeControl />
         </Section>
         <Section title={t('settings.general')}>
-          <Card isPadded>
-            <SwitchRow
-              label={t('settings.haptics')}
-              caption={t('settings.hapticsCaption')}
-              isOn={settings.values.haptics}
-              onChange={(haptics) => settings.updateSettings({ haptics })}
-            />
-            <Divider />
-            <SwitchRow
-              label={t('settings.tileLabels')}
-              caption={t('settings.tileLabelsCaption')}
-              isOn={showTileLabels}
-              onChange={(isOn) => settings.updateSettings({ showTileLabels: isOn })}
-            />
-          </Card>
+          <GeneralSwitches />
           <Card>
-            <Pressable
-              accessibilityLabel={t('about.title')}
-              style={styles.aboutLink}
-              onPress={() => router.navigate('/about')}
-            >
-              <Row isSpread>
-                <LabelWithCaption label={t('about.title')} caption={t('settings.aboutCaption')} />
-                <Icon icon={ChevronRight} color="textMuted" />
-              </Row>
-            </Pressable>
+            <LinkRow label={t('about.title')} caption={t('settings.aboutCaption')} href="/about" />
           </Card>
         </Section>
       </FormScrollView>
     </Screen>
+  );
+}
+
+const GameLink = observer(function GameLink() {
+  const { t } = useTranslation();
+  const rules = useStores().settings.values.gameRules;
+  const preset = findRankPointPreset(rules);
+  const summary = [
+    t(`gameSettings.lengths.${rules.length}`),
+    t(rules.hasRedFives ? 'gameSettings.withRedFives' : 'gameSettings.withoutRedFives'),
+    preset === null ? t('gameSettings.customRankPoints') : t(`gameSettings.presets.${preset.id}.name`),
+  ];
+  return <LinkRow label={t('gameSettings.title')} caption={summary.join(' · ')} href="/game-settings" />;
+});
+
+const FoldThresholdStepper = observer(function FoldThresholdStepper() {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  return (
+    <StepperRow
+      label={t('settings.foldThreshold')}
+      caption={t('settings.foldThresholdCaption')}
+      value={settings.values.foldThreshold}
+      range={FOLD_THRESHOLD_RANGE}
+      unit="%"
+      onChange={(foldThreshold) => settings.updateSettings({ foldThreshold })}
+    />
+  );
+});
+
+const ThemeControl = observer(function ThemeControl() {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  return (
+    <SegmentedControl
+      label={t('settings.theme')}
+      values={THEME_SETTINGS}
+      selectedValue={settings.values.theme}
+      getValueLabel={(theme) => t(`settings.themes.${theme}`)}
+      onChange={(theme) => settings.updateSettings({ theme })}
+    />
+  );
+});
+
+const GeneralSwitches = observer(function GeneralSwitches() {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  const { showTileLabels } = usePreferences();
+  return (
+    <Card isPadded>
+      <SwitchRow
+        label={t('settings.haptics')}
+        caption={t('settings.hapticsCaption')}
+        isOn={settings.values.haptics}
+        onChange={(haptics) => settings.updateSettings({ haptics })}
+      />
+      <Divider />
+      <SwitchRow
+        label={t('settings.tileLabels')}
+        caption={t('settings.tileLabelsCaption')}
+        isOn={showTileLabels}
+        onChange={(isOn) => settings.updateSettings({ showTileLabels: isOn })}
+      />
+    </Card>
   );
 });
 
@@ -127,5 +150,3 @@ const LanguageGrid = observer(function LanguageGrid() {
     />
   );
 });
-
-const styles = StyleSheet.create({ aboutLink: { padding: SCREEN_PADDING } });

@@ -5,15 +5,27 @@ import { Column } from './stack';
 import { Text } from '../content/text';
 import { GAP } from '../theme/theme';
 
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+type SectionProps = {
+  title: string;
+  /** Shown below `children`. */
+  caption?: string;
+  children: ReactNode;
+};
+
+export function Section({ title, caption, children }: SectionProps) {
   return (
     <Column style={styles.section}>
-      <Text accessibilityRole="header" size="label" weight="semibold" color="textMuted" style={styles.title}>
+      <Text accessibilityRole="header" size="label" weight="semibold" color="textMuted" style={styles.text}>
         {title}
       </Text>
       {children}
+      {caption !== undefined && (
+        <Text size="caption" color="textMuted" style={styles.text}>
+          {caption}
+        </Text>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: GAP }, title: { paddingHorizontal: 2 } });
+const styles = StyleSheet.create({ section: { marginTop: GAP }, text: { paddingHorizontal: 2 } });

@@ -4,7 +4,7 @@ export const settings = {
     foldThresholdCaption: 'Trend marks where Net drops below it',
     coefficients: 'Opponent coefficients',
     coefficientsCaption:
-      'These set the rates on the result card, not the push-or-fold verdict. Tap a value to change it.',
+      'These set the formula rates on the result card, not the win rate or the verdict. Tap a value to change it.',
     coefficientInPercent: '{{name}} (%)',
     defaultValue: 'Default {{value}}',
     coefficientErrors: {
@@ -25,5 +25,44 @@ export const settings = {
     tileLabels: 'Tile labels',
     tileLabelsCaption: 'A number or letter in each tile’s corner',
     aboutCaption: 'Formulas, accuracy, glossary and privacy',
+  },
+  gameSettings: {
+    title: 'Game',
+    length: 'Length',
+    lengths: { east: 'East only', eastSouth: 'East–South' },
+    ending: 'Ending',
+    endings: { online: 'Online', tournament: 'Tournament' },
+    endingCaptions: {
+      online:
+        'A score below 0 ends the game. If nobody has 30,000, play goes on for up to one more wind. Ties go by starting seat.',
+      tournament:
+        'Play goes on below 0 and ends with the last round, whatever the scores. Tied players share their places.',
+    },
+    redFives: 'Red fives',
+    redFivesCaption: 'One in each suit',
+    withRedFives: 'Red fives',
+    withoutRedFives: 'No red fives',
+    openTanyao: 'Open tanyao',
+    openTanyaoCaption: 'Tanyao still counts after a call',
+    rankPoints: 'Rank points',
+    rankPointsCaption:
+      'Once you enter scores under Round, plans are ranked by these. The online presets are for East–South games.',
+    placePoints: 'Rank points for {{place}}',
+    errors: {
+      notANumber: '{{place}}: enter a number, such as −15.',
+      outOfRange: '{{place}}: enter a value from −9,999 to 9,999. An uma of 15,000 is 15.',
+      tooManyDecimals: '{{place}}: use at most one decimal place.',
+    },
+    scoreCounts: 'Final score counts',
+    scoreCountsCaption: '1,000 points add 1 rank point',
+    presetList: 'Presets',
+    customRankPoints: 'Custom rank points',
+    presets: {
+      wrc: { name: 'WRC, EMA', detail: 'Tournaments' },
+      mLeague: { name: 'M-League', detail: 'With oka' },
+      mahjongSoulGold: { name: 'Mahjong Soul Gold', detail: 'Expert 2' },
+      mahjongSoulJade: { name: 'Mahjong Soul Jade', detail: 'Master 2' },
+      tenhouTokujou: { name: 'Tenhou Tokujou', detail: '5 dan' },
+    },
   },
 } as const;

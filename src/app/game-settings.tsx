@@ -1,0 +1,1 @@
+export { GameSettingsScreen as default } from '@/features/settings/game-settings-screen';
