@@ -9,7 +9,8 @@ import { useStableCallback } from './use-stable-callback';
 import { LabelWithCaption } from '../content/label-with-caption';
 import { Text } from '../content/text';
 import { useWindowLayout } from '../layout/use-window-layout';
-import { type IntegerRange, NumberGridSheet } from '../sheet/number-grid-sheet';
+import type { IntegerRange } from '../sheet/number-grid-pages';
+import { NumberGridSheet } from '../sheet/number-grid-sheet';
 import { GAP, MIN_TOUCH_SIZE } from '../theme/theme';
 
 type StepperProps = {
