@@ -30,12 +30,16 @@ function getHonor(tile: TileValue): (typeof HONORS)[number] {
   return honor;
 }
 
-/** The spoken name of `tile`. */
+/** The name of `tile` for screen readers. */
 export function getTileName(t: TFunction, tile: TileValue): string {
   const suit = getTileSuit(tile);
   if (suit === 'z') return t(`tiles.honors.${getHonor(tile).name}`);
   const name = t(`tiles.suits.${suit}`, { rank: getTileRank(tile) });
   return isRedFive(tile) ? t('tiles.redFive', { name }) : name;
+}
+
+export function getCornerLabel(tile: TileValue): string {
+  return getTileSuit(tile) === 'z' ? getHonor(tile).cornerLabel : String(getTileRank(tile));
 }
 
 type TileProps = {
@@ -89,7 +93,7 @@ export const Tile = memo(function Tile({
           color="tileText"
           style={[styles.label, { fontSize: labelSize, lineHeight: labelSize + 2 }]}
         >
-          {getTileSuit(tile) === 'z' ? getHonor(tile).cornerLabel : getTileRank(tile)}
+          {getCornerLabel(tile)}
         </Text>
       )}
     </View>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { zip } from 'remeda';
 
 import type { PlanPlacement } from '@/domain/advice/plan';
 import { Text } from '@/ui/content/text';
@@ -9,14 +8,15 @@ import { ResultStatRow } from '../result-panel';
 
 const PLACES = ['first', 'second', 'third', 'fourth'] as const;
 
-/** The probability of each final place, as one line on the result card. */
-export function PlaceChances({ placement }: { placement: PlanPlacement }) {
+/** The probability of each final place, as one line on the result card. `placement` is `null` while pending. */
+export function PlaceChances({ placement }: { placement: PlanPlacement | null }) {
   const { t } = useTranslation();
+  const rates = placement?.placeProbabilities.map(formatWholePercent);
   return (
     <ResultStatRow>
-      {zip(PLACES, placement.placeProbabilities).map(([place, probability]) => (
+      {PLACES.map((place, index) => (
         <Text key={place} size="caption" weight="bold" color="resultText">
-          {`${t(`plans.places.${place}`)} ${formatWholePercent(probability)}`}
+          {`${t(`plans.places.${place}`)} ${rates?.[index] ?? '–'}`}
         </Text>
       ))}
     </ResultStatRow>

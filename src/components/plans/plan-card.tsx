@@ -29,6 +29,7 @@ import {
 } from './format-plan';
 import { PlaceChances } from './place-chances';
 import { PlanTile } from './plan-tile';
+import { TileSlot } from '../tile';
 
 const FOOTER_TILE_WIDTH = 22;
 /** The widths that the footer reserves beside its tiles, at 100% text size. */
@@ -64,6 +65,31 @@ export function PlanSummary({ onPress, ...advisedPlan }: AdvisedPlan & { onPress
   );
 }
 
+/** Takes the space of `PlanSummary` while the search is pending. */
+export function PlanPlaceholder({ hasPlacement }: { hasPlacement?: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isCompact } = useWindowLayout();
+  return (
+    <View accessible accessibilityLabel={t('plans.pending')}>
+      <View style={[styles.headline, isCompact && styles.compactHeadline]}>
+        <TileSlot width={getHeadlineTileWidth(isCompact)} variant="pending" />
+      </View>
+      {hasPlacement && (
+        <View style={styles.places}>
+          <PlaceChances placement={null} />
+        </View>
+      )}
+      <View style={styles.footer} />
+    </View>
+  );
+}
+
+/** The tile is as high as the two lines of text beside it. */
+function getHeadlineTileWidth(isCompact: boolean): number {
+  return isCompact ? 35 : 42;
+}
+
 function PlanHeadline(advisedPlan: AdvisedPlan) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -72,7 +98,7 @@ function PlanHeadline(advisedPlan: AdvisedPlan) {
   const captionSize = isCompact ? 'footnote' : 'caption';
   return (
     <View style={[styles.headline, isCompact && styles.compactHeadline]}>
-      <PlanTile plan={plan} width={isCompact ? 35 : 42} iconColor="resultMuted" />
+      <PlanTile plan={plan} width={getHeadlineTileWidth(isCompact)} iconColor="resultMuted" />
       <View style={styles.flexible}>
         <View style={styles.line}>
           <Text
