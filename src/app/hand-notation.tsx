@@ -1,1 +1,1 @@
-export { NotationScreen as default } from '@/features/hand/notation-screen';
+export { NotationScreen as default } from '@/features/notation/notation-screen';

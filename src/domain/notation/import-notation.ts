@@ -1,6 +1,6 @@
 import type { ParseResult } from './parse-error';
 import { parseSituation } from './parse-situation';
-import { clearOtherTiles, replaceHand } from '../situation/commands/hand-edits';
+import { hasOtherTiles, replaceHand } from '../situation/commands/hand-edits';
 import type { Situation } from '../situation/situation';
 import { findInputError } from '../situation/validate-situation';
 
@@ -24,5 +24,5 @@ export function importNotation(current: Situation, text: string): ParseResult<Im
     return { ok: false, error: 'tile' in error ? { code: 'tableConflict', tile: error.tile } : error };
 
   const situation = replaceHand(current, hand);
-  return { ok: true, situation, scope: 'hand', hasOtherTiles: clearOtherTiles(situation) !== situation };
+  return { ok: true, situation, scope: 'hand', hasOtherTiles: hasOtherTiles(situation) };
 }

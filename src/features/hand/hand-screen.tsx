@@ -13,7 +13,7 @@ import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 import { Row } from '@/ui/layout/stack';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
-import { formatParseError } from './format-parse-error';
+import { formatParseError } from '../../components/format-parse-error';
 import { HandActionRow } from './hand-action-row';
 import { HandCard } from './hand-card';
 import { HandResults } from './hand-results';

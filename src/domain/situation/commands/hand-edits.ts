@@ -108,6 +108,18 @@ export function clearOtherTiles(situation: Situation): Situation {
   return editHand(cleared, { ...EMPTY_HAND, concealedTiles, melds });
 }
 
+/** Whether `clearOtherTiles` would remove a tile. */
+export function hasOtherTiles({ hand, opponents, round }: Situation): boolean {
+  const opponentAreas = Object.values(opponents).flatMap(({ discards, passedTiles, melds }) => [
+    discards,
+    passedTiles,
+    melds,
+  ]);
+  return [hand.discardedTiles, hand.seenTiles, round.doraIndicators, ...opponentAreas].some(
+    (area) => area.length > 0,
+  );
+}
+
 /** Removes every tile of the table, and with the hand its riichi and selected plan. */
 export function clearTiles(situation: Situation): Situation {
   return applyChanges(clearOtherTiles(editHand(situation, EMPTY_HAND)), { riichi: null, selectedPlan: null });
