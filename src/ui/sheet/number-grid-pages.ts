@@ -7,9 +7,9 @@ export type IntegerRange = { min: number; max: number };
 const MAX_PAGE_SIZE = 36;
 const PAGE_STEP = 30;
 
-/** The numbers of `range` in pages that end at multiples of `PAGE_STEP`; a short remainder joins the last one. */
+/** The numbers of `range` in pages that start at multiples of `PAGE_STEP`; a short remainder joins the last one. */
 export function splitIntoPages({ min, max }: IntegerRange): number[][] {
   if (max - min < MAX_PAGE_SIZE) return [createRange(min, max + 1)];
-  const pageEnd = (Math.floor(min / PAGE_STEP) + 1) * PAGE_STEP;
-  return [createRange(min, pageEnd + 1), ...splitIntoPages({ min: pageEnd + 1, max })];
+  const nextPageMin = (Math.floor(min / PAGE_STEP) + 1) * PAGE_STEP;
+  return [createRange(min, nextPageMin), ...splitIntoPages({ min: nextPageMin, max })];
 }

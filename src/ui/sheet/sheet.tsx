@@ -50,6 +50,8 @@ export function SheetProvider({ children }: { children: ReactNode }) {
 
 type SheetProps = SheetBodyProps & {
   closeAction?: 'done' | 'cancel';
+  /** Replaces the text of the close button. */
+  closeLabel?: string;
   /** Controls that stay above the close button while the content scrolls. */
   PinnedControls?: ComponentType;
   onDismiss: () => void;
@@ -91,7 +93,7 @@ export function Sheet({ closeAction = 'done', PinnedControls, onDismiss, ...body
           >
             {PinnedControls && <PinnedControls />}
             <Button
-              label={t(`common.${closeAction}`)}
+              label={closeLabel ?? t(`common.${closeAction}`)}
               tone={closeAction === 'done' ? 'primary' : 'neutral'}
               onPress={() => closeSheet()}
             />
@@ -99,7 +101,7 @@ export function Sheet({ closeAction = 'done', PinnedControls, onDismiss, ...body
         </SheetContext>
       </BottomSheetFooter>
     ),
-    [PinnedControls, closeAction, closeSheet, bottomPadding, styles.footer, t],
+    [PinnedControls, closeAction, closeLabel, closeSheet, bottomPadding, styles.footer, t],
   );
 
   return (
