@@ -83,10 +83,13 @@ export function estimateOpponentPoints(situation: Situation, position: OpponentP
   );
 }
 
-/** The mean cost of a deal-in with the present discard. With an unknown seat, any opponent may be the dealer. */
-export function estimateDealInCost(situation: Situation, position: OpponentPosition): number {
+/** The mean cost of a deal-in. With an unknown seat, any opponent may be the dealer. */
+export function estimateDealInCost(
+  situation: Situation,
+  position: OpponentPosition,
+  timing: 'currentRon' | 'ron' = 'currentRon',
+): number {
   const { nonDealer, dealer } = estimateOpponentPoints(situation, position);
-  if (situation.seat === null)
-    return (dealer.currentRon + 2 * nonDealer.currentRon) / OPPONENT_POSITIONS.length;
-  return isOpponentDealer(situation.seat, position) ? dealer.currentRon : nonDealer.currentRon;
+  if (situation.seat === null) return (dealer[timing] + 2 * nonDealer[timing]) / OPPONENT_POSITIONS.length;
+  return isOpponentDealer(situation.seat, position) ? dealer[timing] : nonDealer[timing];
 }

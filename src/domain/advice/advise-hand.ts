@@ -1,0 +1,64 @@
+import { sortBy } from 'remeda';
+
+import { scoreWinTypes } from './describe-candidate';
+import type { HandAdvice, HandPlan } from './hand-advice';
+import { createFoldPlan, createPushPlans } from './hand-plans';
+import { getPlanUtility } from './plan';
+import { listCandidates } from './search/candidates';
+import { createHandSearch, type HandSearch } from './search/hand-search';
+import { selectVerdict } from './select-verdict';
+import { listTileRisks } from './tile-risks';
+import { isThreat } from '../danger/opponent-tenpai';
+import { OPPONENT_POSITIONS } from '../rules/seats';
+import type { ModelSettings } from '../settings/settings';
+import { getHandPhase, isWinningHand } from '../situation/hand-phase';
+import type { Situation } from '../situation/situation';
+
+function describeWin(search: HandSearch): HandAdvice['win'] {
+  const { hand, riichi } = search.situation;
+  const winningTile = hand.concealedTiles.at(-1);
+  if (winningTile === undefined || search.shanten >= 0 || !isWinningHand(search.situation)) return null;
+  return { winningTile, ...scoreWinTypes(search, { hand, winningTile, isRiichi: riichi !== null }) };
+}
+
+/** Best first. Rounding keeps floating-point error from deciding between plans of equal value. */
+function rankPlans(plans: HandPlan[]): HandPlan[] {
+  return sortBy(plans, [(plan) => Math.round(getPlanUtility(plan) * 1e6), 'desc'], (plan) => plan.shanten, [
+    (plan) => plan.liveTileCount,
+    'desc',
+  ]);
+}
+
+/** Every reasonable way to play the entered hand, best first. Ignores `situation.selectedPlan`. */
+export function adviseHand(situation: Situation, settings: ModelSettings): HandAdvice {
+  const isValueAssumed = situation.impliedMeldCount > 0;
+  if (getHandPhase(situation) === 'incomplete') {
+    const threatPositions = OPPONENT_POSITIONS.filter((position) => isThreat(situation, position));
+    return {
+      shanten: Infinity,
+      plans: [],
+      verdict: null,
+      tileRisks: [],
+      win: null,
+      isValueAssumed,
+      threatPositions,
+    };
+  }
+
+  const search = createHandSearch(situation, settings);
+  const { inputs, threatPositions } = search.model;
+  const pushPlans = rankPlans(
+    listCandidates(search).flatMap((candidate) => createPushPlans(search, candidate)),
+  );
+  const foldPlan = inputs.isInRiichi ? null : createFoldPlan(search);
+  const [pushPlan] = pushPlans;
+  return {
+    shanten: search.shanten,
+    plans: foldPlan ? rankPlans([...pushPlans, foldPlan]) : pushPlans,
+    verdict: pushPlan ? selectVerdict({ pushPlan, foldPlan, hasThreat: threatPositions.length > 0 }) : null,
+    tileRisks: listTileRisks(search),
+    win: describeWin(search),
+    isValueAssumed,
+    threatPositions,
+  };
+}

@@ -1,0 +1,63 @@
+import { adviseHand } from './advise-hand';
+import { getMarginPoints, isEquallyGood } from './compare-plans';
+import { evaluateDiscard } from './evaluate-discard';
+import type { HandAdvice, HandPlan } from './hand-advice';
+import type { OpponentPosition } from '../rules/seats';
+import type { ModelSettings } from '../settings/settings';
+import type { PlayedTurn } from '../situation/turn-history';
+
+export type TurnReview = {
+  playedPlan: HandPlan;
+  bestPlan: HandPlan;
+  /** The value of `bestPlan` less that of `playedPlan`; never negative. */
+  lostPoints: number;
+  /** `playedPlan` is the best plan or equally good. */
+  isBest: boolean;
+  /** Of pushing to the end with the hand that the discard left. */
+  winProbability: number;
+  threatPositions: OpponentPosition[];
+};
+
+function findPushPlan(
+  { situation, discard }: PlayedTurn,
+  settings: ModelSettings,
+  { plans }: HandAdvice,
+): HandPlan {
+  const isRiichi = discard.declaresRiichi || situation.riichi !== null;
+  const listedPlan = plans.find(
+    ({ action, discardTile }) =>
+      discardTile === discard.tile && action !== 'fold' && (action === 'riichi') === isRiichi,
+  );
+  return listedPlan ?? evaluateDiscard(situation, discard, settings);
+}
+
+/** A discard without riichi that is as safe as Fold's can also start a fold, and counts as the better one. */
+function interpretDiscard(pushPlan: HandPlan, { plans }: HandAdvice): HandPlan {
+  const foldPlan = plans.find(({ action }) => action === 'fold');
+  const isFold =
+    foldPlan !== undefined &&
+    pushPlan.action !== 'riichi' &&
+    pushPlan.discardRisk <= foldPlan.discardRisk &&
+    getMarginPoints(foldPlan, pushPlan) >= 0;
+  return isFold ? { ...foldPlan, discardTile: pushPlan.discardTile, shanten: pushPlan.shanten } : pushPlan;
+}
+
+/** Judges a discard on the situation before it. `advice` must be that of `playedTurn.situation`. */
+export function reviewTurn(
+  playedTurn: PlayedTurn,
+  settings: ModelSettings,
+  advice = adviseHand(playedTurn.situation, settings),
+): TurnReview {
+  const pushPlan = findPushPlan(playedTurn, settings, advice);
+  const playedPlan = interpretDiscard(pushPlan, advice);
+  const [firstPlan = playedPlan] = advice.plans;
+  const bestPlan = getMarginPoints(firstPlan, playedPlan) > 0 ? firstPlan : playedPlan;
+  return {
+    playedPlan,
+    bestPlan,
+    lostPoints: getMarginPoints(bestPlan, playedPlan),
+    isBest: isEquallyGood(playedPlan, bestPlan),
+    winProbability: pushPlan.winProbability,
+    threatPositions: advice.threatPositions,
+  };
+}

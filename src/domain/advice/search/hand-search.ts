@@ -1,0 +1,85 @@
+import { unique } from 'remeda';
+
+import { createRiskLookup, type KindRisk } from './discard-risks';
+import { createRootState, type HandState } from './hand-state';
+import { WinValuer } from './win-valuer';
+import type { HandNode } from '../../round-model/hand-graph';
+import { createInduction, type Induction } from '../../round-model/induction';
+import { deriveRoundInputs } from '../../round-model/round-inputs';
+import { createRoundModel, type RoundModel } from '../../round-model/round-model';
+import type { GameRules } from '../../rules/game-rules';
+import { countDoraByKind } from '../../scoring/dora';
+import { DRAGON_INDEXES, getWindTileIndex } from '../../scoring/tile-classes';
+import type { ModelSettings } from '../../settings/settings';
+import type { NearestHands, TileCounts } from '../../shanten/complete-hand';
+import { findNearestHands } from '../../shanten/nearest-hands';
+import type { SuitSearchCache } from '../../shanten/regular-hands';
+import { linkHand } from '../../situation/commands/hand-edits';
+import { hasOpenHand } from '../../situation/hand-phase';
+import type { Situation } from '../../situation/situation';
+import { countUnenteredTiles } from '../../situation/unseen-tiles';
+import { countCopies, getTileIndex, sortTiles } from '../../tiles/tile';
+
+/** The facts and caches that all the hands searched for one situation share. */
+export type HandSearch = {
+  situation: Situation;
+  rules: GameRules;
+  model: RoundModel;
+  induction: Induction;
+  root: HandState;
+  /** Of the entered hand; −1 if it is complete. */
+  shanten: number;
+  isOpen: boolean;
+  doraCounts: TileCounts;
+  /** The dragons, the round wind and the seat wind. A double wind is listed twice. */
+  valueHonorIndexes: number[];
+  /** The share of the copies that are not entered which can still be drawn. */
+  liveShare: number;
+  winValuer: WinValuer;
+  getRisk: (tileIndex: number) => KindRisk;
+  findNearestHands: (concealedCounts: TileCounts) => NearestHands;
+  nodesByState: Map<number, HandNode[]>;
+};
+
+/** Assumed from simulated live counts: useful tiles are rarer among discards than among all tiles. */
+const LIVE_SHARE_EXPONENT = 0.6;
+
+/** The hand of `enteredSituation` must have 13 or 14 tiles, implied melds included. */
+export function createHandSearch(enteredSituation: Situation, settings: ModelSettings): HandSearch {
+  const situation = linkHand(enteredSituation);
+  const { hand, round, seat } = situation;
+  const rules = settings.gameRules;
+  const model = createRoundModel(deriveRoundInputs(situation, rules), settings);
+  const root = createRootState(situation);
+  const getRisk = createRiskLookup(situation, model);
+  const foldTiles = unique(sortTiles(hand.concealedTiles).map(getTileIndex)).map((tileIndex) => ({
+    risk: getRisk(tileIndex),
+    copyCount: root.concealedCounts[tileIndex] ?? 0,
+  }));
+  const meldCounts = countCopies(...hand.melds.map((meld) => meld.tiles));
+  const suitSearches: SuitSearchCache = new Map();
+
+  return {
+    situation,
+    rules,
+    model,
+    induction: createInduction(model, foldTiles),
+    root,
+    shanten: findNearestHands(root.concealedCounts, meldCounts, suitSearches).distance - 1,
+    isOpen: hasOpenHand(situation),
+    doraCounts: countDoraByKind(round.doraIndicators),
+    valueHonorIndexes: DRAGON_INDEXES.concat(
+      (seat ? [round.wind, seat] : [round.wind]).map(getWindTileIndex),
+    ),
+    liveShare:
+      Math.min(1, model.inputs.unseenTileCount / countUnenteredTiles(situation)) ** LIVE_SHARE_EXPONENT,
+    winValuer: new WinValuer(situation, rules, model, root),
+    getRisk,
+    findNearestHands: (concealedCounts) => findNearestHands(concealedCounts, meldCounts, suitSearches),
+    nodesByState: new Map(),
+  };
+}
+
+export function isOpenState(search: HandSearch, state: HandState): boolean {
+  return search.isOpen || state.ponIndexes.length > 0;
+}
