@@ -27,6 +27,7 @@ export class EvaluationQueue {
   private readonly cachesByFunction = new WeakMap<object, Map<string, Evaluation>>();
   private readonly pendingEvaluations = new Set<Evaluation>();
   private isTaskScheduled = false;
+  private pauseTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly scheduleTask: TaskScheduler) {}
 
@@ -49,6 +50,15 @@ export class EvaluationQueue {
     const evaluation = this.getEvaluation(evaluate, args);
     evaluation.hasPriority = true;
     return readOutcome(evaluation) as Result | undefined;
+  }
+
+  /** Starts no evaluation for `durationMs`, for example while a list scrolls. */
+  pauseEvaluations(durationMs: number): void {
+    clearTimeout(this.pauseTimeoutId);
+    this.pauseTimeoutId = setTimeout(() => {
+      this.pauseTimeoutId = undefined;
+      this.scheduleNextEvaluation();
+    }, durationMs);
   }
 
   private getEvaluation<Args extends unknown[]>(
@@ -89,6 +99,7 @@ export class EvaluationQueue {
     this.isTaskScheduled = true;
     this.scheduleTask(() => {
       this.isTaskScheduled = false;
+      if (this.pauseTimeoutId !== undefined) return;
       this.runNextEvaluation();
       this.scheduleNextEvaluation();
     });

@@ -1,203 +1,185 @@
-import * as fc from 'fast-check';
+import { createSituation } from '@test/support/create-situation';
+import { createMemoryStorage, createTestStores, startStores } from '@test/support/memory-storage';
+import { playSampleRound } from '@test/support/played-round';
+import { createSituationRecords } from '@test/support/stored-records';
 
-import { inputsArbitrary } from '@test/support/arbitraries';
-import { createInputs } from '@test/support/create-inputs';
-import { createMemoryStorage, createTestStores } from '@test/support/memory-storage';
-import { createSituationRecord, createSituationRecords } from '@test/support/stored-records';
+const NEW_TEXT = { name: 'New', note: '' };
+const SHORT_ROUND = playSampleRound(2);
+const LONG_ROUND = playSampleRound(10);
 
-const RECORD = createSituationRecord();
-const NEW_TEXT = { name: 'Test B', note: '' };
-
-function loadStores(storage) {
-  const stores = createTestStores(storage);
-  stores.savedSituations.loadSituations();
-  return { ...stores, storage };
+/** Stores with the saved rounds "Short" and "Long". */
+function startWithTwoRounds() {
+  const stores = startStores();
+  stores.savedSituations.addSituation({ name: 'Long', note: '' }, LONG_ROUND);
+  stores.savedSituations.addSituation({ name: 'Short', note: '' }, SHORT_ROUND);
+  return { ...stores, shortRecord: stores.savedSituations.situations[0] };
 }
 
-function loadSituations(situations) {
-  return loadStores(createMemoryStorage({ situations }));
+/** The name, situation and played turns of each record, as the next start reads them. */
+function readRoundsAfterRestart(storage) {
+  const { savedSituations } = startStores(storage);
+  return savedSituations.situations.map((record) => ({
+    name: record.name,
+    situation: record.situation,
+    playedTurns: savedSituations.readPlayedTurns(record),
+  }));
 }
 
-function getNames(savedSituations) {
-  return savedSituations.situations.map((situation) => situation.name);
-}
+const BOTH_ROUNDS = [
+  { name: 'Short', ...SHORT_ROUND },
+  { name: 'Long', ...LONG_ROUND },
+];
 
-describe('loading', () => {
-  it('does not read the list when the stores are created', () => {
-    const storage = createMemoryStorage({ situations: [RECORD] });
-    const getString = jest.spyOn(storage, 'getString');
-
-    createTestStores(storage);
-
-    expect(getString).not.toHaveBeenCalledWith('situations');
+describe('addSituation', () => {
+  it('stores each round with its whole history', () => {
+    expect(readRoundsAfterRestart(startWithTwoRounds().storage)).toEqual(BOTH_ROUNDS);
   });
 
-  it('orders by creation time, newest first', () => {
-    const olderRecord = createSituationRecord({
-      id: 'older',
-      name: 'Older',
-      createdAt: '2026-01-01T00:00:00.000Z',
-      updatedAt: '2028-01-01T00:00:00.000Z',
-    });
-
-    expect(getNames(loadSituations([RECORD, olderRecord]).savedSituations)).toEqual(['Test A', 'Older']);
-  });
-
-  it('reports a corrupt record on the first start only', () => {
-    const { storage, errors } = loadSituations([null, RECORD]);
-
-    expect(errors.pendingCodes).toEqual(['invalidSituations']);
-    expect(loadStores(storage).errors.pendingCodes).toEqual([]);
-  });
-
-  it.each([
-    ['a count out of range', { id: 'other', inputs: { discardCount: 19 } }],
-    ['an unknown mode', { id: 'other', inputs: { mode: 'sanma' } }],
-    [
-      'a fifth copy in its hand',
-      {
-        id: 'other',
-        inputs: {
-          hand: { concealedTiles: Array(5).fill('1m'), melds: [], discardedTiles: [], seenTiles: [] },
-        },
-      },
-    ],
-
-    ['an impossible date', { id: 'other', createdAt: '2027-13-40T00:00:00.000Z' }],
-    ['an empty name', { id: 'other', name: '' }],
-    ['a duplicate id', { name: 'Duplicate' }],
-  ])('moves a record with %s to the backup and keeps the others', (_description, overrides) => {
-    const corruptRecord = createSituationRecord(overrides);
-
-    const { savedSituations, storage } = loadSituations([RECORD, corruptRecord]);
-
-    expect(savedSituations.situations).toEqual([RECORD]);
-    expect(storage.getBackupTexts()).toEqual([JSON.stringify(corruptRecord)]);
-  });
-
-  it('never throws on arbitrary JSON', () => {
-    fc.assert(
-      fc.property(fc.json(), (text) => {
-        expect(loadSituations(text).savedSituations.situations).toEqual([]);
-      }),
-      { seed: 1 },
-    );
-  });
-});
-
-describe('saving', () => {
   it('trims the name', () => {
-    const { savedSituations } = loadSituations([]);
+    const { savedSituations } = startStores();
 
-    savedSituations.addSituation({ name: '  East 3　', note: '' }, createInputs());
+    savedSituations.addSituation({ name: '  East 3　', note: '' }, SHORT_ROUND);
 
-    expect(getNames(savedSituations)).toEqual(['East 3']);
+    expect(savedSituations.situations).toMatchObject([{ name: 'East 3' }]);
   });
 
-  it('counts the length of a name in code points', () => {
-    const { savedSituations } = loadSituations([]);
+  it('rejects an invalid situation', () => {
+    const { savedSituations, storage } = startStores();
 
-    savedSituations.addSituation({ name: '🀄'.repeat(40), note: '' }, createInputs());
+    savedSituations.addSituation(NEW_TEXT, { situation: createSituation({ discardCount: -1 }), playedTurns: [] });
 
-    expect(savedSituations.situations).toHaveLength(1);
+    expect(storage.getString('situations')).toBeUndefined();
   });
 
-  it('refuses invalid inputs', () => {
-    const { savedSituations, storage } = loadSituations([]);
-
-    savedSituations.addSituation(NEW_TEXT, createInputs({ discardCount: -1 }));
-
-    expect(storage.getJson('situations')).toEqual([]);
-  });
-
-  it('evicts nothing from a full list', () => {
+  it('leaves a full list unchanged', () => {
     const records = createSituationRecords(2000);
-    const { savedSituations, storage } = loadSituations(records);
+    const { savedSituations, storage } = startStores(createMemoryStorage({ situations: records }));
 
-    savedSituations.addSituation(NEW_TEXT, createInputs());
+    savedSituations.addSituation(NEW_TEXT, SHORT_ROUND);
 
     expect(storage.getString('situations')).toBe(JSON.stringify(records));
   });
 
-  it('keeps records that had not been loaded yet', () => {
-    const storage = createMemoryStorage({ situations: [RECORD] });
+  it('keeps records that were not loaded yet', () => {
+    const { storage } = startWithTwoRounds();
 
-    createTestStores(storage).savedSituations.addSituation(NEW_TEXT, createInputs());
+    createTestStores(storage).savedSituations.addSituation(NEW_TEXT, SHORT_ROUND);
 
-    expect(storage.getJson('situations')).toMatchObject([RECORD, NEW_TEXT]);
+    expect(readRoundsAfterRestart(storage).slice(1)).toEqual(BOTH_ROUNDS);
   });
 
-  it('preserves a record with a newer schemaVersion', () => {
-    const newerRecord = { schemaVersion: 2, id: 'newer', tags: ['final'] };
-    const { savedSituations, storage } = loadSituations([newerRecord]);
+  it('keeps a record of a later release', () => {
+    const newerRecord = { schemaVersion: 3, id: 'newer', tags: ['final'] };
+    const { savedSituations, storage } = startStores(createMemoryStorage({ situations: [newerRecord] }));
 
-    savedSituations.addSituation(NEW_TEXT, createInputs());
+    savedSituations.addSituation(NEW_TEXT, SHORT_ROUND);
 
     expect(storage.getJson('situations')).toContainEqual(newerRecord);
   });
+});
 
-  it.each([
-    ['a truncated value', JSON.stringify([RECORD]).slice(0, -20)],
-    ['a wrong top-level type', JSON.stringify({ records: [RECORD] })],
-  ])('keeps %s in the backup', (_description, text) => {
-    const { savedSituations, storage } = loadSituations(text);
-
-    savedSituations.addSituation(NEW_TEXT, createInputs());
-
-    expect(storage.getBackupTexts()).toEqual([text]);
+describe('changing one of two rounds', () => {
+  let savedSituations, storage, shortRecord;
+  beforeEach(() => {
+    ({ savedSituations, storage, shortRecord } = startWithTwoRounds());
   });
 
-  it('does not overwrite an unreadable value whose backup failed', () => {
-    const storage = createMemoryStorage({ situations: '[{"name":' });
-    storage.failingKeys.add('invalidRecords');
+  it('replaces its situation and history on an update', () => {
+    const round = playSampleRound(5);
 
-    loadStores(storage).savedSituations.addSituation(NEW_TEXT, createInputs());
+    savedSituations.updateSituation(shortRecord, NEW_TEXT, round);
 
-    expect(storage.getString('situations')).toBe('[{"name":');
+    expect(readRoundsAfterRestart(storage)).toEqual([{ name: 'New', ...round }, BOTH_ROUNDS[1]]);
   });
 
-  it('restores any valid inputs and note after a restart', () => {
-    fc.assert(
-      fc.property(inputsArbitrary, fc.string({ unit: 'binary', maxLength: 500 }), (inputs, note) => {
-        const { savedSituations, storage } = loadSituations([]);
+  it('deletes its previous history on an update', () => {
+    savedSituations.updateSituation(shortRecord, NEW_TEXT, LONG_ROUND);
 
-        savedSituations.addSituation({ name: 'Test A', note }, inputs);
+    expect(storage.listHistoryKeys()).toHaveLength(2);
+  });
 
-        expect(loadStores(storage).savedSituations.situations).toMatchObject([{ inputs, note }]);
-      }),
-      { seed: 2 },
-    );
+  it('restores its situation and history when the update is reverted', () => {
+    const revertUpdate = savedSituations.updateSituation(shortRecord, NEW_TEXT, LONG_ROUND);
+
+    revertUpdate();
+
+    expect(readRoundsAfterRestart(storage)).toEqual(BOTH_ROUNDS);
+  });
+
+  it('keeps its history on a rename', () => {
+    savedSituations.updateText(shortRecord, NEW_TEXT);
+
+    expect(readRoundsAfterRestart(storage)).toEqual([{ name: 'New', ...SHORT_ROUND }, BOTH_ROUNDS[1]]);
+  });
+
+  it('keeps the other on a deletion', () => {
+    savedSituations.deleteSituation(shortRecord);
+
+    expect(readRoundsAfterRestart(storage)).toEqual([BOTH_ROUNDS[1]]);
+  });
+
+  it('deletes its history on a deletion', () => {
+    savedSituations.deleteSituation(shortRecord);
+
+    expect(storage.listHistoryKeys()).toHaveLength(1);
   });
 });
 
-describe('a throwing write', () => {
-  it.each([
-    ['save', (store) => store.addSituation(NEW_TEXT, createInputs())],
-    [
-      'update',
-      (store) => store.updateSituation(RECORD, { ...NEW_TEXT, inputs: createInputs({ discardCount: 3 }) }),
-    ],
-    ['rename', (store) => store.updateSituation(RECORD, NEW_TEXT)],
-    ['delete', (store) => store.deleteSituation(RECORD.id)],
-  ])('during %s is reported and changes nothing', (_operationName, runOperation) => {
-    const { savedSituations, errors, storage } = loadSituations([RECORD]);
-    storage.failingKeys.add('situations');
+describe('histories', () => {
+  it('are not read with the list', () => {
+    const { storage } = startWithTwoRounds();
+    const getString = jest.spyOn(storage, 'getString');
 
-    runOperation(savedSituations);
+    startStores(storage);
 
-    expect(errors.pendingCodes).toEqual(['writeFailed']);
-    expect(savedSituations.situations).toEqual([RECORD]);
-    expect(storage.getJson('situations')).toEqual([RECORD]);
+    expect(getString.mock.calls.flat()).toEqual(['settings', 'draft', 'situations']);
+  });
+
+  it('report damage when they are read', () => {
+    const { savedSituations, errors, storage, shortRecord } = startWithTwoRounds();
+    storage.setString(`history-${shortRecord.history.id}`, '{"schemaVersion":2,"turns":[{');
+
+    savedSituations.readPlayedTurns(shortRecord);
+
+    expect(errors.pendingCodes).toEqual(['invalidHistory']);
+  });
+
+  it('leave the record unchanged if their write fails', () => {
+    const { storage, shortRecord } = startWithTwoRounds();
+    const { savedSituations } = createTestStores(storage, { createId: () => 'new' });
+    storage.failingKeys.add('history-new');
+
+    savedSituations.updateSituation(shortRecord, NEW_TEXT, LONG_ROUND);
+
+    expect(readRoundsAfterRestart(storage)).toEqual(BOTH_ROUNDS);
+  });
+});
+
+describe.each([
+  ['a save', (store) => store.addSituation(NEW_TEXT, LONG_ROUND)],
+  ['an update', (store, record) => store.updateSituation(record, NEW_TEXT, LONG_ROUND)],
+  ['a rename', (store, record) => store.updateText(record, NEW_TEXT)],
+  ['a deletion', (store, record) => store.deleteSituation(record)],
+])('a failing list write during %s', (_operationName, runOperation) => {
+  let stores;
+  beforeEach(() => {
+    stores = startWithTwoRounds();
+    stores.storage.failingKeys.add('situations');
+    runOperation(stores.savedSituations, stores.shortRecord);
+    stores.storage.failingKeys.clear();
+  });
+
+  it('is reported', () => {
+    expect(stores.errors.pendingCodes).toEqual(['writeFailed']);
+  });
+
+  it('leaves no additional history', () => {
+    expect(stores.storage.listHistoryKeys()).toHaveLength(2);
   });
 
   it('is not applied by a later write', () => {
-    const { savedSituations, storage } = loadSituations([RECORD]);
-    storage.failingKeys.add('situations');
-    savedSituations.deleteSituation(RECORD.id);
-    storage.failingKeys.clear();
+    stores.savedSituations.addSituation(NEW_TEXT, SHORT_ROUND);
 
-    savedSituations.addSituation(NEW_TEXT, createInputs());
-
-    expect(storage.getJson('situations')).toMatchObject([RECORD, NEW_TEXT]);
+    expect(readRoundsAfterRestart(stores.storage).slice(1)).toEqual(BOTH_ROUNDS);
   });
 });

@@ -35,3 +35,10 @@ export function createMemoryStorage(records = {}) {
 export function createTestStores(storage = createMemoryStorage(), dependencies = {}) {
   return createStores({ storage, createId: randomUUID, ...dependencies });
 }
+
+/** Stores as they are after a start: the saved list is loaded. */
+export function startStores(storage = createMemoryStorage()) {
+  const stores = createTestStores(storage);
+  stores.savedSituations.loadSituations();
+  return { ...stores, storage };
+}

@@ -3,6 +3,9 @@ import { findNameError, findNoteError } from './saved-situation';
 describe('findNameError', () => {
   it.each([
     ['rejects only whitespace', ' \u3000\n', 'empty'],
+    ['rejects one zero-width space', '\u200B', 'empty'],
+    ['rejects only joiners, direction marks and fillers', '\u200D \u202E\u3164\uFE0F', 'empty'],
+    ['accepts an emoji sequence with a joiner', '👩\u200D💻', null],
     ['accepts 40 letters between spaces', ` ${'a'.repeat(40)} `, null],
     ['rejects 41 letters', 'a'.repeat(41), 'tooLong'],
     ['accepts 40 surrogate pairs', '🀄'.repeat(40), null],
