@@ -3,27 +3,26 @@ import type { PlayedTurn } from '@/domain/situation/turn-history';
 import { DEFAULT_DRAFT, type Draft } from './draft';
 import { JsonEntry } from './json-entry';
 import type { KeyValueStorage } from './key-value-storage';
-import { migrateDraft } from './migrate-record';
+import { migrateDraft } from './migrate-version-1';
 import type { ReadError } from './read-error';
 import { draftRecordSchemaV1 } from './schemas/version-1';
 import { draftRecordSchema, editStepsSchema, SCHEMA_VERSION, type StoredTurns } from './schemas/version-2';
-import { decodeSituation, encodeSituation } from './situation-codec';
+import { applySituationPatch, createSituationPatch } from './situation-patch';
 import { decodeTurns, encodeTurns } from './turn-codec';
 
 type DraftReadResult = { draft: Draft; error: ReadError | null };
 
+const INVALID_DRAFT_RESULT: DraftReadResult = { draft: DEFAULT_DRAFT, error: 'invalidDraft' };
+
 function decodeDraft(record: unknown): DraftReadResult {
   if (draftRecordSchemaV1.allows(record)) return { draft: migrateDraft(record), error: null };
-  if (!draftRecordSchema.allows(record)) return { draft: DEFAULT_DRAFT, error: 'invalidDraft' };
+  if (!draftRecordSchema.allows(record)) return INVALID_DRAFT_RESULT;
+  const situation = applySituationPatch(record.situation);
+  if (situation === null) return INVALID_DRAFT_RESULT;
 
-  const { situation, turns, hasCalculated, savedSituationId, editSteps, migratedSituation } = record;
-  const draft = {
-    ...DEFAULT_DRAFT,
-    situation: decodeSituation(situation),
-    hasCalculated,
-    savedSituationId,
-    migratedSituation: migratedSituation && decodeSituation(migratedSituation),
-  };
+  const { turns, hasCalculated, savedSituationId, editSteps } = record;
+  const migratedSituation = record.migratedSituation && applySituationPatch(record.migratedSituation);
+  const draft = { ...DEFAULT_DRAFT, situation, hasCalculated, savedSituationId, migratedSituation };
   const playedTurns = decodeTurns(turns);
   if (playedTurns === null || !editStepsSchema.allows(editSteps)) return { draft, error: 'invalidHistory' };
   return { draft: { ...draft, playedTurns, editSteps }, error: null };
@@ -60,11 +59,11 @@ export class DraftRepository {
     }
     const record = {
       schemaVersion: SCHEMA_VERSION,
-      situation: encodeSituation(situation),
+      situation: createSituationPatch(situation),
       turns: this.turnCache.turns,
-      migratedSituation: migratedSituation && encodeSituation(migratedSituation),
+      migratedSituation: migratedSituation && createSituationPatch(migratedSituation),
       ...otherFields,
     };
-    return draftRecordSchema.allows(record) && this.entry.writeJson(record);
+    return applySituationPatch(record.situation) !== null && this.entry.writeJson(record);
   }
 }

@@ -44,7 +44,9 @@ describe('migrateRecord from version 1', () => {
     ['dama', 3, { isOpen: false, han: 3, hasYaku: true }],
     ['open', 1, { isOpen: true, han: 1, hasYaku: true }],
   ])('converts %s with %i han to %j', (handStatus, han, expectedAssumptions) => {
-    expect(migrateInputs({ pushFoldInputs: { handStatus, han } }).assumptions).toMatchObject(expectedAssumptions);
+    expect(migrateInputs({ pushFoldInputs: { handStatus, han } }).assumptions).toMatchObject(
+      expectedAssumptions,
+    );
   });
 
   it('keeps the choice of dama as the selected plan', () => {

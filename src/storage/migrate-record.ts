@@ -1,78 +1,20 @@
-import { isDeepEqual } from 'remeda';
-
-import { DEFAULT_OPPONENT } from '@/domain/situation/opponents';
 import type { SavedSituation } from '@/domain/situation/saved-situation';
-import { DEFAULT_SITUATION, type Situation } from '@/domain/situation/situation';
-import { countImpliedMelds, EMPTY_HAND, type Hand, isEmptyHand } from '@/domain/tiles/hand';
 
-import { DEFAULT_DRAFT, type Draft } from './draft';
-import type { DraftRecordV1, InputsV1, SituationRecordV1 } from './schemas/version-1';
-import type { SituationRecord } from './schemas/version-2';
-import { decodeSituation } from './situation-codec';
+import { migrateInputs } from './migrate-version-1';
+import { situationRecordSchemaV1 } from './schemas/version-1';
+import { situationRecordSchema } from './schemas/version-2';
+import { applySituationPatch } from './situation-patch';
 
-/** Version 1 calculated from the counts alone, so the hand is detached and the odds stay the same. */
-function migrateInputs(
-  inputs: InputsV1,
-  hand: Hand = inputs.hand ?? EMPTY_HAND,
-  impliedMeldCount = countImpliedMelds(hand),
-): Situation {
-  const { seat, discardCount, unseenOverride } = inputs;
-  const { handStatus, fu, discardClass } = inputs.pushFoldInputs;
-  const han = inputs.pushFoldInputs.han - Number(handStatus === 'riichi');
-  const [leftState, acrossState, rightState] = inputs.opponents;
-  return {
-    ...DEFAULT_SITUATION,
-    source: 'counts',
-    seat,
-    discardCount,
-    unseenOverride,
-    // In version 1 an own kan always added its replacement draw, as one entered in this turn does.
-    calls: inputs.calls.map(({ id, kind, createdAt }) => ({ id, kind, createdAt, discardCount })),
-    counts: {
-      mode: inputs.mode,
-      winningTileCount: inputs.winningTileCount,
-      acceptanceTileCount: inputs.acceptanceTileCount,
-      finalWaitTileCount: inputs.finalWaitTileCount,
-      targetTileCount: inputs.targetTileCount,
-      requiredTileCount: inputs.requiredTileCount,
-    },
-    assumptions: {
-      isOpen: handStatus === 'open',
-      han,
-      fu,
-      hasYaku: han > 0,
-      isFuriten: inputs.isTsumoOnly,
-      waitKind: 'any',
-      discardClass,
-    },
-    hand,
-    impliedMeldCount,
-    isHandDetached: !isEmptyHand(hand),
-    opponents: {
-      left: { ...DEFAULT_OPPONENT, state: leftState },
-      across: { ...DEFAULT_OPPONENT, state: acrossState },
-      right: { ...DEFAULT_OPPONENT, state: rightState },
-    },
-    selectedPlan: handStatus === 'dama' ? { action: 'dama', discardTile: null } : null,
-  };
-}
-
-/** Converts a valid stored record of any version up to the current one. */
-export function migrateRecord(record: SituationRecordV1 | SituationRecord): SavedSituation {
-  const { id, name, note, createdAt, updatedAt } = record;
-  const isVersion1 = record.schemaVersion === 1;
-  const situation = isVersion1 ? migrateInputs(record.inputs) : decodeSituation(record.situation);
-  return { id, name, note, situation, history: isVersion1 ? null : record.history, createdAt, updatedAt };
-}
-
-/** A version 1 draft has two hands. The edited one stays in the draft, and a different used one is to be saved. */
-export function migrateDraft({ inputs, handEditor, hasCalculated, loadedSituationId }: DraftRecordV1): Draft {
-  const hasSecondHand = inputs.hand !== null && !isDeepEqual(inputs.hand, handEditor.hand);
-  return {
-    ...DEFAULT_DRAFT,
-    situation: migrateInputs(inputs, handEditor.hand, handEditor.impliedMeldCount),
-    hasCalculated,
-    savedSituationId: loadedSituationId,
-    migratedSituation: hasSecondHand ? migrateInputs(inputs) : null,
-  };
+/** Reads a stored record of the current or an earlier version. Returns `null` if it is invalid. */
+export function migrateRecord(record: unknown): SavedSituation | null {
+  if (situationRecordSchema.allows(record)) {
+    const { id, name, note, history, createdAt, updatedAt } = record;
+    const situation = applySituationPatch(record.situation);
+    return situation && { id, name, note, situation, history, createdAt, updatedAt };
+  }
+  if (situationRecordSchemaV1.allows(record)) {
+    const { id, name, note, inputs, createdAt, updatedAt } = record;
+    return { id, name, note, situation: migrateInputs(inputs), history: null, createdAt, updatedAt };
+  }
+  return null;
 }

@@ -1,13 +1,7 @@
 import type { Opponent } from '@/domain/situation/opponents';
-import type { SavedSituation } from '@/domain/situation/saved-situation';
 import type { Situation } from '@/domain/situation/situation';
 
-import {
-  SCHEMA_VERSION,
-  type SituationRecord,
-  type StoredOpponent,
-  type StoredSituation,
-} from './schemas/version-2';
+import type { StoredOpponent, StoredSituation } from './schemas/version-2-situation';
 
 function encodeOpponent({
   state,
@@ -54,9 +48,4 @@ export function decodeSituation(situation: StoredSituation): Situation {
       calledDiscardIndexes.length > 0 ? situation.hand : { concealedTiles, melds, discardedTiles, seenTiles },
     opponents: { left: decodeOpponent(left), across: decodeOpponent(across), right: decodeOpponent(right) },
   };
-}
-
-/** `splitRecords` relies on `schemaVersion` being the first key and `updatedAt` the last. */
-export function encodeRecord({ situation, updatedAt, ...otherFields }: SavedSituation): SituationRecord {
-  return { schemaVersion: SCHEMA_VERSION, ...otherFields, situation: encodeSituation(situation), updatedAt };
 }

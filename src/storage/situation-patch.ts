@@ -1,37 +1,73 @@
-import { isDeepEqual, isPlainObject, mergeDeep } from 'remeda';
+import { isDeepEqual, isEmpty, isPlainObject } from 'remeda';
 
 import type { Situation } from '@/domain/situation/situation';
 
-import { situationSchema } from './schemas/version-2';
+import {
+  DEFAULT_STORED_SITUATION,
+  isSituationConsistent,
+  situationFieldSchemas,
+  type StoredSituation,
+} from './schemas/version-2-situation';
 import { decodeSituation, encodeSituation } from './situation-codec';
 
-/** The stored fields in which one situation differs from another. An array is replaced as a whole. */
+/** The stored fields in which a situation differs from its base. */
 export type SituationPatch = object;
 
-type JsonObject = Record<string, unknown>;
+type Section = Record<string, unknown>;
+type FieldSchema = { allows: (value: unknown) => boolean };
+type SectionSchemas = { [key: string]: FieldSchema | SectionSchemas };
 
-function selectChangedFields(base: JsonObject, target: JsonObject): JsonObject {
-  const changedFields: JsonObject = {};
-  for (const [key, value] of Object.entries(target)) {
-    const baseValue = base[key];
-    if (isDeepEqual(baseValue, value)) continue;
-    changedFields[key] =
-      isPlainObject(baseValue) && isPlainObject(value) ? selectChangedFields(baseValue, value) : value;
+function isFieldSchema(schema: FieldSchema | SectionSchemas): schema is FieldSchema {
+  return 'allows' in schema;
+}
+
+function selectChangedFields(base: Section, target: Section, schemas: SectionSchemas): Section {
+  const patch: Section = {};
+  for (const [key, schema] of Object.entries(schemas)) {
+    if (isFieldSchema(schema)) {
+      if (!isDeepEqual(base[key], target[key])) patch[key] = target[key];
+    } else {
+      const sectionPatch = selectChangedFields(base[key] as Section, target[key] as Section, schema);
+      if (!isEmpty(sectionPatch)) patch[key] = sectionPatch;
+    }
   }
-  return changedFields;
+  return patch;
 }
 
-function encodeBase(base: Situation | undefined): JsonObject {
-  return base === undefined ? {} : encodeSituation(base);
+/** Returns `null` if `patch` has an unknown or invalid field. */
+function mergeValidFields<Fields extends Section>(
+  base: Fields,
+  patch: unknown,
+  schemas: SectionSchemas,
+): Fields | null {
+  if (!isPlainObject(patch)) return null;
+
+  const fields: Section = { ...base };
+  for (const key in patch) {
+    const schema = schemas[key];
+    if (schema === undefined || !Object.hasOwn(schemas, key)) return null;
+    if (isFieldSchema(schema)) {
+      fields[key] = patch[key];
+      if (!schema.allows(fields[key])) return null;
+    } else {
+      fields[key] = mergeValidFields(base[key] as Section, patch[key], schema);
+      if (fields[key] === null) return null;
+    }
+  }
+  return fields as Fields;
 }
 
-/** The patch that turns `base` into `target`. Without a `base`, it has every field. */
-export function createSituationPatch(base: Situation | undefined, target: Situation): SituationPatch {
-  return selectChangedFields(encodeBase(base), encodeSituation(target));
+function encodeBase(base: Situation | undefined): StoredSituation {
+  return base === undefined ? DEFAULT_STORED_SITUATION : encodeSituation(base);
 }
 
-/** Returns `null` if the result is not a valid situation. */
-export function applySituationPatch(base: Situation | undefined, patch: SituationPatch): Situation | null {
-  const storedSituation: unknown = mergeDeep(encodeBase(base), patch);
-  return situationSchema.allows(storedSituation) ? decodeSituation(storedSituation) : null;
+/** The patch that turns `base`, or without one the stored defaults, into `situation`. */
+export function createSituationPatch(situation: Situation, base?: Situation): SituationPatch {
+  return selectChangedFields(encodeBase(base), encodeSituation(situation), situationFieldSchemas);
+}
+
+/** The inverse of `createSituationPatch`. Returns `null` if the result is not a valid situation. */
+export function applySituationPatch(patch: unknown, base?: Situation): Situation | null {
+  const situation = mergeValidFields(encodeBase(base), patch, situationFieldSchemas);
+  return situation !== null && isSituationConsistent(situation) ? decodeSituation(situation) : null;
 }

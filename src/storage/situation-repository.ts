@@ -1,23 +1,25 @@
 import type { SavedSituation } from '@/domain/situation/saved-situation';
 
+import { encodeRecord } from './encode-record';
 import { JsonEntry, parseJson } from './json-entry';
 import type { KeyValueStorage } from './key-value-storage';
 import { migrateRecord } from './migrate-record';
 import type { ReadError } from './read-error';
-import { situationRecordSchemaV1 } from './schemas/version-1';
-import { newerRecordSchema, situationRecordSchema } from './schemas/version-2';
-import { encodeRecord } from './situation-codec';
+import { newerRecordSchema } from './schemas/version-2';
 import { splitRecords } from './split-records';
+
+/** `record` is the stored form, so a write encodes only the situation that changed. */
+type ListEntry = { savedSituation: SavedSituation; record: unknown };
 
 /**
  * The saved situations. The constructor reads them, so no write can replace records that were never read.
- * Version 1 records stay in storage as they are until the next write.
+ * A version 1 record is migrated on every read, and stays in storage as it is until it is changed.
  */
 export class SituationRepository {
   readonly readError: ReadError | null;
 
   private readonly entry: JsonEntry;
-  private situationsById = new Map<string, SavedSituation>();
+  private entriesById = new Map<string, ListEntry>();
   /** Records of a later release; every write keeps them unchanged. */
   private readonly newerRecords: unknown[] = [];
 
@@ -28,7 +30,7 @@ export class SituationRepository {
 
   /** In the order of creation. */
   listSituations(): SavedSituation[] {
-    return [...this.situationsById.values()];
+    return [...this.entriesById.values()].map(({ savedSituation }) => savedSituation);
   }
 
   countNewerRecords(): number {
@@ -37,15 +39,16 @@ export class SituationRepository {
 
   /** Inserts or replaces by `savedSituation.id`. Returns whether it was valid and stored. */
   putSituation(savedSituation: SavedSituation): boolean {
-    if (!situationRecordSchema.allows(encodeRecord(savedSituation))) return false;
-    return this.writeRecords(new Map(this.situationsById).set(savedSituation.id, savedSituation));
+    const record = encodeRecord(savedSituation);
+    if (migrateRecord(record) === null) return false;
+    return this.writeRecords(new Map(this.entriesById).set(savedSituation.id, { savedSituation, record }));
   }
 
   /** Returns whether the deletion was stored. */
   deleteSituation(id: string): boolean {
-    const situationsById = new Map(this.situationsById);
-    situationsById.delete(id);
-    return this.writeRecords(situationsById);
+    const entriesById = new Map(this.entriesById);
+    entriesById.delete(id);
+    return this.writeRecords(entriesById);
   }
 
   private readRecords(): ReadError | null {
@@ -61,19 +64,19 @@ export class SituationRepository {
       this.entry.backUpTexts([stored.text]);
     }
     // Without this write, every start would report the same records.
-    this.writeRecords(this.situationsById);
-    return this.situationsById.size + this.newerRecords.length === 0
+    this.writeRecords(this.entriesById);
+    return this.entriesById.size + this.newerRecords.length === 0
       ? 'allSituationsInvalid'
       : 'someSituationsInvalid';
   }
 
-  /** Adds each of `records` to `situationsById` or `newerRecords`, and returns the invalid ones. */
+  /** Adds each of `records` to `entriesById` or `newerRecords`, and returns the invalid ones. */
   private addRecords(records: unknown[]): unknown[] {
     const invalidRecords: unknown[] = [];
     for (const record of records) {
-      const isValid = situationRecordSchema.allows(record) || situationRecordSchemaV1.allows(record);
-      if (isValid && !this.situationsById.has(record.id)) {
-        this.situationsById.set(record.id, migrateRecord(record));
+      const savedSituation = migrateRecord(record);
+      if (savedSituation !== null && !this.entriesById.has(savedSituation.id)) {
+        this.entriesById.set(savedSituation.id, { savedSituation, record });
       } else if (newerRecordSchema.allows(record)) {
         this.newerRecords.push(record);
       } else {
@@ -83,10 +86,10 @@ export class SituationRepository {
     return invalidRecords;
   }
 
-  private writeRecords(situationsById: Map<string, SavedSituation>): boolean {
-    const records = [...situationsById.values()].map(encodeRecord);
+  private writeRecords(entriesById: Map<string, ListEntry>): boolean {
+    const records = [...entriesById.values()].map(({ record }) => record);
     const isStored = this.entry.writeJson([...records, ...this.newerRecords]);
-    if (isStored) this.situationsById = situationsById;
+    if (isStored) this.entriesById = entriesById;
     return isStored;
   }
 }

@@ -6,7 +6,7 @@ import { applySituationPatch, createSituationPatch } from './situation-patch';
 /** Each turn's situation is stored as a patch on that of the turn before. */
 export function encodeTurns(playedTurns: PlayedTurn[]): StoredTurns {
   return playedTurns.map(({ situation, discard }, index) => ({
-    patch: createSituationPatch(playedTurns[index - 1]?.situation, situation),
+    patch: createSituationPatch(situation, playedTurns[index - 1]?.situation),
     discard,
   }));
 }
@@ -17,7 +17,7 @@ export function decodeTurns(storedTurns: unknown): PlayedTurn[] | null {
 
   const playedTurns: PlayedTurn[] = [];
   for (const { patch, discard } of storedTurns) {
-    const situation = applySituationPatch(playedTurns.at(-1)?.situation, patch);
+    const situation = applySituationPatch(patch, playedTurns.at(-1)?.situation);
     if (!situation?.hand.concealedTiles.includes(discard.tile)) return null;
     playedTurns.push({ situation, discard });
   }

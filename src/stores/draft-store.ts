@@ -136,14 +136,14 @@ export class DraftStore {
   private commitEdit(situation: Situation, playedTurns: PlayedTurn[]): boolean {
     if (isDeepEqual(situation, this.situation)) return false;
 
-    const patch = createSituationPatch(situation, this.situation);
+    const patch = createSituationPatch(this.situation, situation);
     this.pushUndoStep({ patch, playedTurnCount: this.playedTurns.length });
     this.setRoundState({ situation, playedTurns, savedSituationId: this.savedSituationId });
     return true;
   }
 
   private revertEdit({ patch, playedTurnCount }: EditStep): void {
-    const situation = applySituationPatch(this.situation, patch);
+    const situation = applySituationPatch(patch, this.situation);
     if (situation === null) {
       // The patch was damaged in storage, and every earlier edit step depends on it.
       this.undoSteps = [];

@@ -1,6 +1,10 @@
 import { setDiscardCount } from '@/domain/situation/commands/calculator';
 import { createMemoryStorage, startStores } from '@test/support/memory-storage';
-import { createDraftRecord, createSettingsRecord, createSituationRecords } from '@test/support/stored-records';
+import {
+  createDraftRecord,
+  createSettingsRecord,
+  createSituationRecords,
+} from '@test/support/stored-records';
 
 const RECORDS = {
   settings: createSettingsRecord({ language: 'ja' }),
@@ -26,7 +30,10 @@ describe('a read that throws', () => {
   it.each([
     ['settings', ({ settings }) => settings.updateSettings({ haptics: false })],
     ['draft', ({ draft }) => draft.applyCommand(setDiscardCount, 3)],
-    ['situations', ({ savedSituations, draft }) => savedSituations.addSituation({ name: 'A', note: '' }, draft)],
+    [
+      'situations',
+      ({ savedSituations, draft }) => savedSituations.addSituation({ name: 'A', note: '' }, draft),
+    ],
   ])('prevents overwriting %s', (key, writeValue) => {
     const stores = startWithUnreadableKeys(key);
 

@@ -101,7 +101,14 @@ describe('a list that is not valid JSON', () => {
 
         expect(listIds(startWithList(text)).length).toBeGreaterThanOrEqual(2);
       }),
-      { seed: 1, numRuns: 300, examples: [[recordLength + 2, '\0'], [recordLength - 1, '\0']] },
+      {
+        seed: 1,
+        numRuns: 300,
+        examples: [
+          [recordLength + 2, '\0'],
+          [recordLength - 1, '\0'],
+        ],
+      },
     );
   });
 

@@ -46,7 +46,10 @@ describe('addSituation', () => {
   it('rejects an invalid situation', () => {
     const { savedSituations, storage } = startStores();
 
-    savedSituations.addSituation(NEW_TEXT, { situation: createSituation({ discardCount: -1 }), playedTurns: [] });
+    savedSituations.addSituation(NEW_TEXT, {
+      situation: createSituation({ discardCount: -1 }),
+      playedTurns: [],
+    });
 
     expect(storage.getString('situations')).toBeUndefined();
   });

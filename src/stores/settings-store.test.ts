@@ -30,23 +30,26 @@ describe('reading settings', () => {
   });
 });
 
-describe.each(['{"foldThreshold":3', '[]', 'null', '{"schemaVersion":2,"theme":"blue"}'])('the stored text %s', (text) => {
-  it('gives the default settings', () => {
-    expect({ ...startWithSettings(text).settings.values }).toEqual(DEFAULT_SETTINGS);
-  });
+describe.each(['{"foldThreshold":3', '[]', 'null', '{"schemaVersion":2,"theme":"blue"}'])(
+  'the stored text %s',
+  (text) => {
+    it('gives the default settings', () => {
+      expect({ ...startWithSettings(text).settings.values }).toEqual(DEFAULT_SETTINGS);
+    });
 
-  it('is reported', () => {
-    expect(startWithSettings(text).errors.pendingCodes).toEqual(['invalidSettings']);
-  });
+    it('is reported', () => {
+      expect(startWithSettings(text).errors.pendingCodes).toEqual(['invalidSettings']);
+    });
 
-  it('is not reported at the next start', () => {
-    expect(startStores(startWithSettings(text).storage).errors.pendingCodes).toEqual([]);
-  });
+    it('is not reported at the next start', () => {
+      expect(startStores(startWithSettings(text).storage).errors.pendingCodes).toEqual([]);
+    });
 
-  it('is kept in the backup', () => {
-    expect(startWithSettings(text).storage.getBackupTexts()).toEqual([text]);
-  });
-});
+    it('is kept in the backup', () => {
+      expect(startWithSettings(text).storage.getBackupTexts()).toEqual([text]);
+    });
+  },
+);
 
 describe('settings of a later release', () => {
   const record = createSettingsRecord({
@@ -65,7 +68,10 @@ describe('settings of a later release', () => {
 
     settings.updateSettings({ gameRules: { ...settings.values.gameRules, length: 'east' } });
 
-    expect(storage.getJson('settings')).toEqual({ ...record, gameRules: { ...record.gameRules, length: 'east' } });
+    expect(storage.getJson('settings')).toEqual({
+      ...record,
+      gameRules: { ...record.gameRules, length: 'east' },
+    });
   });
 });
 

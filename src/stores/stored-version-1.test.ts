@@ -20,7 +20,9 @@ describe('data stored with schemaVersion 1', () => {
   });
 
   it('restores every saved situation', () => {
-    const expectedRecords = storedRecords.situations.map((record) => omit(record, ['schemaVersion', 'inputs']));
+    const expectedRecords = storedRecords.situations.map((record) =>
+      omit(record, ['schemaVersion', 'inputs']),
+    );
 
     expect(stores.savedSituations.situations).toMatchObject(expectedRecords.reverse());
   });
@@ -33,13 +35,14 @@ describe('data stored with schemaVersion 1', () => {
     });
   });
 
-  it('is equal after it is written as version 2', () => {
+  it('has the same situations after one is rewritten as version 2', () => {
     const { savedSituations, storage } = stores;
-    const [deletedRecord, ...expectedRecords] = savedSituations.situations;
+    const expectedSituations = savedSituations.situations.map(({ situation }) => situation);
 
-    savedSituations.deleteSituation(deletedRecord);
+    savedSituations.updateText(savedSituations.findSituation('situation-1'), { name: 'Renamed', note: '' });
 
-    expect(startStores(storage).savedSituations.situations).toEqual(expectedRecords);
+    const { situations } = startStores(storage).savedSituations;
+    expect(situations.map(({ situation }) => situation)).toEqual(expectedSituations);
   });
 });
 

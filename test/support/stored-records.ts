@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
-import { encodeRecord, encodeSituation } from '@/storage/situation-codec';
+import { encodeRecord } from '@/storage/encode-record';
+import { createSituationPatch } from '@/storage/situation-patch';
 import { encodeTurns } from '@/storage/turn-codec';
 
 import { createSituation } from './create-situation';
@@ -8,7 +9,7 @@ import { createSituation } from './create-situation';
 export function createDraftRecord(situation = {}, { playedTurns = [], ...overrides } = {}) {
   return {
     schemaVersion: 2,
-    situation: encodeSituation(createSituation(situation)),
+    situation: createSituationPatch(createSituation(situation)),
     turns: encodeTurns(playedTurns),
     hasCalculated: true,
     savedSituationId: null,

@@ -69,5 +69,4 @@ export const draftRecordSchemaV1 = type({
 });
 
 export type InputsV1 = typeof inputsSchema.infer;
-export type SituationRecordV1 = typeof situationRecordSchemaV1.infer;
 export type DraftRecordV1 = typeof draftRecordSchemaV1.infer;

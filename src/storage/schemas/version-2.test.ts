@@ -1,18 +1,15 @@
-import { mergeDeep, times } from 'remeda';
+import { times } from 'remeda';
 
 import { createSituationRecord } from '@test/support/stored-records';
 
 import { situationRecordSchema } from './version-2';
+import { applySituationPatch } from '../situation-patch';
 
 const RECORD = createSituationRecord();
 const THIRTEEN_TILES = ['1m', '2m', '3m', '4m', '5m', '6m', '7m', '8m', '9m', '1p', '2p', '3p', '1z'];
 
 function createCalls(kind, count) {
   return times(count, (index) => ({ id: `${index}`, kind, createdAt: RECORD.createdAt, discardCount: 0 }));
-}
-
-function allowsSituation(changes) {
-  return situationRecordSchema.allows(mergeDeep(RECORD, { situation: changes }));
 }
 
 describe('situationRecordSchema', () => {
@@ -30,12 +27,19 @@ describe('situationRecordSchema', () => {
   it('counts the length of a name in code points', () => {
     expect(situationRecordSchema.allows({ ...RECORD, name: '🀄'.repeat(40) })).toBe(true);
   });
+});
 
-  it.each(['8z', '0z', '10m', '1M', '', 'constructor', 5, null, ['1m']].map((tile) => [tile]))('rejects the tile %j', (tile) => {
-    expect(allowsSituation({ hand: { seenTiles: ['1m', tile] } })).toBe(false);
-  });
+describe('a stored situation', () => {
+  it.each(['8z', '0z', '10m', '1M', '', 'constructor', 5, null, ['1m']].map((tile) => [tile]))(
+    'is rejected with the tile %j',
+    (tile) => {
+      expect(applySituationPatch({ hand: { seenTiles: ['1m', tile] } })).toBeNull();
+    },
+  );
 
   it.each([
+    ['an unknown field', { constructor: {} }],
+    ['a section that is not an object', { round: [] }],
     ['a discard count of 35', { discardCount: 35 }],
     ['a fractional count', { counts: { winningTileCount: 1.5 } }],
     ['an unknown mode', { counts: { mode: 'sanma' } }],
@@ -46,21 +50,24 @@ describe('situationRecordSchema', () => {
     ['a chi across two suits', { hand: { melds: [{ kind: 'chi', tiles: ['8m', '9m', '1p'] }] } }],
     ['a chi of honors', { hand: { melds: [{ kind: 'chi', tiles: ['1z', '2z', '3z'] }] } }],
     ['a pon of two kinds', { opponents: { left: { melds: [{ kind: 'pon', tiles: ['1m', '1m', '2m'] }] } } }],
-    ['a fifth copy across areas', { hand: { seenTiles: ['5m', '5m', '5m', '5m'] }, round: { doraIndicators: ['0m'] } }],
+    [
+      'a fifth copy across areas',
+      { hand: { seenTiles: ['5m', '5m', '5m', '5m'] }, round: { doraIndicators: ['0m'] } },
+    ],
     ['an invalid passed tile', { opponents: { right: { passedTiles: ['8z'] } } }],
     ['a riichi tile outside the pile', { opponents: { left: { riichiDiscardIndex: 0 } } }],
     ['a called discard outside the pile', { opponents: { across: { calledDiscardIndexes: [0] } } }],
     ['the hand source without a whole hand', { source: 'hand' }],
     ['a replacement draw without a whole hand', { pendingStep: { kind: 'replacementDraw' } }],
     ['a plan with an invalid tile', { selectedPlan: { action: 'dama', discardTile: '8z' } }],
-  ])('rejects a situation with %s', (_description, changes) => {
-    expect(allowsSituation(changes)).toBe(false);
+  ])('is rejected with %s', (_description, changes) => {
+    expect(applySituationPatch(changes)).toBeNull();
   });
 
   it('does not count a called discard as a copy', () => {
     const hand = { melds: [{ kind: 'openKan', tiles: ['7z', '7z', '7z', '7z'] }] };
     const left = { discardedTiles: ['7z'], calledDiscardIndexes: [0] };
 
-    expect(allowsSituation({ hand, opponents: { left } })).toBe(true);
+    expect(applySituationPatch({ hand, opponents: { left } })).not.toBeNull();
   });
 });
