@@ -8,6 +8,7 @@ import { DraftStore } from './draft-store';
 import { ErrorStore } from './error-store';
 import { EvaluationQueue, scheduleAfterFrame, type TaskScheduler } from './evaluation-queue';
 import { ResultsStore } from './results-store';
+import { ReviewStore } from './review-store';
 import { SavedSituationsStore } from './saved-situations-store';
 import { SettingsStore } from './settings-store';
 
@@ -17,6 +18,7 @@ export type Stores = {
   draft: DraftStore;
   evaluations: EvaluationQueue;
   results: ResultsStore;
+  review: ReviewStore;
   savedSituations: SavedSituationsStore;
   createId: () => string;
 };
@@ -33,9 +35,10 @@ export function createStores({
   const draft = new DraftStore(new DraftRepository(storage), errors);
   const evaluations = new EvaluationQueue(scheduleTask);
   const results = new ResultsStore(draft, settings, evaluations);
+  const review = new ReviewStore(draft, settings, evaluations);
   const savedSituations = new SavedSituationsStore(storage, errors, createId);
   saveMigratedSituation(draft, savedSituations);
-  return { errors, settings, draft, evaluations, results, savedSituations, createId };
+  return { errors, settings, draft, evaluations, results, review, savedSituations, createId };
 }
 
 /** After a failed write the draft keeps the situation, and the next start tries again. */

@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef, observableShallow, reaction } from 'mobx';
 import { isDeepEqual, pickBy, takeLastWhile } from 'remeda';
 
+import { linkHand } from '@/domain/situation/commands/hand-edits';
 import { discardTile, drawTile, findForcedDiscard } from '@/domain/situation/commands/turns';
 import type { SavedSituation } from '@/domain/situation/saved-situation';
 import type { Situation } from '@/domain/situation/situation';
@@ -89,7 +90,7 @@ export class DraftStore {
   }
 
   playDiscard(discard: Discard): boolean {
-    return this.commitTurn({ situation: this.situation, discard });
+    return this.commitTurn({ situation: linkHand(this.situation), discard });
   }
 
   /** Starts from `situation`, with no played turns and no link to a saved situation. */

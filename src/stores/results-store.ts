@@ -1,11 +1,30 @@
 import { makeAutoObservable } from 'mobx';
 
-import type { Situation } from '@/domain/situation/situation';
+import { adviseHand } from '@/domain/advice/advise-hand';
+import { adviseCounts, type CountsAdvice } from '@/domain/advice/counts/advise-counts';
+import { adviseTrend, type TrendAdvice } from '@/domain/advice/counts/advise-trend';
+import { deriveModelInputs } from '@/domain/advice/derive-model-inputs';
+import { findSelectedPlan } from '@/domain/advice/find-selected-plan';
+import type { HandAdvice, HandPlan } from '@/domain/advice/hand-advice';
+import type { ModelInputs } from '@/domain/advice/model-inputs';
+import { calculateOdds, type Odds } from '@/domain/odds/calculate-odds';
+import { hasTileCountConflict } from '@/domain/odds/odds-inputs';
+import { linkHand } from '@/domain/situation/commands/hand-edits';
+import { DEFAULT_SITUATION, type Situation } from '@/domain/situation/situation';
 
 import type { EvaluationQueue } from './evaluation-queue';
 import type { SettingsStore } from './settings-store';
 
-/** Everything derived from `source.situation`. A value is computed only while a screen shows it. */
+/** Resets the fields that `adviseHand` does not read, so that changing them reuses the cached advice. */
+function normalizeForSearch(situation: Situation): Situation {
+  const { counts, selectedPlan } = DEFAULT_SITUATION;
+  return { ...linkHand(situation), counts, selectedPlan };
+}
+
+/**
+ * Everything derived from `source.situation`: the draft, a saved situation or a played turn.
+ * A value is computed only while a screen shows it.
+ */
 export class ResultsStore {
   constructor(
     private readonly source: { readonly situation: Situation },
@@ -13,5 +32,45 @@ export class ResultsStore {
     private readonly evaluations: EvaluationQueue,
   ) {
     makeAutoObservable<this, 'source'>(this, { source: false });
+  }
+
+  /** `null` while the search is pending. */
+  get handAdvice(): HandAdvice | null {
+    const situation = normalizeForSearch(this.source.situation);
+    return this.evaluations.getPriorityResult(adviseHand, situation, this.settings.modelSettings) ?? null;
+  }
+
+  /** `null` while the search is pending, and for an incomplete hand. */
+  get selectedPlan(): HandPlan | null {
+    return this.handAdvice && findSelectedPlan(this.handAdvice, this.source.situation.selectedPlan);
+  }
+
+  /** `null` while the source is `hand` and the search is pending; so are the values derived from it. */
+  get modelInputs(): ModelInputs | null {
+    const { situation } = this.source;
+    const { modelSettings } = this.settings;
+    if (situation.source === 'counts') return deriveModelInputs(situation, modelSettings);
+    return this.selectedPlan && deriveModelInputs(situation, modelSettings, this.selectedPlan);
+  }
+
+  /** Whether the tile count exceeds the unseen tiles. */
+  get hasConflict(): boolean {
+    return this.modelInputs !== null && hasTileCountConflict(this.modelInputs);
+  }
+
+  get odds(): Odds | null {
+    return this.modelInputs && calculateOdds(this.modelInputs, this.settings.values.coefficients);
+  }
+
+  /** `null` for Tile target. */
+  get countsAdvice(): CountsAdvice | null {
+    return this.modelInputs && adviseCounts(this.modelInputs, this.settings.modelSettings);
+  }
+
+  get trend(): TrendAdvice | null {
+    const { modelInputs } = this;
+    if (modelInputs === null) return null;
+    const handVerdict = modelInputs.source === 'hand' ? this.handAdvice?.verdict : null;
+    return adviseTrend(modelInputs, this.settings.modelSettings, handVerdict);
   }
 }

@@ -1,0 +1,25 @@
+import { sumBy } from 'remeda';
+
+import type { TurnReview } from './review-turn';
+import type { PlayedTurn } from '../situation/turn-history';
+
+export type ReviewSummary = {
+  decisionCount: number;
+  bestCount: number;
+  /** The sum over the discards that were not among the best. */
+  lostPoints: number;
+};
+
+/** A player who is already in riichi has no choice of discard. */
+export function isDecision({ situation }: PlayedTurn): boolean {
+  return situation.riichi === null;
+}
+
+export function summarizeReviews(reviews: Pick<TurnReview, 'isBest' | 'lostPoints'>[]): ReviewSummary {
+  const mistakes = reviews.filter(({ isBest }) => !isBest);
+  return {
+    decisionCount: reviews.length,
+    bestCount: reviews.length - mistakes.length,
+    lostPoints: sumBy(mistakes, ({ lostPoints }) => lostPoints),
+  };
+}
