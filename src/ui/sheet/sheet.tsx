@@ -63,7 +63,13 @@ type SheetProps = SheetBodyProps & {
  * `dismiss()` on a modal that is not presented stops it from reopening. Here each opening has its own modal,
  * and only presented content can close it.
  */
-export function Sheet({ closeAction = 'done', PinnedControls, onDismiss, ...bodyProps }: SheetProps) {
+export function Sheet({
+  closeAction = 'done',
+  closeLabel,
+  PinnedControls,
+  onDismiss,
+  ...bodyProps
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
