@@ -29,7 +29,8 @@ export default defineConfig({
     timezoneId: 'UTC',
   },
   projects: [
-    { name: 'checks', testIgnore: 'screenshots.spec.ts' },
+    { name: 'checks', testIgnore: ['screenshots.spec.ts', 'render-benchmark/*'] },
+    { name: 'render-benchmark', testMatch: 'render-benchmark.spec.ts', workers: 1 },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },

@@ -14,11 +14,26 @@ export async function fillField(page, name, text) {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
-export async function dragFromCenter(page, locator, { deltaX, deltaY = 0 }) {
+export async function getCenter(locator) {
+  await locator.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Taps the center of `locator` twice, whatever lies there after the first tap. */
+export async function doubleTap(page, locator) {
+  const { x, y } = await getCenter(locator);
+  await page.mouse.click(x, y);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.mouse.click(x, y);
+  await waitUntilIdle(page, DOUBLE_TAP_INTERVAL_MS);
+}
+
+export async function dragFromCenter(page, locator, { deltaX, deltaY = 0 }) {
+  const { x, y } = await getCenter(locator);
+  await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
+  await page.mouse.move(x + deltaX, y + deltaY, { steps: 12 });
   await page.mouse.up();
   await waitUntilIdle(page);
 }
