@@ -1,7 +1,6 @@
-import { test } from '@playwright/test';
-
 import { SCENES } from './scenes';
 import { DEVICES, openScene } from './support/open-app';
+import { test } from './support/shared-pages';
 
 const VARIANTS = {
   light: { theme: 'light' },
@@ -13,10 +12,13 @@ const VARIANTS = {
   'large-text': { fontScale: 2 },
 };
 
-for (const [variantName, options] of Object.entries(VARIANTS)) {
+for (const [variantName, { fontScale, ...options }] of Object.entries(VARIANTS)) {
   for (const [sceneName, scene] of Object.entries(SCENES)) {
-    test(`${variantName}/${sceneName}`, async ({ page }) => {
+    test(`${variantName}/${sceneName}`, async ({ getSharedPage }) => {
+      const page = await getSharedPage(fontScale);
       await openScene(page, scene, options);
+      // A phone draws no focus ring.
+      await page.addStyleTag({ content: ':focus { outline: none }' });
       await page.screenshot({ path: `build/screenshots/${variantName}/${sceneName}.png` });
     });
   }

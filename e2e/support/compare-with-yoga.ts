@@ -1,4 +1,16 @@
-import path from 'node:path';
+import { buildSync } from 'esbuild';
+import { once } from 'remeda';
+
+/** Yoga as one ES module in a data URL, which the page can import without a request. */
+const getYogaUrl = once(() => {
+  const { outputFiles } = buildSync({
+    entryPoints: ['yoga-layout'],
+    bundle: true,
+    format: 'esm',
+    write: false,
+  });
+  return `data:text/javascript;base64,${Buffer.from(outputFiles[0].contents).toString('base64')}`;
+});
 
 /** Runs in the page. Lays the document out with Yoga and returns the elements whose size differs. */
 async function findSizeDifferences(yogaUrl) {
@@ -98,8 +110,12 @@ async function findSizeDifferences(yogaUrl) {
     copyStyle(element, node);
     nodesByElement.set(element, node);
     if (isTextElement(element)) {
+      // Each measurement forces a layout of the document, so a text that fits on one line is measured once.
+      const unwrappedSize = measureText(element, 'none');
       node.setMeasureFunc((width, widthMode) =>
-        measureText(element, widthMode === MeasureMode.Undefined ? 'none' : `${width + 0.05}px`),
+        widthMode === MeasureMode.Undefined || unwrappedSize.width <= width
+          ? unwrappedSize
+          : measureText(element, `${width + 0.05}px`),
       );
     } else {
       listChildren(element).forEach((child, index) => node.insertChild(buildNode(child), index));
@@ -125,11 +141,6 @@ async function findSizeDifferences(yogaUrl) {
  * A phone lays views out with Yoga, which deviates from CSS: for example, a container without a size takes all
  * the available space if a child has `flexGrow`. Where the two agree, the browser checks apply to a phone.
  */
-export async function compareWithYoga(page) {
-  await page.route('**/yoga-layout/**', (route) =>
-    route.fulfill({ path: path.join('node_modules', new URL(route.request().url()).pathname) }),
-  );
-  const differences = await page.evaluate(findSizeDifferences, '/yoga-layout/dist/src/index.js');
-  await page.unroute('**/yoga-layout/**');
-  return differences;
+export function compareWithYoga(page) {
+  return page.evaluate(findSizeDifferences, getYogaUrl());
 }

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { createI18n } from '@/i18n/create-i18n';
 
+import { emulateFontScale } from './emulate-font-scale';
 import { createSettingsRecord, serializeRecords } from '../../test/support/stored-records';
 
 export const DEVICES = {
@@ -33,46 +34,6 @@ export async function waitUntilIdle(page, idleMs = 200) {
     await promise;
     observer.disconnect();
   }, idleMs);
-}
-
-/** Runs in the page: scales each text as a phone would, within the limits that its React props set. */
-function scaleTextElements(fontScale) {
-  function getMaxScale(element) {
-    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    for (let depth = 0; fiber && depth < 5; depth += 1, fiber = fiber.return) {
-      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
-    }
-    return Infinity;
-  }
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(
-    '[data-scaled] { font-size: var(--size) !important; line-height: var(--height) !important }',
-  );
-  document.adoptedStyleSheets.push(styleSheet);
-
-  new MutationObserver(() => {
-    for (const element of document.querySelectorAll('[style*="font-size"]')) {
-      const { fontSize, lineHeight } = element.style;
-      if (element.dataset.scaled === fontSize) continue;
-      const scale = Math.min(fontScale, getMaxScale(element));
-      element.dataset.scaled = fontSize;
-      element.style.setProperty('--size', `calc(${fontSize} * ${scale})`);
-      element.style.setProperty('--height', lineHeight ? `calc(${lineHeight} * ${scale})` : 'normal');
-    }
-  }).observe(document, { subtree: true, childList: true, attributeFilter: ['style'] });
-}
-
-/** react-native-web reports a constant `fontScale` of 1 and never scales text. */
-async function emulateFontScale(page, fontScale) {
-  await page.route('**/*.js', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({
-      response,
-      body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`),
-    });
-  });
-  await page.addInitScript(scaleTextElements, fontScale);
 }
 
 /** Starts the app with the `path`, `records` and `faults` of `scene`. */
