@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { fromKeys } from 'remeda';
 
 import { OPPONENT_POSITIONS, TABLE_POSITIONS, WINDS } from '@/domain/rules/seats';
 import { CALL_KINDS } from '@/domain/situation/calls';
@@ -43,7 +44,7 @@ const call = fc.record({
 const index = fc.integer({ min: -1, max: 5 });
 const smallCount = fc.integer({ min: -1, max: 22 });
 const largeCount = fc.integer({ min: -1, max: 125 });
-const score = fc.integer({ min: -100, max: 1000 }).map((value) => value * 50);
+const score = fc.integer({ min: -50, max: 500 }).map((value) => value * 100);
 
 const selectItem = (items, seed) => items[seed % items.length];
 
@@ -105,7 +106,14 @@ const COMMAND_TABLE = [
   [1, round.setWallOverride, fc.option(largeCount)],
   [1, round.setHonbaCount, smallCount],
   [1, round.setCarriedStickCount, smallCount],
-  [3, round.setScore, fc.constantFrom(...TABLE_POSITIONS), fc.option(score)],
+  [
+    2,
+    round.setScores,
+    fc.record(
+      fromKeys(TABLE_POSITIONS, () => fc.option(score)),
+      { noNullPrototype: true },
+    ),
+  ],
   [1, round.startNextRound, fc.record({ isDealerRepeat: fc.boolean(), isDraw: fc.boolean() })],
 ];
 

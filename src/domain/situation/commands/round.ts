@@ -1,7 +1,7 @@
 import { clamp } from 'remeda';
 
 import { applyChanges } from './apply-changes';
-import { getSeatWind, rotateWind, type TablePosition, type Wind } from '../../rules/seats';
+import { getSeatWind, rotateWind, type Wind } from '../../rules/seats';
 import type { Tile } from '../../tiles/tile';
 import { INPUT_RANGES } from '../input-ranges';
 import { DEFAULT_ROUND, type Round } from '../round';
@@ -45,14 +45,9 @@ export function setCarriedStickCount(situation: Situation, carriedStickCount: nu
   return updateRound(situation, { carriedStickCount });
 }
 
-/** `null` removes the score. */
-export function setScore(situation: Situation, position: TablePosition, score: number | null): Situation {
-  if (score !== null && !isValidScore(score)) return situation;
-  return updateRound(situation, { scores: { ...situation.round.scores, [position]: score } });
-}
-
-export function clearScores(situation: Situation): Situation {
-  return updateRound(situation, { scores: DEFAULT_ROUND.scores });
+export function setScores(situation: Situation, scores: Round['scores']): Situation {
+  const areValid = Object.values(scores).every((score) => score === null || isValidScore(score));
+  return areValid ? updateRound(situation, { scores }) : situation;
 }
 
 function advanceDealer({ wind, number }: Round): Pick<Round, 'wind' | 'number'> {
