@@ -1,11 +1,11 @@
 import { isDeepEqual, unique, uniqueBy } from 'remeda';
 
 import { MAX_KAN_COUNT } from './calls';
-import { getHandPhase } from './hand-phase';
+import { calculateHandShanten, getHandPhase } from './hand-phase';
 import { isSwapDiscard } from './legal-discards';
 import type { Opponent } from './opponents';
 import type { Situation } from './situation';
-import { listExhaustedTiles } from './visible-tiles';
+import { listExhaustedTiles, listVisibleTiles } from './visible-tiles';
 import { countKans, countWallTiles } from './wall';
 import { OPPONENT_POSITIONS, type OpponentPosition, TURN_OFFSETS } from '../rules/seats';
 import { analyzeHand } from '../shanten/analyze-hand';
@@ -13,6 +13,7 @@ import { removeConcealedTiles } from '../tiles/edit-hand';
 import type { Hand } from '../tiles/hand';
 import {
   COPIES_PER_KIND,
+  findRedFive,
   getTileRank,
   getTileSuit,
   isSameKind,
@@ -69,13 +70,25 @@ function leavesLegalDiscard(hand: Hand, { calledTile, handTiles }: Call): boolea
 }
 
 /** The opponents whose next discard is not the last tile of the round, which nobody may call. */
-export function listCallablePositions(situation: Situation): OpponentPosition[] {
+function listCallablePositions(situation: Situation): OpponentPosition[] {
   return OPPONENT_POSITIONS.filter((position) => countWallTiles(situation) > TURN_OFFSETS[position]);
+}
+
+type CallRestriction = 'incompleteHand' | 'discardPending' | 'replacementPending' | 'inRiichi' | 'lastTile';
+
+/** The reason why the player may call no discard, whatever the hand holds, or `null`. */
+export function findCallRestriction(situation: Situation): CallRestriction | null {
+  const phase = getHandPhase(situation);
+  if (phase === 'incomplete') return 'incompleteHand';
+  if (phase === 'discard') return 'discardPending';
+  if (situation.pendingStep !== null) return 'replacementPending';
+  if (situation.riichi !== null) return 'inRiichi';
+  return listCallablePositions(situation).length === 0 ? 'lastTile' : null;
 }
 
 /** Each chi, pon and open kan that a 13-tile hand may make, in tile order. `calledTile` is never red. */
 export function listLegalCalls(situation: Situation): LegalCall[] {
-  if (getHandPhase(situation) !== 'draw' || situation.riichi || situation.pendingStep) return [];
+  if (findCallRestriction(situation) !== null) return [];
   const { hand, opponents } = situation;
   const concealedTiles = sortTiles(hand.concealedTiles);
   const exhaustedTiles = listExhaustedTiles(situation);
@@ -98,6 +111,27 @@ export function listLegalCalls(situation: Situation): LegalCall[] {
       positions: callablePositions.filter((position) => canCallFrom(position, call)),
     }))
     .filter(({ positions }) => positions.length > 0);
+}
+
+/** Whether `call` lowers the shanten of the 13-tile `hand`. */
+export function isAdvancingCall(hand: Hand, call: Call): boolean {
+  return calculateHandShanten(applyCall(hand, call)) < calculateHandShanten(hand);
+}
+
+/** The red five that the discard of `call` may be, if `calledTile` is a five whose red copy is unseen. */
+export function findUnseenRedFive(situation: Situation, { calledTile }: Call): Tile | undefined {
+  const redFive = findRedFive(calledTile);
+  return redFive && !listVisibleTiles(situation).includes(redFive) ? redFive : undefined;
+}
+
+export function listCallTiles({ calledTile, handTiles }: Call): Tile[] {
+  return sortTiles([...handTiles, calledTile]);
+}
+
+/** `hand` after `call`, before its discard or replacement draw. */
+export function applyCall(hand: Hand, call: Call, calledFrom: OpponentPosition = 'left'): Hand {
+  const meld = { kind: call.kind, tiles: listCallTiles(call), calledFrom };
+  return { ...removeConcealedTiles(hand, call.handTiles), melds: [...hand.melds, meld] };
 }
 
 /** `hand` after `kan`, before its replacement draw. */

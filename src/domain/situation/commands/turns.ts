@@ -7,6 +7,7 @@ import { removeConcealedTiles } from '../../tiles/edit-hand';
 import { isSameKind, sortTiles, type Tile } from '../../tiles/tile';
 import { getHandPhase, isWinningHand } from '../hand-phase';
 import {
+  applyCall,
   applyOwnKan,
   type Call,
   findOfferedDiscard,
@@ -94,14 +95,12 @@ export function makeCall(situation: Situation, call: Call, position: OpponentPos
   return playStep(situation, (linked) => {
     if (!isLegalCall(linked, call, position)) return null;
     const { hand, opponents, discardCount } = linked;
-    const { kind, handTiles } = call;
     const calledTile = findOfferedDiscard(opponents[position], call.calledTile) ?? call.calledTile;
-    const meld = { kind, tiles: sortTiles([...handTiles, calledTile]), calledFrom: position };
     return {
-      hand: { ...removeConcealedTiles(hand, handTiles), melds: [...hand.melds, meld] },
+      hand: applyCall(hand, { ...call, calledTile }, position),
       discardCount: discardCount + 1,
       pendingStep:
-        kind === 'openKan' ? { kind: 'replacementDraw' } : { kind: 'discardAfterCall', calledTile },
+        call.kind === 'openKan' ? { kind: 'replacementDraw' } : { kind: 'discardAfterCall', calledTile },
       opponents: { ...opponents, [position]: recordCalledDiscard(opponents[position], calledTile) },
     };
   });

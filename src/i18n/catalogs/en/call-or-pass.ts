@@ -1,3 +1,32 @@
 export const callOrPass = {
-  callOrPass: { title: 'Call or pass' },
+  callOrPass: {
+    title: 'Call or pass',
+    pass: 'Pass',
+    passValue: 'Passing is worth {{value}}',
+    prompt: 'Tap a call if you made it.',
+    sections: { advancing: 'Closer to tenpai', other: 'No closer to tenpai', kan: 'Kans are not ranked' },
+    kinds: { chi: 'Chi', pon: 'Pon', openKan: 'Open kan', closedKan: 'Closed kan', addedKan: 'Added kan' },
+    keepsRedFive: 'keeps red five',
+    thenFold: 'Folding is best after it',
+    verdicts: {
+      call: 'Call by {{margin}}',
+      pass: 'Pass by {{margin}}',
+      close: 'Close call',
+      ron: 'Ron instead',
+    },
+    kanTitle: 'Declare a kan',
+    discarderQuestion: 'Who discarded it?',
+    calledRedFive: 'The discarded five was red',
+    newIndicator: 'New dora indicator',
+    skip: 'Skip',
+    noCall: 'No call is possible',
+    causes: {
+      incompleteHand: 'Enter all 13 tiles first.',
+      discardPending: 'It’s your turn. Discard a tile first.',
+      replacementPending: 'Enter your kan’s replacement tile first.',
+      inRiichi: 'You can’t call a discard in riichi.',
+      lastTile: 'The round’s last discard can’t be called.',
+      noMeld: 'No discard makes a chi, pon or kan with this hand.',
+    },
+  },
 } as const;

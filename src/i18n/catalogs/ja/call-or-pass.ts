@@ -2,5 +2,29 @@ import type { callOrPass as source } from '../en/call-or-pass';
 import type { Translated } from '../translated';
 
 export const callOrPass: Translated<typeof source> = {
-  callOrPass: { title: '鳴き判断' },
+  callOrPass: {
+    title: '鳴き判断',
+    pass: 'スルー',
+    passValue: 'スルーの期待値 {{value}}',
+    prompt: '鳴いた場合はその行をタップしてください。',
+    sections: { advancing: 'シャンテン数が進む', other: 'シャンテン数は進まない', kan: 'カンは評価しません' },
+    kinds: { chi: 'チー', pon: 'ポン', openKan: '大明槓', closedKan: '暗槓', addedKan: '加槓' },
+    keepsRedFive: '赤5を残す',
+    thenFold: '鳴いたあとはオリが最善',
+    verdicts: { call: '鳴き +{{margin}}', pass: 'スルー +{{margin}}', close: '互角', ron: 'ロンできます' },
+    kanTitle: 'カンする',
+    discarderQuestion: '誰の捨て牌ですか？',
+    calledRedFive: '捨てられた5は赤',
+    newIndicator: '新しいドラ表示牌',
+    skip: 'あとで',
+    noCall: '鳴けません',
+    causes: {
+      incompleteHand: '先に13枚を入力してください。',
+      discardPending: '自分の番です。先に1枚切ってください。',
+      replacementPending: '先に嶺上牌を入力してください。',
+      inRiichi: 'リーチ中は鳴けません。',
+      lastTile: '最後の捨て牌は鳴けません。',
+      noMeld: 'この手牌でチー・ポン・カンできる牌はありません。',
+    },
+  },
 };

@@ -1,0 +1,116 @@
+import { observer } from 'mobx-react-lite';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { groupBy } from 'remeda';
+
+import { joinFacts } from '@/components/plans/format-plan';
+import { evaluateCall } from '@/domain/advice/advise-calls';
+import { isAdvancingCall, type LegalCall, listCallTiles } from '@/domain/situation/legal-calls';
+import type { Hand } from '@/domain/tiles/hand';
+import { findRedFive } from '@/domain/tiles/tile';
+import { useStores } from '@/stores/stores-context';
+import { Text } from '@/ui/content/text';
+import { Card, Divider } from '@/ui/layout/card';
+import { useCloseSheet } from '@/ui/sheet/sheet-context';
+
+import {
+  type CallBadge,
+  canWinByRon,
+  createVerdictBadge,
+  formatCallFacts,
+  formatCallTitle,
+} from './format-call';
+import { MeldRow } from './meld-row';
+
+const SECTIONS = ['advancing', 'other', 'kan'] as const;
+
+/** The section needs no search, so a row stays where it is when its result arrives. */
+function getSection(hand: Hand, call: LegalCall): (typeof SECTIONS)[number] {
+  if (call.kind === 'openKan') return 'kan';
+  return isAdvancingCall(hand, call) ? 'advancing' : 'other';
+}
+
+/** Whether `call` uses a plain five although the hand holds the red one. */
+function keepsRedFive({ concealedTiles }: Hand, { handTiles }: LegalCall): boolean {
+  return handTiles
+    .map(findRedFive)
+    .some((redFive) => redFive && concealedTiles.includes(redFive) && !handTiles.includes(redFive));
+}
+
+type CallListProps = { hand: Hand; calls: LegalCall[]; onSelect: (call: LegalCall) => void };
+
+/** Every legal call against passing, in tile order within each section. */
+export function CallList({ hand, calls, onSelect }: CallListProps) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+  const callsBySection = groupBy(calls, (call) => getSection(hand, call));
+  return (
+    <>
+      {SECTIONS.filter((section) => section in callsBySection).map((section) => (
+        <Fragment key={section}>
+          <Text
+            accessibilityRole="header"
+            size="label"
+            weight="semibold"
+            color="textMuted"
+            style={styles.caption}
+          >
+            {t(`callOrPass.sections.${section}`)}
+          </Text>
+          <Card testID={`${section}-calls`}>
+            {callsBySection[section]?.map((call, index) => (
+              <Fragment key={`${call.calledTile} ${call.handTiles.join('')}`}>
+                {index > 0 && <Divider />}
+                {call.kind === 'openKan' ? (
+                  <MeldRow
+                    tiles={listCallTiles(call)}
+                    title={formatCallTitle(t, call)}
+                    onPress={() => closeSheet(() => onSelect(call))}
+                  />
+                ) : (
+                  <RankedCallRow call={call} onPress={() => closeSheet(() => onSelect(call))} />
+                )}
+              </Fragment>
+            ))}
+          </Card>
+        </Fragment>
+      ))}
+      <Text size="label" color="textMuted" style={styles.caption}>
+        {t('callOrPass.prompt')}
+      </Text>
+    </>
+  );
+}
+
+type RankedCallRowProps = { call: LegalCall; onPress: () => void };
+
+const RankedCallRow = observer(function RankedCallRow({ call, onPress }: RankedCallRowProps) {
+  const { t } = useTranslation();
+  const { draft, evaluations, results, settings } = useStores();
+  const advice = results.handAdvice;
+  const passPlan = advice?.plans[0];
+  const callPlan = evaluations.getResult(evaluateCall, draft.situation, call, settings.modelSettings);
+
+  function createBadge(): CallBadge {
+    if (advice && canWinByRon(advice, call.calledTile))
+      return { label: t('callOrPass.verdicts.ron'), tone: 'warning' };
+    return callPlan && passPlan ? createVerdictBadge(t, callPlan, passPlan) : { label: '…', tone: 'muted' };
+  }
+
+  const facts = joinFacts([
+    callPlan ? formatCallFacts(t, callPlan) : t('plans.pending'),
+    keepsRedFive(draft.situation.hand, call) && t('callOrPass.keepsRedFive'),
+  ]);
+  return (
+    <MeldRow
+      tiles={listCallTiles(call)}
+      title={formatCallTitle(t, call)}
+      facts={facts}
+      badge={createBadge()}
+      onPress={onPress}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ caption: { paddingHorizontal: 2 } });
