@@ -47,7 +47,8 @@ export function countVisibleCopies(hand: Hand): number[] {
 /** The melds that a hand of 3n + 1 or 3n + 2 tiles, fewer than 13, leaves out. Other sizes imply none. */
 export function countImpliedMelds(hand: Hand): number {
   const tileCount = countHandTiles(hand);
-  return tileCount % TILES_PER_SET === 0 ? 0 : Math.floor((MAX_HAND_TILE_COUNT - tileCount) / TILES_PER_SET);
+  if (tileCount % TILES_PER_SET === 0 || tileCount > MAX_HAND_TILE_COUNT) return 0;
+  return Math.floor((MAX_HAND_TILE_COUNT - tileCount) / TILES_PER_SET);
 }
 
 export function isKanMeld({ kind }: Meld): boolean {

@@ -5,6 +5,7 @@ import type { HandAssumptions, HandStatus } from '../hand-assumptions';
 import { countImpliedDiscards } from '../hand-phase';
 import { isIntegerInRange } from '../input-ranges';
 import { type ManualCounts, type Mode, TILE_COUNT_FIELDS } from '../manual-counts';
+import { contradictsRiichi } from '../riichi';
 import type { Situation } from '../situation';
 import { countUnseenTiles, getMinUnseenTileCount } from '../unseen-tiles';
 import { getDiscardCountRange } from '../wall';
@@ -74,7 +75,9 @@ export function getHandStatus({
   return assumptions.isOpen ? 'open' : 'closed';
 }
 
+/** Rejects `riichi` if the linked hand is open or short of tenpai. */
 export function setHandStatus(situation: Situation, status: HandStatus): Situation {
+  if (status === 'riichi' && situation.source === 'hand' && contradictsRiichi(situation)) return situation;
   return applyChanges(situation, {
     riichi: status === 'riichi' ? (situation.riichi ?? { discardCount: null }) : null,
     assumptions: { ...situation.assumptions, isOpen: status === 'open' },

@@ -1,4 +1,4 @@
-import { isDeepEqual, mapValues } from 'remeda';
+import { differenceWith, isDeepEqual, mapValues } from 'remeda';
 
 import { applyChanges } from './apply-changes';
 import { type HandArea, removeHandEntry, type TileArea, toggleCalledDiscard } from '../../tiles/edit-hand';
@@ -10,7 +10,7 @@ import {
   MAX_HAND_TILE_COUNT,
 } from '../../tiles/hand';
 import { createMeld, type MeldDescription } from '../../tiles/meld';
-import type { Tile } from '../../tiles/tile';
+import { isSameKind, type Tile } from '../../tiles/tile';
 import { findHandError } from '../../tiles/validate-hand';
 import { countImpliedDiscards, getHandPhase } from '../hand-phase';
 import { DEFAULT_OPPONENT } from '../opponents';
@@ -81,10 +81,19 @@ export function addHandMeld(situation: Situation, description: MeldDescription):
   return editHand(situation, { ...hand, melds: [...hand.melds, meld] }, Math.max(0, impliedMeldCount - 1));
 }
 
-/** Removes the tile or meld at `index` of `hand[area]`. */
+/** Removes the entry at `index` of `hand[area]`. A kind that leaves the pile is no longer marked as passed. */
 export function removeFromHand(situation: Situation, area: HandArea, index: number): Situation {
   const { hand } = situation;
-  return index in hand[area] ? editHand(situation, removeHandEntry(hand, area, index)) : situation;
+  if (!(index in hand[area])) return situation;
+  const edited = editHand(situation, removeHandEntry(hand, area, index));
+
+  const removedDiscards = differenceWith(hand.discardedTiles, edited.hand.discardedTiles, isSameKind);
+  return applyChanges(edited, {
+    opponents: mapValues(edited.opponents, (opponent) => ({
+      ...opponent,
+      passedTiles: differenceWith(opponent.passedTiles, removedDiscards, isSameKind),
+    })),
+  });
 }
 
 /** Marks the player's discard at `index` as called by an opponent, or removes that mark. */
