@@ -1,0 +1,48 @@
+import { parseTable } from '@test/support/create-situation';
+
+import { addDoraIndicator, removeDoraIndicator, setScores, startNextRound } from './round';
+import { DEFAULT_SITUATION } from '../situation';
+
+it.each([
+  ['appends a dora indicator', addDoraIndicator, '1m', '2m', '12m'],
+  ['rejects a sixth dora indicator', addDoraIndicator, '12345m', '6m', '12345m'],
+  ['removes one dora indicator', removeDoraIndicator, '123m', 1, '13m'],
+])('%s', (_name, command, tiles, argument, expected) => {
+  expect(command(parseTable(`indicators ${tiles}`), argument)).toEqual(parseTable(`indicators ${expected}`));
+});
+
+it('rejects a score that is not a multiple of 100', () => {
+  const scores = { player: 25050, left: null, across: null, right: null };
+
+  expect(setScores(DEFAULT_SITUATION, scores)).toBe(DEFAULT_SITUATION);
+});
+
+describe('startNextRound', () => {
+  const OTHER_WIN = { isDealerRepeat: false, isDraw: false };
+
+  it.each([
+    ["the dealer's win", { isDealerRepeat: true, isDraw: false }, 'round E2; seat W; honba 2'],
+    ["a non-dealer's win", OTHER_WIN, 'round E3; seat S'],
+    ['a draw with a repeat', { isDealerRepeat: true, isDraw: true }, 'round E2; seat W; honba 2; sticks 2'],
+    [
+      'a draw without a repeat',
+      { isDealerRepeat: false, isDraw: true },
+      'round E3; seat S; honba 2; sticks 2',
+    ],
+  ])('follows %s with only the scores kept', (_name, result, expected) => {
+    const scores = 'scores 22400 25700 37100 12800';
+    const situation = parseTable(
+      `1234m; round E2; seat W; turn 9; honba 1; sticks 1; wall 35; dora 1z; left riichi 9m; ${scores}`,
+    );
+
+    expect(startNextRound(situation, result)).toEqual(parseTable(`${expected}; ${scores}`));
+  });
+
+  it.each([
+    ['changes the wind after the fourth round', 'round E4; seat S', 'round S1; seat E'],
+    ['makes the dealer North', 'seat E', 'round E2; seat N'],
+    ['leaves an unknown seat unknown', 'round E1', 'round E2'],
+  ])('%s', (_name, text, expected) => {
+    expect(startNextRound(parseTable(text), OTHER_WIN)).toEqual(parseTable(expected));
+  });
+});
