@@ -6,6 +6,9 @@ import { EMPTY_HAND } from '../tiles/hand';
 describe('concealed tiles', () => {
   it.each([
     ['mpsz, in the order written', '77z406p234m', '77z406p234m'],
+    ['a drawn tile', '3578899m234789p+6m', '3578899m234789p6m'],
+    ['a drawn tile with the suit first', 'm123p456 + m7', '123m456p7m'],
+    ['suit-first groups between commas', 'm123,p456,z1111', '123m456p1111z'],
     ['a single tile', '1z', '1z'],
     ['14 tiles', '123456789m12344p', '123456789m12344p'],
     ['upper case, spaces, commas and line ends', ' 234m 406P,\r\n\t77Z\n', '234m406p77z'],
@@ -28,8 +31,8 @@ describe('concealed tiles', () => {
     ['a Tenhou link', 'tenhou.net/2/?q=234m406p', '234m406p'],
     ['a Tenhou link with a scheme and parameters', ' https://tenhou.net/2/?a=1&q=234m&b=5p#6s\n', '234m'],
     ['a Tenhou link for regular hands', 'http://www.tenhou.net/2/?p=234m', '234m'],
-    ['500 characters', '1m'.padEnd(500), '1m'],
-    ['500 code points in more UTF-16 units', `🀇${' '.repeat(499)}`, '1m'],
+    ['2,000 characters', '1m'.padEnd(2000), '1m'],
+    ['2,000 code points in more UTF-16 units', `🀇${' '.repeat(1999)}`, '1m'],
   ])('reads %s', (_form, text, expected) => {
     expect(parseHand(text)).toEqual({
       ok: true,
@@ -45,6 +48,18 @@ describe('melds', () => {
     ['[777z]', 'pon', '777z'],
     ['[2222m]', 'openKan', '2222m'],
     ['(5505m)', 'closedKan', '0555m'],
+    ['# 234p', 'chi', '234p'],
+    ['# 234P', 'chi', '234p'],
+    ['# 6666p', 'openKan', '6666p'],
+    ['# 6666P', 'closedKan', '6666p'],
+    ['＃６６６６Ｐ', 'closedKan', '6666p'],
+    ['# 中中中', 'pon', '777z'],
+    ['p11s23345666,m4-56', 'chi', '456m'],
+    ['p1,z555=', 'pon', '555z'],
+    ['p1,s505+', 'pon', '055s'],
+    ['p1,s555+0', 'openKan', '0555s'],
+    ['p1,s9999', 'closedKan', '9999s'],
+    ['m1 p23 s456-', 'chi', '456s'],
     ['[p345]', 'chi', '345p'],
     ['［中中中］', 'pon', '777z'],
     ['【③④⑤】', 'chi', '345p'],
@@ -55,6 +70,13 @@ describe('melds', () => {
 
   it('reads concealed tiles on both sides of a meld', () => {
     expect(parseHand('12m [345p] 67s').hand.concealedTiles).toEqual(['1m', '2m', '6s', '7s']);
+  });
+
+  it('reads a drawn tile after the melds', () => {
+    expect(parseHand('23468m 34s # 6666P 234p + 3m').hand).toMatchObject({
+      concealedTiles: listTiles('23468m34s3m'),
+      melds: [{ kind: 'closedKan' }, { kind: 'chi' }],
+    });
   });
 
   it('reads plain digits in a meld of Japanese print as sou', () => {
@@ -82,6 +104,10 @@ describe('errors', () => {
     ['11m [111m]', { code: 'fifthCopy', tile: '1m' }],
     ['123456789m123456p', { code: 'tooManyTiles', tileCount: 15 }],
     ['123456789m123p [1111z]', { code: 'tooManyTiles', tileCount: 15 }],
+    ['00m [406m]', { code: 'thirdRedFive', tile: '0m' }],
+    ['123m+', { code: 'invalidDrawnTile' }],
+    ['123m+45p', { code: 'invalidDrawnTile' }],
+    ['1m # 23p', { code: 'invalidMeld', meld: '[23p]' }],
     ['[135m]', { code: 'invalidMeld', meld: '[135m]' }],
     ['[123z]', { code: 'invalidMeld', meld: '[123z]' }],
     ['(345p)', { code: 'invalidMeld', meld: '(345p)' }],
@@ -96,7 +122,7 @@ describe('errors', () => {
     ['345mr5s', { code: 'ambiguousRedFive', suit: 's' }],
     ['5pr', { code: 'ambiguousRedFive', suit: 'p' }],
     ['m4r56p123', { code: 'ambiguousRedFive', suit: 'm' }],
-  ])('refuses %j with %j', (text, error) => {
+  ])('rejects %j with %j', (text, error) => {
     expect(parseHand(text)).toEqual({ ok: false, error });
   });
 
@@ -111,11 +137,11 @@ describe('errors', () => {
     ['[345p)', ')', 6],
     ['tenhou.net/2/?q=12x', 'x', 19],
     ['tenhou.net/2/?q=12m !', '!', 21],
-  ])('refuses %s at %s, code point %i', (text, character, position) => {
+  ])('rejects %s at %s, code point %i', (text, character, position) => {
     expect(parseHand(text).error).toEqual({ code: 'unexpectedCharacter', character, position });
   });
 
-  it.each([501, 5_000_000])('refuses %i characters', (length) => {
-    expect(parseHand('1m'.padEnd(length)).error).toEqual({ code: 'tooLong', maxLength: 500 });
+  it.each([2001, 5_000_000])('rejects %i characters', (length) => {
+    expect(parseHand('1m'.padEnd(length)).error).toEqual({ code: 'tooLong', maxLength: 2000 });
   });
 });
