@@ -61,14 +61,20 @@ const WallStepper = observer(function WallStepper() {
   const { draft } = useStores();
   const { tileCount, isAuto } = useSituationValue(selectWall);
   const label = (
-    <Row canWrap style={styles.labelRow}>
-      <Text weight="semibold">{t('round.wall')}</Text>
-      {isAuto ? (
-        <Tag label={t('calculator.auto')} />
-      ) : (
-        <Tag label={t('calculator.manual')} tone="warning" trailingIcon={X} />
-      )}
-    </Row>
+    <>
+      {' '}
+      <Row canWrap style={styles.labelRow}>
+        <Text weight="semibold">{t('round.wall')}</Text>
+        {isAuto ? (
+          <Tag label={t('calculator.auto')} />
+        ) : (
+          <Tag label={t('calculator.manual')} tone="warning" trailingIcon={X} />
+        )}
+      </Row>
+      <Text size="caption" color="textMuted">
+        {t('round.wallCaption')}
+      </Text>
+    </>
   );
   return (
     <StepperRow

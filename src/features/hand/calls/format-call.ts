@@ -20,7 +20,6 @@ export function formatCallTitle(t: TFunction, { kind, calledTile }: Call): strin
 
 /** "Tenpai · 4 tiles · 3,900". A tag such as "No yaku" replaces the counts. */
 export function formatCallFacts(t: TFunction, plan: HandPlan): string {
-  if (plan.action === 'fold') return t('callOrPass.thenFold');
   const tagLabels = listTagLabels(t, plan);
   const facts =
     tagLabels.length > 0

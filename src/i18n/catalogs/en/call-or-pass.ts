@@ -7,7 +7,6 @@ export const callOrPass = {
     sections: { advancing: 'Closer to tenpai', other: 'No closer to tenpai', kan: 'Kans are not ranked' },
     kinds: { chi: 'Chi', pon: 'Pon', openKan: 'Open kan', closedKan: 'Closed kan', addedKan: 'Added kan' },
     keepsRedFive: 'keeps red five',
-    thenFold: 'Folding is best after it',
     verdicts: {
       call: 'Call by {{margin}}',
       pass: 'Pass by {{margin}}',

@@ -9,6 +9,7 @@ export const round = {
     number: 'Round number',
     seat: 'My seat',
     wall: 'Tiles left',
+    wallCaption: 'After my last draw',
     returnWallToAuto: 'Manual: return tiles left to Auto',
     honba: 'Honba',
     sticks: 'Sticks carried over',

@@ -10,7 +10,6 @@ export const callOrPass: Translated<typeof source> = {
     sections: { advancing: 'シャンテン数が進む', other: 'シャンテン数は進まない', kan: 'カンは評価しません' },
     kinds: { chi: 'チー', pon: 'ポン', openKan: '大明槓', closedKan: '暗槓', addedKan: '加槓' },
     keepsRedFive: '赤5を残す',
-    thenFold: '鳴いたあとはオリが最善',
     verdicts: { call: '鳴き +{{margin}}', pass: 'スルー +{{margin}}', close: '互角', ron: 'ロンできます' },
     kanTitle: 'カンする',
     discarderQuestion: '誰の捨て牌ですか？',

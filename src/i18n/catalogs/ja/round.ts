@@ -12,6 +12,7 @@ export const round: Translated<typeof source> = {
     number: '局数',
     seat: '自風',
     wall: '残り枚数',
+    wallCaption: '自分のツモ直後',
     returnWallToAuto: '手動：残り枚数を自動に戻す',
     honba: '本場',
     sticks: '持ち越しの供託',

@@ -10,7 +10,6 @@ export const callOrPass: Translated<typeof source> = {
     sections: { advancing: '샨텐이 줄어듦', other: '샨텐이 줄지 않음', kan: '깡은 평가하지 않습니다' },
     kinds: { chi: '치', pon: '퐁', openKan: '대명깡', closedKan: '안깡', addedKan: '가깡' },
     keepsRedFive: '적5 남김',
-    thenFold: '운 뒤에는 오리가 최선',
     verdicts: { call: '후로 +{{margin}}', pass: '패스 +{{margin}}', close: '비슷함', ron: '론 가능' },
     kanTitle: '깡 선언',
     discarderQuestion: '누가 버렸나요?',

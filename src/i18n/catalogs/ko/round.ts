@@ -12,6 +12,7 @@ export const round: Translated<typeof source> = {
     number: '국 수',
     seat: '자풍',
     wall: '남은 패',
+    wallCaption: '내 쯔모 직후',
     returnWallToAuto: '수동: 남은 패를 자동으로 되돌리기',
     honba: '본장',
     sticks: '이월된 공탁',

@@ -10,7 +10,6 @@ export const callOrPass: Translated<typeof source> = {
     sections: { advancing: '向听数前进', other: '向听数不前进', kan: '杠不参与评估' },
     kinds: { chi: '吃', pon: '碰', openKan: '大明杠', closedKan: '暗杠', addedKan: '加杠' },
     keepsRedFive: '保留赤5',
-    thenFold: '鸣牌后最好弃和',
     verdicts: { call: '鸣 +{{margin}}', pass: '不鸣 +{{margin}}', close: '差不多', ron: '可以荣和' },
     kanTitle: '开杠',
     discarderQuestion: '是谁打出的？',

@@ -12,6 +12,7 @@ export const round: Translated<typeof source> = {
     number: '局数',
     seat: '自风',
     wall: '牌山余牌',
+    wallCaption: '自己摸牌之后',
     returnWallToAuto: '手动：将牌山余牌改回自动',
     honba: '本场',
     sticks: '此前的立直棒',

@@ -10,7 +10,6 @@ export const callOrPass: Translated<typeof source> = {
     sections: { advancing: '向聽數前進', other: '向聽數不前進', kan: '槓不參與評估' },
     kinds: { chi: '吃', pon: '碰', openKan: '大明槓', closedKan: '暗槓', addedKan: '加槓' },
     keepsRedFive: '保留赤5',
-    thenFold: '鳴牌後最好棄和',
     verdicts: { call: '鳴 +{{margin}}', pass: '不鳴 +{{margin}}', close: '差不多', ron: '可以榮和' },
     kanTitle: '開槓',
     discarderQuestion: '是誰打出的？',

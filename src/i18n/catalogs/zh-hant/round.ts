@@ -12,6 +12,7 @@ export const round: Translated<typeof source> = {
     number: '局數',
     seat: '自風',
     wall: '牌山餘牌',
+    wallCaption: '自己摸牌之後',
     returnWallToAuto: '手動：將牌山餘牌改回自動',
     honba: '本場',
     sticks: '先前的立直棒',
