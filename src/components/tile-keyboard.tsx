@@ -12,7 +12,7 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { getTileName, Tile } from './tile';
-import { useStableCallback } from './use-stable-callback';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 
 const COLUMN_COUNT = 9;
 const KEY_PADDING = 1.5;

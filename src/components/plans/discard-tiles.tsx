@@ -18,7 +18,7 @@ import { joinFacts } from './format-plan';
 import { formatRisk, getRiskTone } from './format-risk';
 import { getTileName, Tile } from '../tile';
 import { TileRow } from '../tile-row';
-import { useStableCallback } from '../use-stable-callback';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 
 const MAX_COLUMN_COUNT = 7;
 /** The width of the longest risk, "20%+", at 100% text size. */
