@@ -1,0 +1,43 @@
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
+
+const COMPACT_GAP = 6;
+
+export function useSectionGap(): number {
+  return useWindowLayout().isCompact ? COMPACT_GAP : GAP;
+}
+
+type ScrollSectionProps = {
+  /** Keeps the end of the content visible as it grows. */
+  followsEnd?: boolean;
+  children: ReactNode;
+};
+
+/** The part of the tab that takes the height which the pinned controls leave. */
+export function ScrollSection({ followsEnd, children }: ScrollSectionProps) {
+  const gap = useSectionGap();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      testID="hand-scroll-section"
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.section, { gap }]}
+      onContentSizeChange={
+        followsEnd ? () => scrollViewRef.current?.scrollToEnd({ animated: false }) : undefined
+      }
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function PinnedSection({ children }: { children: ReactNode }) {
+  const gap = useSectionGap();
+  return <View style={[styles.section, { gap, paddingTop: gap }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ section: { paddingHorizontal: SCREEN_PADDING } });
