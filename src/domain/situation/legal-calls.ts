@@ -147,7 +147,7 @@ export function applyOwnKan(hand: Hand, { kind, tiles }: OwnKan): Hand {
   return { ...removeConcealedTiles(hand, tiles), melds };
 }
 
-function listWaitIndexes(hand: Hand): number[] {
+export function listWaitIndexes(hand: Hand): number[] {
   const analysis = analyzeHand(hand);
   const isTenpai = analysis.kind === 'acceptance' && analysis.shanten === 0;
   return isTenpai ? analysis.acceptedTiles.map(({ tileIndex }) => tileIndex) : [];
