@@ -1,65 +1,171 @@
 import { router } from 'expo-router';
-import type { TFunction } from 'i18next';
-import Eraser from 'lucide-react-native/icons/eraser';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { doNothing } from 'remeda';
 
-import type { HandOption } from '@/domain/hand/rank-hand-options';
-import { EMPTY_HAND, isEmptyHand } from '@/domain/tiles/hand';
+import { getTileName, Tile, TileSlot } from '@/components/tile';
 import { useStores } from '@/stores/stores-context';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
-import { Row } from '@/ui/layout/stack';
-import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
-function formatUseLabel(t: TFunction, option: HandOption | undefined): string {
-  if (option === undefined) return t('hand.use');
-  return t(option.shanten === 0 ? 'hand.useWinningTiles' : 'hand.useTiles', { count: option.liveTileCount });
-}
+import { HAND_TARGET } from './edit/tile-target';
+import { useSectionGap } from './hand-layout';
+import { useHandTab } from './hand-tab-state';
+
+const PLAY_LABELS = { riichi: 'riichiWith', dama: 'discard', push: 'discard', fold: 'foldWith' } as const;
+const TILE_WIDTH = 24;
+/** Below this width, times the text scale, the main button moves to a row of its own. */
+const MIN_MAIN_BUTTON_WIDTH = 115;
 
 export const HandActionRow = observer(function HandActionRow() {
   const { t } = useTranslation();
-  const { handEditor } = useStores();
-
-  function applyOption() {
-    handEditor.applySelectedOption();
-    router.dismissTo('/');
-  }
-
+  const tab = useHandTab();
+  const gap = useSectionGap();
+  const labelPosition = useLabelPosition();
   return (
-    <Row canWrap gap={4} style={styles.row}>
-      <IconButton
-        icon={Eraser}
-        label={t('hand.clear')}
-        labelPosition="below"
-        isDisabled={isEmptyHand(handEditor.hand)}
-        onPress={() => handEditor.setHand(EMPTY_HAND)}
-      />
-      <IconButton
-        icon={Undo2}
-        label={t('common.undo')}
-        labelPosition="below"
-        isDisabled={!handEditor.canUndo}
-        onPress={() => handEditor.undoEdit()}
-      />
-      <Button
-        label={formatUseLabel(t, handEditor.selectedOption)}
-        isDisabled={handEditor.selectedOption === undefined}
-        style={styles.useButton}
-        onPress={applyOption}
-      />
-    </Row>
+    <View style={[styles.row, { paddingBottom: gap }]}>
+      <UndoButton />
+      {tab.isEditing ? (
+        <MainButton label={t('common.done')} onPress={() => tab.setEditTarget(null)} />
+      ) : (
+        <>
+          <IconButton
+            icon={Pencil}
+            label={t('hand.actions.edit')}
+            labelPosition={labelPosition}
+            onPress={() => tab.setEditTarget(HAND_TARGET)}
+          />
+          <IconButton
+            icon={BookmarkPlus}
+            label={t('common.save')}
+            labelPosition={labelPosition}
+            onPress={() => router.navigate('/save')}
+          />
+          <TurnButton />
+        </>
+      )}
+    </View>
   );
 });
 
+function useLabelPosition() {
+  return useWindowLayout().isStacked ? 'hidden' : 'below';
+}
+
+const UndoButton = observer(function UndoButton() {
+  const { t } = useTranslation();
+  const { draft } = useStores();
+  return (
+    <IconButton
+      icon={Undo2}
+      label={t('common.undo')}
+      labelPosition={useLabelPosition()}
+      isDisabled={!draft.canUndo}
+      onPress={() => draft.undo()}
+    />
+  );
+});
+
+const TurnButton = observer(function TurnButton() {
+  const { t } = useTranslation();
+  const tab = useHandTab();
+  const { view } = tab;
+
+  if (view === 'discard') return <PlayPlanButton />;
+  if (view === 'incomplete') {
+    return (
+      <MainButton
+        label={t('hand.actions.typeHand')}
+        tone="secondary"
+        onPress={() => router.navigate('/hand-notation')}
+      />
+    );
+  }
+  if (view === 'win' || tab.isInRiichi || !tab.hasDrawsLeft) {
+    return (
+      <MainButton
+        label={t('round.next.title')}
+        tone={view === 'win' ? 'primary' : 'secondary'}
+        onPress={() => tab.showSheet('nextRound')}
+      />
+    );
+  }
+  return (
+    <MainButton
+      label={t('hand.actions.call')}
+      tone="secondary"
+      isDisabled={tab.isReplacementDraw}
+      onPress={() => tab.showSheet('calls')}
+    />
+  );
+});
+
+/** Plays the selected plan. A Fold that names no tile asks for the threat's discards instead. */
+const PlayPlanButton = observer(function PlayPlanButton() {
+  const { t } = useTranslation();
+  const { draft } = useStores();
+  const tab = useHandTab();
+  const { shownPlan, threatWithoutDiscards } = tab;
+
+  if (shownPlan === null) {
+    // Not disabled, because the dimmed style would flash on every turn.
+    return (
+      <MainButton
+        label={t('hand.actions.discard')}
+        accessibilityLabel={t('plans.pending')}
+        onPress={doNothing()}
+      >
+        <TileSlot width={TILE_WIDTH} variant="pending" />
+      </MainButton>
+    );
+  }
+
+  const { action, discardTile: tile } = shownPlan.plan;
+  if (tile === null) {
+    return (
+      <MainButton
+        label={t(threatWithoutDiscards ? 'hand.actions.enterDiscards' : 'hand.prompts.discard')}
+        tone="secondary"
+        isDisabled={threatWithoutDiscards === null}
+        onPress={() =>
+          tab.setEditTarget(threatWithoutDiscards && { owner: threatWithoutDiscards, area: 'discards' })
+        }
+      />
+    );
+  }
+
+  const label = t(`hand.actions.${tab.isInRiichi ? 'discard' : PLAY_LABELS[action]}`);
+  return (
+    <MainButton
+      label={label}
+      accessibilityLabel={`${label} ${getTileName(t, tile)}`}
+      onPress={() => draft.playDiscard({ tile, declaresRiichi: action === 'riichi' && !tab.isInRiichi })}
+    >
+      <Tile tile={tile} width={TILE_WIDTH} />
+    </MainButton>
+  );
+});
+
+function MainButton(props: ComponentProps<typeof Button>) {
+  const { textScale } = useWindowLayout();
+  return <Button style={[styles.mainButton, { flexBasis: MIN_MAIN_BUTTON_WIDTH * textScale }]} {...props} />;
+}
+
 const styles = StyleSheet.create({
   row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-around',
     paddingHorizontal: SCREEN_PADDING,
-    paddingTop: 6,
-    paddingBottom: GAP,
+    paddingTop: 5,
   },
-  useButton: { flexGrow: 1, flexBasis: 176 },
+  mainButton: { flexGrow: 1, marginLeft: 4, paddingHorizontal: 6 },
 });

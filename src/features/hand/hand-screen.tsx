@@ -1,69 +1,44 @@
-import { getStringAsync } from 'expo-clipboard';
-import { router } from 'expo-router';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Keyboard from 'lucide-react-native/icons/keyboard';
+import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useStores } from '@/stores/stores-context';
-import { IconButton } from '@/ui/controls/icon-button';
-import { useShowToast } from '@/ui/feedback/toast';
-import { StackHeader } from '@/ui/layout/header';
-import { Screen, ScreenScrollView } from '@/ui/layout/screen';
-import { Row } from '@/ui/layout/stack';
+import { Screen } from '@/ui/layout/screen';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
-import { formatParseError } from '../../components/format-parse-error';
+import { TileEditor } from './edit/tile-editor';
 import { HandActionRow } from './hand-action-row';
-import { HandCard } from './hand-card';
-import { HandResults } from './hand-results';
-import { type HandArea, TileInputPanel } from './tile-input-panel';
+import { HandHeader } from './hand-header';
+import { HandKeyboard } from './hand-keyboard';
+import { HandSheets } from './hand-sheets';
+import { HandTabContext, HandTabState, useHandTab } from './hand-tab-state';
+import { PlayArea } from './play/play-area';
 
 export function HandScreen() {
-  const { t } = useTranslation();
-  const { handEditor } = useStores();
-  const showToast = useShowToast();
-  const { canPinPanels, isStacked } = useWindowLayout();
-  const [area, setArea] = useState<HandArea>('concealedTiles');
-  const labelPosition = isStacked ? 'hidden' : 'beside';
-  const inputPanel = <TileInputPanel area={area} isPinned={canPinPanels} onAreaChange={setArea} />;
-
-  async function pasteHand() {
-    const error = handEditor.importNotation(await getStringAsync());
-    if (error === null) return;
-    showToast({
-      kind: 'error',
-      message: error.code === 'empty' ? t('hand.emptyClipboard') : formatParseError(t, error),
-    });
-  }
-
+  const stores = useStores();
+  const [state] = useState(() => new HandTabState(stores));
   return (
-    <Screen>
-      <StackHeader title={t('hand.title')}>
-        <Row gap={14}>
-          <IconButton
-            icon={Keyboard}
-            label={t('hand.type')}
-            labelPosition={labelPosition}
-            color="primary"
-            onPress={() => router.navigate('/hand-notation')}
-          />
-          <IconButton
-            icon={ClipboardPaste}
-            label={t('hand.paste')}
-            labelPosition={labelPosition}
-            color="primary"
-            onPress={() => void pasteHand()}
-          />
-        </Row>
-      </StackHeader>
-      <ScreenScrollView>
-        <HandCard selectedArea={area} />
-        {!canPinPanels && inputPanel}
-        <HandResults />
-      </ScreenScrollView>
-      {canPinPanels && inputPanel}
-      <HandActionRow />
-    </Screen>
+    <HandTabContext value={state}>
+      <Screen isTab>
+        <HandContent />
+        <HandKeyboard />
+        <HandActionRow />
+        <HandSheets />
+      </Screen>
+    </HandTabContext>
   );
 }
+
+const HandContent = observer(function HandContent() {
+  const { editTarget } = useHandTab();
+  const { isCompact, canPinPanels } = useWindowLayout();
+  const isHeaderPinned = editTarget === null ? canPinPanels : !isCompact;
+  return (
+    <View style={styles.content}>
+      {isHeaderPinned && <HandHeader isPinned />}
+      {editTarget === null ? <PlayArea /> : <TileEditor target={editTarget} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ content: { flex: 1, paddingTop: 4 } });
