@@ -41,13 +41,19 @@ function loadPreset(platform) {
   return preset;
 }
 
-/** `*.test.tsx`: runs once for each phone platform. */
-function createPlatformProject(platform) {
+/** Tests of code that branches on the platform or wraps a native component. They run on both presets. */
+const PLATFORM_SENSITIVE_TESTS = [
+  '<rootDir>/src/ui/{controls,sheet}/*.test.tsx',
+  '<rootDir>/src/features/shell/{shell,system-integration}.test.tsx',
+  '<rootDir>/src/features/settings/game-settings-screen.test.tsx',
+];
+
+function createPlatformProject(platform, testMatch) {
   const preset = loadPreset(platform);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.tsx'],
+    testMatch,
     modulePathIgnorePatterns,
     testEnvironmentOptions: { ...preset.testEnvironmentOptions, ...testEnvironmentOptions },
     // Selects Reanimated's JavaScript implementation instead of the native one.
@@ -66,5 +72,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a run with a cold cache includes the transformation of the whole app.
   testTimeout: 180_000,
-  projects: [unitProject, createPlatformProject('ios'), createPlatformProject('android')],
+  projects: [
+    unitProject,
+    createPlatformProject('ios', ['<rootDir>/**/*.test.tsx']),
+    createPlatformProject('android', PLATFORM_SENSITIVE_TESTS),
+  ],
 };

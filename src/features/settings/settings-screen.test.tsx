@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   getStepperValue,
@@ -8,7 +8,7 @@ import {
   selectOption,
   typeText,
 } from '@test/support/gestures';
-import { renderApp, renderWithInputs, restartApp } from '@test/support/render-app';
+import { renderApp, renderWithSituation, restartApp } from '@test/support/render-app';
 import { createSituationRecord } from '@test/support/stored-records';
 
 describe('fold threshold', () => {
@@ -44,7 +44,7 @@ describe('fold threshold', () => {
 
 describe('coefficient table', () => {
   it('applies a typed value to the calculator at once', async () => {
-    await renderWithInputs({});
+    await renderWithSituation({});
     await openTab('Settings');
 
     await selectOption('Normal, Deal-in: 1.0%');
@@ -57,7 +57,7 @@ describe('coefficient table', () => {
   it('applies a typed value to the Saved list at once', async () => {
     await renderApp({
       path: '/saved',
-      records: { situations: [createSituationRecord({ inputs: { discardCount: 10 } })] },
+      records: { situations: [createSituationRecord({ situation: { discardCount: 10 } })] },
     });
     await openTab('Settings');
 
@@ -86,6 +86,18 @@ describe('coefficient table', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a value from 0 to 100.');
     expect(storage.getJson('settings').coefficients.riichi.hazard).toBe(0.06);
+  });
+
+  it('keeps the last committed value when the field is emptied', async () => {
+    await renderApp({ path: '/settings' });
+    await selectOption('Riichi, Hazard: 6.0%');
+    await typeText('Hazard (%)', '12');
+    await fireEvent(screen.getByLabelText('Hazard (%)'), 'blur');
+
+    await typeText('Hazard (%)', '1');
+    await typeText('Hazard (%)', '');
+
+    expect(screen.getByRole('radio', { name: 'Riichi, Hazard: 12.0%' })).toBeOnTheScreen();
   });
 
   it('restores the defaults after confirmation', async () => {
@@ -132,8 +144,7 @@ describe('appearance', () => {
     await renderApp({ path: '/settings' });
 
     await pressButton('Tile labels', 'switch');
-    await openTab('Calculator');
-    await pressButton('Enter hand');
+    await openTab('Hand');
 
     expect(screen.queryByText('Wh', { includeHiddenElements: true })).toBeNull();
   });
