@@ -8,6 +8,9 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { type ColorName, GAP, MIN_TOUCH_SIZE, RADII } from '@/ui/theme/theme';
 import { createStylesHook, useColors } from '@/ui/theme/themed-styles';
 
+/** Shown for a value that is not calculated yet. */
+export const PLACEHOLDER = '–';
+
 type ResultPanelProps = { footer?: ReactNode; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** The jade card that holds a screen's main result. */

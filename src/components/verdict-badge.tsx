@@ -16,11 +16,17 @@ export const VERDICT_COLORS = {
   inRiichi: 'resultMuted',
 } as const satisfies Record<VerdictKind, string>;
 
-/** "Push by 1,900", "Fold by 400", or the name of any other verdict. */
-export function formatVerdict(t: TFunction, { kind, marginPoints }: Verdict): string {
-  return kind === 'push' || kind === 'fold'
-    ? t(`verdictMargins.${kind}`, { points: formatPoints(marginPoints) })
-    : t(`verdicts.${kind}`);
+/** "Push by 1,900", "Fold by 0.4 pt" with scores, or the name of any other verdict. */
+export function formatVerdict(t: TFunction, { kind, marginPoints, marginRankPoints }: Verdict): string {
+  if (kind !== 'push' && kind !== 'fold') return t(`verdicts.${kind}`);
+
+  const points =
+    marginRankPoints === null ? formatPoints(marginPoints) : Math.abs(marginRankPoints).toFixed(1);
+  // A hand with nothing left to build folds even at a margin of 0.
+  if (Number(points) === 0) return t(`plans.actions.${kind}`);
+  return t(`verdictMargins.${kind}`, {
+    margin: marginRankPoints === null ? points : t('plans.rankPoints', { points }),
+  });
 }
 
 export function VerdictBadge({ verdict, isLarge }: { verdict: Verdict; isLarge?: boolean }) {

@@ -4,6 +4,7 @@ import { DraftRepository } from '@/storage/draft-repository';
 import type { KeyValueStorage } from '@/storage/key-value-storage';
 import { SettingsRepository } from '@/storage/settings-repository';
 
+import { CalculatorStore } from './calculator-store';
 import { DraftStore } from './draft-store';
 import { ErrorStore } from './error-store';
 import { EvaluationQueue, scheduleAfterFrame, type TaskScheduler } from './evaluation-queue';
@@ -18,6 +19,7 @@ export type Stores = {
   draft: DraftStore;
   evaluations: EvaluationQueue;
   results: ResultsStore;
+  calculator: CalculatorStore;
   review: ReviewStore;
   savedSituations: SavedSituationsStore;
   createId: () => string;
@@ -36,9 +38,10 @@ export function createStores({
   const evaluations = new EvaluationQueue(scheduleTask);
   const results = new ResultsStore(draft, settings, evaluations);
   const review = new ReviewStore(draft, settings, evaluations);
+  const calculator = new CalculatorStore(draft, results);
   const savedSituations = new SavedSituationsStore(storage, errors, createId);
   saveMigratedSituation(draft, savedSituations);
-  return { errors, settings, draft, evaluations, results, review, savedSituations, createId };
+  return { errors, settings, draft, evaluations, results, calculator, review, savedSituations, createId };
 }
 
 /** After a failed write the draft keeps the situation, and the next start tries again. */

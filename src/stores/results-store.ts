@@ -45,12 +45,18 @@ export class ResultsStore {
     return this.handAdvice && findSelectedPlan(this.handAdvice, this.source.situation.selectedPlan);
   }
 
+  /** The selected plan, or the best other plan if that is Fold. The Calculator shows what pushing gives. */
+  get handPushPlan(): HandPlan | null {
+    if (this.selectedPlan?.action !== 'fold') return this.selectedPlan;
+    return this.handAdvice?.plans.find(({ action }) => action !== 'fold') ?? null;
+  }
+
   /** `null` while the source is `hand` and the search is pending; so are the values derived from it. */
   get modelInputs(): ModelInputs | null {
     const { situation } = this.source;
     const { modelSettings } = this.settings;
     if (situation.source === 'counts') return deriveModelInputs(situation, modelSettings);
-    return this.selectedPlan && deriveModelInputs(situation, modelSettings, this.selectedPlan);
+    return this.handPushPlan && deriveModelInputs(situation, modelSettings, this.handPushPlan);
   }
 
   /** Whether the tile count exceeds the unseen tiles. */

@@ -3,6 +3,7 @@ import { firstBy, isDeepEqual, isTruthy, unique } from 'remeda';
 
 import { getMarginPoints, isEquallyGood } from '@/domain/advice/compare-plans';
 import type { HandAdvice, HandPlan, PlaceGain, Wait } from '@/domain/advice/hand-advice';
+import type { Plan } from '@/domain/advice/plan';
 import { POINTS_PER_RANK_POINT } from '@/domain/placement/evaluate-outcome';
 import { OPPONENT_POSITIONS } from '@/domain/rules/seats';
 import type { HandScore } from '@/domain/scoring/hand-score';
@@ -35,7 +36,7 @@ export function formatPlanTitle(t: TFunction, { situation, advice, plan }: Advis
 }
 
 /** Expected points, or expected rank points if scores are entered. */
-export function formatPlanValue(t: TFunction, { expectedPoints, placement }: HandPlan): string {
+export function formatPlanValue(t: TFunction, { expectedPoints, placement }: Plan): string {
   if (placement === null) return formatSignedPoints(expectedPoints);
   const sign = placement.expectedRankPoints <= -0.05 ? '−' : '+';
   return t('plans.rankPoints', { points: `${sign}${Math.abs(placement.expectedRankPoints).toFixed(1)}` });
@@ -55,7 +56,7 @@ export function formatPlanRank(t: TFunction, { advice, plan }: AdvisedPlan): str
   });
 }
 
-export function formatPlanRates(t: TFunction, { action, winProbability, outcomes }: HandPlan): string {
+export function formatPlanRates(t: TFunction, { action, winProbability, outcomes }: Plan): string {
   const dealIn = formatWholePercent(outcomes.dealIn);
   if (action === 'fold') return t('plans.dealInRate', { rate: dealIn });
   return t('plans.rates', { win: formatWholePercent(winProbability), dealIn });

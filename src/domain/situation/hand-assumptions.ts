@@ -36,6 +36,11 @@ export type HandAssumptions = {
   discardClass: DiscardClass;
 };
 
+/** A hand of 0 han has no yaku, whatever `hasYaku` says. */
+export function hasAssumedYaku({ hasYaku, han }: Pick<HandAssumptions, 'hasYaku' | 'han'>): boolean {
+  return hasYaku && han > 0;
+}
+
 export const DEFAULT_HAND_ASSUMPTIONS: HandAssumptions = {
   isOpen: false,
   han: 2,

@@ -6,22 +6,23 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DEFAULT_SITUATION } from '@/domain/situation/situation';
 import { useStores } from '@/stores/stores-context';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Row } from '@/ui/layout/stack';
-import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
-export const ActionRow = observer(function ActionRow() {
+export const ActionRow = observer(function ActionRow({ onCalculate }: { onCalculate: () => void }) {
   const { t } = useTranslation();
-  const { calculator, results } = useStores();
+  const { calculator, draft, results } = useStores();
   return (
     <Row canWrap style={styles.row}>
       <IconButton
         icon={RotateCcw}
         label={t('calculator.reset')}
         labelPosition="below"
-        onPress={() => calculator.resetInputs()}
+        onPress={() => draft.replaceSituation(DEFAULT_SITUATION, 'reset')}
       />
       <IconButton
         icon={BookmarkPlus}
@@ -34,19 +35,15 @@ export const ActionRow = observer(function ActionRow() {
         icon={TrendingDown}
         label={t('trend.title')}
         labelPosition="below"
-        isDisabled={results.hasConflict}
+        isDisabled={!calculator.hasTrend}
         onPress={() => router.navigate('/trend')}
       />
-      <Button
-        label={t('calculator.calculate')}
-        style={styles.calculate}
-        onPress={() => calculator.showResult()}
-      />
+      <Button label={t('calculator.calculate')} style={styles.calculate} onPress={onCalculate} />
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-around', paddingHorizontal: SCREEN_PADDING, paddingVertical: GAP },
+  row: { justifyContent: 'space-around', paddingHorizontal: SCREEN_PADDING },
   calculate: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import type { RoundModel } from '../../round-model/round-model';
 import { createWinValue, type WinValue } from '../../round-model/win-value';
 import type { WinType } from '../../scoring/hand-score';
-import type { HandAssumptions } from '../../situation/hand-assumptions';
+import { type HandAssumptions, hasAssumedYaku } from '../../situation/hand-assumptions';
 
 /** 0, 1 or 2 han from ippatsu (share from houou-statistics) and ura dora (an assumed 30%). */
 const RIICHI_BONUS_HAN_PROBABILITIES = [0.56, 0.31, 0.13];
@@ -20,7 +20,7 @@ export function describeAssumedWin(
   { han, fu, hasYaku, isOpen }: HandAssumptions,
   { winType, isRiichi }: WinConditions,
 ): { han: number; fu: number } | null {
-  const hasOwnYaku = hasYaku && han > 0;
+  const hasOwnYaku = hasAssumedYaku({ hasYaku, han });
   const isClosedTsumo = winType === 'tsumo' && !isOpen;
   if (!hasOwnYaku && !isRiichi && !isClosedTsumo) return null;
 

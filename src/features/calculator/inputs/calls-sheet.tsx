@@ -12,10 +12,12 @@ import {
   CALL_KINDS,
   type CallEvent,
   type CallKind,
-  findCallLimit,
+  countCalls,
+  isReplacementDrawn,
   MAX_CALL_COUNT,
   MAX_KAN_COUNT,
 } from '@/domain/situation/calls';
+import { addCall, findAddCallLimit, removeCall } from '@/domain/situation/commands/calculator';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';
 import { LabelWithCaption } from '@/ui/content/label-with-caption';
@@ -37,25 +39,26 @@ const CALL_ICONS = { skippedTurn: SkipForward, extraTurn: Repeat, ownKan: Layout
 export const CallsSheet = observer(function CallsSheet({ onDismiss }: { onDismiss: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { calculator, results } = useStores();
+  const { calculator, draft } = useStores();
   const { canPinPanels } = useWindowLayout();
-  const { calls } = calculator.fields;
+  const { calls } = draft.fields;
+  const hasMeldKans =
+    calculator.callSummary.kanCount > countCalls(calls, 'ownKan') + countCalls(calls, 'opponentKan');
 
   return (
     <Sheet
       title={t('calls.title')}
-      titleAccessory={
-        <Text weight="semibold">{t('counts.drawsLeft', { count: results.odds.drawCount })}</Text>
-      }
+      titleAccessory={<Text weight="semibold">{t('counts.drawsLeft', { count: calculator.drawCount })}</Text>}
       PinnedControls={canPinPanels ? CallButtons : undefined}
       onDismiss={onDismiss}
     >
       <Text size="label" color="textMuted" style={styles.inset}>
         {t('calls.help')}
       </Text>
+      {hasMeldKans && <Notice message={t('calls.meldKans')} />}
       <View style={styles.inset}>
         {calls.map((call) => (
-          <CallRow key={call.id} call={call} onUndo={() => calculator.removeCall(call.id)} />
+          <CallRow key={call.id} call={call} />
         ))}
       </View>
       {!canPinPanels && <CallButtons />}
@@ -65,11 +68,10 @@ export const CallsSheet = observer(function CallsSheet({ onDismiss }: { onDismis
 
 const CallButtons = observer(function CallButtons() {
   const { t } = useTranslation();
-  const { calculator } = useStores();
+  const { draft, createId } = useStores();
   const { isStacked } = useWindowLayout();
-  const { calls } = calculator.fields;
   // A kan is subject to both limits.
-  const reachedLimit = findCallLimit(calls, 'ownKan');
+  const reachedLimit = findAddCallLimit(draft.situation, 'ownKan');
   return (
     <>
       {reachedLimit === 'callCount' && (
@@ -84,8 +86,10 @@ const CallButtons = observer(function CallButtons() {
         renderItem={(kind) => (
           <CallButton
             kind={kind}
-            isDisabled={findCallLimit(calls, kind) !== null}
-            onPress={() => calculator.addCall(kind)}
+            isDisabled={findAddCallLimit(draft.situation, kind) !== null}
+            onPress={() =>
+              draft.applyCommand(addCall, { id: createId(), kind, createdAt: new Date().toISOString() })
+            }
           />
         )}
       />
@@ -93,27 +97,32 @@ const CallButtons = observer(function CallButtons() {
   );
 });
 
-function CallRow({ call: { kind }, onUndo }: { call: CallEvent; onUndo: () => void }) {
+const CallRow = observer(function CallRow({ call }: { call: CallEvent }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = t(`calls.kinds.${kind}`);
+  const { draft } = useStores();
+  const label = t(`calls.kinds.${call.kind}`);
+  const effect = isReplacementDrawn(call, draft.fields.discardCount)
+    ? t('calls.replacementDrawn')
+    : t(`calls.effects.${call.kind}`);
   return (
     <Animated.View entering={FadeIn.duration(ANIMATION_TIMING.duration)}>
       <Divider />
-      <Row isSpread style={styles.callRow}>
-        <LabelWithCaption label={label} caption={t(`calls.effects.${kind}`)} />
+      <Row justify="space-between" style={styles.callRow}>
+        <LabelWithCaption label={label} caption={effect} />
         <IconButton
           icon={Undo2}
           label={t('common.undo')}
           accessibilityLabel={`${t('common.undo')}: ${label}`}
           labelPosition="beside"
           color="primary"
-          onPress={onUndo}
+          isRepeatable={false}
+          onPress={() => draft.applyCommand(removeCall, call.id)}
         />
       </Row>
     </Animated.View>
   );
-}
+});
 
 function CallButton({ kind, ...props }: { kind: CallKind; isDisabled: boolean; onPress: () => void }) {
   const { t } = useTranslation();
@@ -122,7 +131,7 @@ function CallButton({ kind, ...props }: { kind: CallKind; isDisabled: boolean; o
   const effect = t(`calls.effects.${kind}`);
   return (
     <Pressable accessibilityLabel={label} accessibilityHint={effect} style={styles.button} {...props}>
-      <Row isSpread>
+      <Row justify="space-between">
         <Icon icon={CALL_ICONS[kind]} size={22} color="primary" />
         <Tag label={effect} tone="secondary" />
       </Row>

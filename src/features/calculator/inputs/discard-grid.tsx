@@ -1,21 +1,20 @@
 import { observer } from 'mobx-react-lite';
-import { memo, useCallback, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { chunk, clamp, range } from 'remeda';
 
-import { INPUT_RANGES } from '@/domain/situation/input-ranges';
+import { setDiscardCount } from '@/domain/situation/commands/calculator';
+import { REGULAR_DISCARD_COUNT } from '@/domain/situation/input-ranges';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';
 import { useHaptic } from '@/ui/controls/haptics';
 import { Pressable } from '@/ui/controls/pressable';
-import { Column } from '@/ui/layout/stack';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
-const COLUMN_COUNT = 6;
-const GRID_ROWS = chunk(range(1, INPUT_RANGES.discardCount.max + 1), COLUMN_COUNT);
+const CELL_NUMBERS = range(1, REGULAR_DISCARD_COUNT + 1);
 const DRAG_ACTIVATION_OFFSET: [number, number] = [-8, 8];
 
 const CELL_TEXT_COLORS = { past: 'tileText', current: 'onPrimary', future: 'textMuted' } as const;
@@ -31,18 +30,17 @@ function getCellIndex(offset: number, length: number, cellCount: number): number
   return clamp(Math.floor((offset / length) * cellCount), { min: 0, max: cellCount - 1 });
 }
 
-/** The discard count, laid out like the discards on the table: one surface to tap or drag across. */
-export const DiscardGrid = observer(function DiscardGrid() {
-  const styles = useStyles();
+type DiscardGridProps = {
+  /** A divisor of 18. */
+  columnCount: number;
+};
+
+/** Discards 1–18, laid out like a pile: one surface to tap or drag across. Only the stepper goes higher. */
+export function DiscardGrid({ columnCount }: DiscardGridProps) {
   const playHaptic = useHaptic();
-  const { isCompact, isStacked } = useWindowLayout();
-  const { calculator } = useStores();
-  const { discardCount } = calculator.fields;
+  const { isCompact } = useWindowLayout();
+  const { draft } = useStores();
   const [size, setSize] = useState({ width: 1, height: 1 });
-  const selectCell = useCallback(
-    (cellNumber: number) => calculator.setDiscardCount(cellNumber),
-    [calculator],
-  );
 
   const dragGesture = usePanGesture({
     // The callback uses the store, which cannot be copied to the UI runtime.
@@ -51,52 +49,56 @@ export const DiscardGrid = observer(function DiscardGrid() {
     // In the compact layout a drag that starts vertically scrolls the controls.
     activeOffsetY: isCompact ? undefined : DRAG_ACTIVATION_OFFSET,
     onUpdate: ({ x, y }) => {
-      const rowIndex = getCellIndex(y, size.height, GRID_ROWS.length);
-      const cellNumber = rowIndex * COLUMN_COUNT + getCellIndex(x, size.width, COLUMN_COUNT) + 1;
-      if (cellNumber === calculator.fields.discardCount) return;
-      playHaptic();
-      selectCell(cellNumber);
+      const rowIndex = getCellIndex(y, size.height, CELL_NUMBERS.length / columnCount);
+      const cellNumber = rowIndex * columnCount + getCellIndex(x, size.width, columnCount) + 1;
+      if (draft.applyCommand(setDiscardCount, cellNumber)) playHaptic();
     },
   });
 
   return (
-    <Column isFlexible={!isStacked}>
-      <GestureDetector gesture={dragGesture}>
-        <View
-          testID="discard-grid"
-          collapsable={false}
-          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-        >
-          {GRID_ROWS.map((cellNumbers) => (
-            <View key={cellNumbers[0]} style={styles.row}>
-              {cellNumbers.map((cellNumber) => (
-                <Cell
-                  key={cellNumber}
-                  cellNumber={cellNumber}
-                  state={getCellState(cellNumber, discardCount)}
-                  onSelect={selectCell}
-                />
-              ))}
-            </View>
-          ))}
-        </View>
-      </GestureDetector>
-    </Column>
+    <GestureDetector gesture={dragGesture}>
+      <View
+        testID="discard-grid"
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <CellRows columnCount={columnCount} />
+      </View>
+    </GestureDetector>
   );
+}
+
+const CellRows = observer(function CellRows({ columnCount }: DiscardGridProps) {
+  const styles = useStyles();
+  const { calculator, draft } = useStores();
+  return chunk(CELL_NUMBERS, columnCount).map((cellNumbers) => (
+    <View key={cellNumbers[0]} style={styles.row}>
+      {cellNumbers.map((cellNumber) => (
+        <Cell
+          key={cellNumber}
+          cellNumber={cellNumber}
+          state={getCellState(cellNumber, draft.fields.discardCount)}
+          isDisabled={cellNumber < calculator.discardCountRange.min}
+        />
+      ))}
+    </View>
+  ));
 });
 
-type CellProps = { cellNumber: number; state: CellState; onSelect: (cellNumber: number) => void };
+type CellProps = { cellNumber: number; state: CellState; isDisabled: boolean };
 
-const Cell = memo(function Cell({ cellNumber, state, onSelect }: CellProps) {
+const Cell = memo(function Cell({ cellNumber, state, isDisabled }: CellProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { draft } = useStores();
   return (
     <Pressable
       accessibilityLabel={t('counts.discards', { count: cellNumber })}
       accessibilityState={{ selected: state === 'current' }}
+      isDisabled={isDisabled}
       isInsideGesture
       style={styles.cell}
-      onPress={() => onSelect(cellNumber)}
+      onPress={() => draft.applyCommand(setDiscardCount, cellNumber)}
     >
       <View style={[styles.face, styles[state]]}>
         <Text

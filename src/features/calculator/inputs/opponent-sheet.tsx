@@ -2,45 +2,47 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { formatWind } from '@/components/format-round';
+import { OPPONENT_STATE_ICONS } from '@/components/opponent-chip';
+import { joinFacts } from '@/components/plans/format-plan';
 import { COEFFICIENT_NAMES } from '@/domain/odds/coefficients';
-import type { OpponentPosition } from '@/domain/rules/seats';
-import { isOpponentDealer, SEAT_BY_DEALER_POSITION } from '@/domain/rules/seats';
-import { getOpponentState, OPPONENT_STATES } from '@/domain/situation/opponents';
+import { type OpponentPosition, SEAT_BY_DEALER_POSITION } from '@/domain/rules/seats';
+import { setSeat } from '@/domain/situation/commands/calculator';
+import { setOpponentState } from '@/domain/situation/commands/opponents';
+import { OPPONENT_STATES } from '@/domain/situation/opponents';
+import { countRemainingDraws } from '@/domain/situation/wall';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';
 import { LabelWithCaption } from '@/ui/content/label-with-caption';
-import { Tag } from '@/ui/content/tag';
 import { Text } from '@/ui/content/text';
-import { Button } from '@/ui/controls/button';
 import { Choice } from '@/ui/controls/choice';
+import { SwitchRow } from '@/ui/controls/switch-row';
 import { Card } from '@/ui/layout/card';
 import { Grid } from '@/ui/layout/grid';
 import { Row } from '@/ui/layout/stack';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { Sheet } from '@/ui/sheet/sheet';
-
-import { OPPONENT_STATE_ICONS } from './opponent-states';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 type OpponentSheetProps = { position: OpponentPosition; onDismiss: () => void };
 
 export const OpponentSheet = observer(function OpponentSheet({ position, onDismiss }: OpponentSheetProps) {
   const { t } = useTranslation();
-  const { calculator, settings } = useStores();
+  const { calculator, draft, settings } = useStores();
   const { isStacked } = useWindowLayout();
-  const selectedState = getOpponentState(calculator.fields.opponents, position);
+  const selectedState = draft.fields.opponents[position].state;
   const coefficients = settings.values.coefficients[selectedState];
-  const isDealer = isOpponentDealer(calculator.fields.seat, position);
 
   return (
     <Sheet
       title={t(`opponents.titles.${position}`)}
-      titleAccessory={isDealer && <Tag label={t('calculator.dealer')} tone="warning" isLarge />}
+      titleAccessory={<Text weight="semibold">{t('counts.drawsLeft', { count: calculator.drawCount })}</Text>}
       onDismiss={onDismiss}
     >
       <Card isPadded>
         {COEFFICIENT_NAMES.map((name) => (
-          <Row key={name} accessible isSpread>
+          <Row key={name} accessible justify="space-between">
             <LabelWithCaption
               label={t(`coefficients.names.${name}`)}
               caption={t(`coefficients.descriptions.${name}`)}
@@ -61,7 +63,7 @@ export const OpponentSheet = observer(function OpponentSheet({ position, onDismi
               accessibilityLabel={t(`opponents.states.${state}`)}
               isSelected={state === selectedState}
               style={styles.state}
-              onPress={() => calculator.setOpponentState(position, state)}
+              onPress={() => draft.applyCommand(setOpponentState, position, state)}
             >
               <Row>
                 <Icon icon={OPPONENT_STATE_ICONS[state]} size={18} color={color} />
@@ -73,17 +75,40 @@ export const OpponentSheet = observer(function OpponentSheet({ position, onDismi
           );
         }}
       />
-      <Button
-        label={t(isDealer ? 'opponents.isDealer' : 'opponents.markDealer')}
-        tone="secondary"
-        isDisabled={isDealer}
-        onPress={() => calculator.updateInputs({ seat: SEAT_BY_DEALER_POSITION[position] })}
-      />
+      <DealerSwitch position={position} />
     </Sheet>
   );
 });
 
+/** The dealer's position decides the player's seat, and with it the draws. */
+const DealerSwitch = observer(function DealerSwitch({ position }: { position: OpponentPosition }) {
+  const { t } = useTranslation();
+  const { draft } = useStores();
+  const { situation } = draft;
+  const seat = SEAT_BY_DEALER_POSITION[position];
+  const isDealer = situation.seat === seat;
+  const drawChange =
+    countRemainingDraws(setSeat(situation, seat)) -
+    countRemainingDraws(isDealer ? setSeat(situation, null) : situation);
+
+  return (
+    <Card style={styles.dealerCard}>
+      <SwitchRow
+        label={t('opponents.isDealer')}
+        caption={joinFacts([
+          t('opponents.resultingSeat', { seat: formatWind(t, seat) }),
+          drawChange > 0 && t('opponents.gainedDraw'),
+          drawChange < 0 && t('opponents.lostDraw'),
+        ])}
+        isOn={isDealer}
+        onChange={(isOn) => draft.applyCommand(setSeat, isOn ? seat : null)}
+      />
+    </Card>
+  );
+});
+
 const styles = StyleSheet.create({
+  dealerCard: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 },
   coefficient: { flexShrink: 0 },
   state: { minHeight: 56, paddingHorizontal: 14 },
 });
