@@ -1,84 +1,91 @@
+import type { TFunction } from 'i18next';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { calculateHandPoints } from '@/domain/push-fold/hand-points';
-import { isDealerSeat } from '@/domain/rules/seats';
+import { joinFacts } from '@/components/plans/format-plan';
+import type { CountsAdvice } from '@/domain/advice/counts/advise-counts';
+import { setAssumptions, setCounts, setHandStatus } from '@/domain/situation/commands/calculator';
+import { HAND_STATUSES } from '@/domain/situation/hand-assumptions';
 import { INPUT_RANGES } from '@/domain/situation/input-ranges';
-import { applyHandStatus, FU_VALUES, HAND_STATUSES } from '@/domain/situation/push-fold-inputs';
 import { formatInteger } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
-import { LabelWithCaption } from '@/ui/content/label-with-caption';
 import { SegmentedControl } from '@/ui/controls/segmented-control';
 import { StepperRow } from '@/ui/controls/stepper';
-import { SwitchRow } from '@/ui/controls/switch-row';
 import { Card, Divider } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/stack';
 import { SCREEN_PADDING } from '@/ui/theme/theme';
 
-export const HandValueControls = observer(function HandValueControls() {
-  const { t } = useTranslation();
-  const { calculator } = useStores();
-  const { mode, seat, pushFoldInputs, isTsumoOnly, finalWaitTileCount } = calculator.fields;
-  const { handStatus, han, fu } = pushFoldInputs;
-  const ronPoints = calculateHandPoints({ han, fu, isDealer: isDealerSeat(seat), winType: 'ron' });
+import { HandDetails } from './hand-details';
 
+/** Only a tenpai hand can be in riichi. */
+export const HandStatusSwitch = observer(function HandStatusSwitch() {
+  const { t } = useTranslation();
+  const { calculator, draft } = useStores();
   return (
-    <>
-      <SegmentedControl
-        label={t('pushFold.handStatus')}
-        values={HAND_STATUSES}
-        selectedValue={handStatus}
-        getValueLabel={(status) =>
-          status === 'riichi' ? t('pushFold.declareRiichi') : t(`handStatuses.${status}`)
-        }
-        onChange={(status) => calculator.updatePushFoldInputs(applyHandStatus(pushFoldInputs, status))}
-      />
-      <Card style={styles.card}>
-        <StepperRow
-          label={t('pushFold.han')}
-          value={han}
-          range={INPUT_RANGES.han}
-          onChange={(value) => calculator.updatePushFoldInputs({ han: value })}
-        >
-          <LabelWithCaption
-            label={`${t('pushFold.han')} · ${t('counts.points', { points: formatInteger(ronPoints) })}`}
-            caption={t('pushFold.hanCaption')}
-          />
-        </StepperRow>
-        <Divider />
-        {mode === 'iishanten' && (
-          <>
-            <StepperRow
-              label={t('pushFold.finalWait')}
-              caption={t('pushFold.finalWaitCaption')}
-              value={finalWaitTileCount}
-              range={INPUT_RANGES.finalWaitTileCount}
-              onChange={(value) => calculator.updateInputs({ finalWaitTileCount: value })}
-            />
-            <Divider />
-          </>
-        )}
-        <Row isSpread canWrap>
-          <SegmentedControl
-            label={t('pushFold.fu')}
-            values={FU_VALUES}
-            isContentSized
-            selectedValue={fu}
-            getValueLabel={(value) => t('counts.fu', { fu: value })}
-            onChange={(value) => calculator.updatePushFoldInputs({ fu: value })}
-          />
-          <SwitchRow
-            label={t('pushFold.tsumoOnly')}
-            isOn={isTsumoOnly}
-            onChange={(isOn) => calculator.updateInputs({ isTsumoOnly: isOn })}
-          />
-        </Row>
-      </Card>
-    </>
+    <SegmentedControl
+      label={t('pushFold.handStatus')}
+      values={HAND_STATUSES.filter((status) => status !== 'riichi' || calculator.mode === 'tenpai')}
+      selectedValue={calculator.handStatus}
+      getValueLabel={(status) => t(`pushFold.handStatuses.${status}`)}
+      onChange={(status) => draft.applyCommand(setHandStatus, status)}
+    />
+  );
+});
+
+export const HandValueCard = observer(function HandValueCard() {
+  return (
+    <Card style={styles.card}>
+      <HanStepper />
+      <Divider />
+      {useStores().calculator.mode === 'iishanten' && (
+        <>
+          <FinalWaitStepper />
+          <Divider />
+        </>
+      )}
+      <HandDetails />
+    </Card>
+  );
+});
+
+/** The points of a ron under each plan that the hand can follow. */
+function formatHandPoints(t: TFunction, { handPoints: { dama, riichi }, verdict }: CountsAdvice): string {
+  if (riichi === null)
+    return dama === 0 ? t('plans.tags.noYaku') : t('counts.points', { points: formatInteger(dama) });
+  return joinFacts([
+    dama > 0 && verdict.kind !== 'inRiichi' && t('pushFold.damaPoints', { points: formatInteger(dama) }),
+    t('pushFold.riichiPoints', { points: formatInteger(riichi) }),
+  ]);
+}
+
+const HanStepper = observer(function HanStepper() {
+  const { t } = useTranslation();
+  const { draft, results } = useStores();
+  return (
+    <StepperRow
+      label={t('pushFold.han')}
+      caption={results.countsAdvice ? formatHandPoints(t, results.countsAdvice) : undefined}
+      value={draft.fields.assumptions.han}
+      range={INPUT_RANGES.han}
+      onChange={(han) => draft.applyCommand(setAssumptions, { han })}
+    />
+  );
+});
+
+const FinalWaitStepper = observer(function FinalWaitStepper() {
+  const { t } = useTranslation();
+  const { draft } = useStores();
+  return (
+    <StepperRow
+      label={t('pushFold.finalWait')}
+      caption={t('pushFold.finalWaitCaption')}
+      value={draft.fields.counts.finalWaitTileCount}
+      range={INPUT_RANGES.finalWaitTileCount}
+      onChange={(finalWaitTileCount) => draft.applyCommand(setCounts, { finalWaitTileCount })}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: 7, paddingLeft: SCREEN_PADDING },
+  card: { gap: 4, paddingVertical: 4, paddingRight: 7, paddingLeft: SCREEN_PADDING },
 });

@@ -20,7 +20,7 @@ const CLASS_EXAMPLES = [
   { name: 'nonSuji', opponentDiscards: [], classTiles: ['9p', '7p', '5p'] },
 ] as const satisfies { name: string; opponentDiscards: Tile[]; classTiles: Tile[] }[];
 
-const NOTE_NAMES = ['rates', 'points', 'tsumoOnly'] as const;
+const NOTE_NAMES = ['plans', 'rates', 'points'] as const;
 const TILE_WIDTH = 30;
 
 export function InfoSheet({ onDismiss }: { onDismiss: () => void }) {
@@ -32,7 +32,7 @@ export function InfoSheet({ onDismiss }: { onDismiss: () => void }) {
       </Text>
       {CLASS_EXAMPLES.map(({ name, opponentDiscards, classTiles }) => (
         <Card key={name} isPadded>
-          <Row isSpread canWrap>
+          <Row justify="space-between" canWrap>
             <Text weight="bold">{t(`pushFoldInfo.classes.${name}.title`)}</Text>
             <Row gap={6}>
               {opponentDiscards.length > 0 && (
