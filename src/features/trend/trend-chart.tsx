@@ -1,62 +1,64 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { isNonNull } from 'remeda';
 
+import type { AdvisedTrendRow } from '@/domain/advice/counts/advise-trend';
 import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
-import type { TrendRow } from '@/domain/odds/calculate-trend';
-import { type ChartLine, LineChart } from '@/ui/chart/line-chart';
-import { Text } from '@/ui/content/text';
+import { ChartLegend, type LabelledLine } from '@/ui/chart/chart-legend';
+import { LineChart } from '@/ui/chart/line-chart';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/stack';
-import { SCREEN_PADDING } from '@/ui/theme/theme';
-import { createStylesHook } from '@/ui/theme/themed-styles';
+import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
 
 type TrendChartProps = {
-  title: string;
-  rows: TrendRow[];
-  highlightedRow: TrendRow | undefined;
+  rows: AdvisedTrendRow[];
+  /** The name of the specification's rate in `rows`. */
+  rateLabel: string;
+  markedRow: AdvisedTrendRow | undefined;
   threshold: number | null;
 };
 
-export function TrendChart({ title, rows, highlightedRow, threshold }: TrendChartProps) {
+export function TrendChart({ rows, rateLabel, markedRow, threshold }: TrendChartProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const lines: ChartLine[] = [
-    {
-      percents: rows.map((row) => getPrimaryProbability(row) * 100),
+  const winProbabilities = rows.map((row) => row.winProbability).filter(isNonNull);
+  const hasWinRate = winProbabilities.length > 0;
+
+  const lines: LabelledLine[] = [];
+  if (hasWinRate) {
+    lines.push({
+      label: t('result.winRate'),
+      percents: winProbabilities.map((probability) => probability * 100),
       color: 'primary',
-      markedIndexes: highlightedRow && [rows.indexOf(highlightedRow)],
-    },
-  ];
-  if (threshold !== null)
-    lines.unshift({ percents: rows.map(() => threshold), color: 'danger', isReference: true });
+    });
+  }
+  lines.push({
+    label: rateLabel,
+    percents: rows.map((row) => getPrimaryProbability(row) * 100),
+    color: hasWinRate ? 'textMuted' : 'primary',
+    variant: hasWinRate ? 'secondary' : 'primary',
+    markedIndexes: markedRow && [rows.indexOf(markedRow)],
+  });
+  if (threshold !== null) {
+    lines.push({
+      label: t('trend.ruleLegend', { threshold }),
+      percents: rows.map(() => threshold),
+      color: 'warning',
+      variant: 'reference',
+    });
+  }
+
   return (
     <Card style={styles.card}>
-      <Row isSpread canWrap style={styles.legend}>
-        <Text size="caption" weight="semibold" color="textMuted">
-          {title}
-        </Text>
-        {threshold !== null && (
-          <Row gap={3} style={styles.thresholdLegend}>
-            <View style={styles.dash} />
-            <View style={styles.dash} />
-            <Text size="caption" weight="semibold" color="danger">
-              {`${t('settings.foldThreshold')} ${threshold}%`}
-            </Text>
-          </Row>
-        )}
-      </Row>
+      <ChartLegend lines={lines} />
       <LineChart
-        summary={t('trend.chartSummary', { title })}
+        summary={t('trend.chartSummary', { title: lines.map(({ label }) => label).join(', ') })}
         labels={rows.map((row) => String(row.discardCount))}
         lines={lines}
+        markColor="warning"
       />
     </Card>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  card: { gap: 6, paddingTop: 12, paddingBottom: 4, paddingLeft: 6, paddingRight: SCREEN_PADDING },
-  legend: { paddingLeft: 8, rowGap: 0 },
-  thresholdLegend: { flexShrink: 1 },
-  dash: { width: 5, height: 1.5, backgroundColor: colors.danger },
-}));
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingTop: 12, paddingBottom: GAP, paddingHorizontal: SCREEN_PADDING },
+});

@@ -1,105 +1,74 @@
 import { Redirect } from 'expo-router';
-import type { TFunction } from 'i18next';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatPushInputs } from '@/components/format-push-inputs';
-import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
-import { findFirstRowBelow, type TrendRow } from '@/domain/odds/calculate-trend';
+import type { TrendAdvice } from '@/domain/advice/counts/advise-trend';
+import type { ModelInputs } from '@/domain/advice/model-inputs';
+import { findFirstRowBelow } from '@/domain/odds/calculate-trend';
 import { findZeroReason } from '@/domain/odds/find-zero-reason';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';
 import { Notice } from '@/ui/feedback/notice';
 import { StackHeader } from '@/ui/layout/header';
 import { Screen, ScreenScrollView } from '@/ui/layout/screen';
-import { Column } from '@/ui/layout/stack';
 
 import { TrendChart } from './trend-chart';
+import { TrendSummary } from './trend-summary';
 import { TrendTable } from './trend-table';
-
-function formatThresholdHeadline(t: TFunction, rows: TrendRow[], threshold: number): string {
-  const firstRowBelow = findFirstRowBelow(rows, threshold);
-  if (firstRowBelow === undefined) return t('trend.neverBelow', { threshold });
-  if (firstRowBelow === rows[0]) return t('trend.alreadyBelow', { threshold });
-  return t('trend.belowFrom', { threshold, discardCount: firstRowBelow.discardCount });
-}
-
-function formatLastChanceHeadline(t: TFunction, rows: TrendRow[]): string {
-  const lastPositiveRow = rows.findLast((row) => getPrimaryProbability(row) > 0);
-  if (lastPositiveRow === undefined) return t('trend.noChance');
-  return t('trend.lastChance', { discardCount: lastPositiveRow.discardCount });
-}
 
 export const TrendScreen = observer(function TrendScreen() {
   const { t } = useTranslation();
-  const { calculator, results, settings } = useStores();
-  if (results.hasConflict) return <Redirect href="/" />;
+  const { calculator, results } = useStores();
+  if (!calculator.hasTrend) return <Redirect href="/" />;
 
-  const { mode, requiredTileCount } = calculator.fields;
-  const rows = results.trendRows;
-  const threshold = mode === 'tenpai' ? settings.values.foldThreshold : null;
-  const highlightedRow = threshold === null ? undefined : findFirstRowBelow(rows, threshold);
-  const headline =
-    threshold === null ? formatLastChanceHeadline(t, rows) : formatThresholdHeadline(t, rows, threshold);
-  const zeroReason = findZeroReason(calculator.inputs);
-
+  const { modelInputs, trend } = results;
   return (
     <Screen>
       <StackHeader title={t('trend.title')} />
       <ScreenScrollView>
-        <Column gap={4} style={styles.summary}>
-          <Text accessibilityRole="header" size="headline" weight="bold">
-            {headline}
-          </Text>
-          <Text size="label" color="textMuted">
-            {t(`trend.assumptions.${mode}`, { tileCount: calculator.tileCount })}
-          </Text>
-          <PushLimitSentence />
-        </Column>
-        {zeroReason !== null && <Notice tone="warning" message={t(`hints.${zeroReason}`)} />}
-        {rows.length > 1 && (
-          <TrendChart
-            title={t(`result.titles.${mode}`, { required: requiredTileCount })}
-            rows={rows}
-            highlightedRow={highlightedRow}
-            threshold={threshold}
-          />
+        {modelInputs && trend ? (
+          <TrendContent inputs={modelInputs} trend={trend} />
+        ) : (
+          <Notice message={t('result.pending')} />
         )}
-        <TrendTable
-          mode={mode}
-          primaryLabel={t(`result.shortTitles.${mode}`, { required: requiredTileCount })}
-          rows={rows}
-          highlightedRow={highlightedRow}
-        />
       </ScreenScrollView>
     </Screen>
   );
 });
 
-const PushLimitSentence = observer(function PushLimitSentence() {
+const TrendContent = observer(function TrendContent({
+  inputs,
+  trend,
+}: {
+  inputs: ModelInputs;
+  trend: TrendAdvice;
+}) {
   const { t } = useTranslation();
-  const { calculator, results } = useStores();
-  const { pushLimit, pushFold } = results;
-  if (pushLimit === null || pushFold === null) return null;
+  const { calculator, settings } = useStores();
+  const { mode, tileCount, requiredTileCount } = inputs;
+  const { rows } = trend;
+  const isBeyondIishanten = calculator.resultKind === 'shanten';
+  const threshold = mode === 'tenpai' ? settings.values.foldThreshold : null;
+  const markedRow = threshold === null ? undefined : findFirstRowBelow(rows, threshold);
+  const rateLabel = isBeyondIishanten
+    ? t('trend.advanceChance')
+    : t(`result.shortTitles.${mode}`, { required: requiredTileCount });
+  const zeroReason = findZeroReason(inputs);
 
-  const sentence =
-    pushLimit.kind === 'through'
-      ? t('trend.pushLimits.through', { discardCount: pushLimit.discardCount })
-      : t(`trend.pushLimits.${pushLimit.kind}`);
   return (
-    <Column accessible gap={0} style={styles.pushLimit}>
-      <Text size="label" weight="bold" color="primary">
-        {sentence}
+    <>
+      <TrendSummary trend={trend} rateLabel={rateLabel} threshold={threshold} />
+      {zeroReason !== null && <Notice tone="warning" message={t(`hints.${zeroReason}`)} />}
+      {rows.length > 1 && (
+        <TrendChart rows={rows} rateLabel={rateLabel} markedRow={markedRow} threshold={threshold} />
+      )}
+      <Text size="caption" color="textMuted" style={styles.assumption}>
+        {t(`trend.assumptions.${isBeyondIishanten ? 'iishanten' : mode}`, { tileCount })}
       </Text>
-      <Text size="caption" color="textMuted">
-        {formatPushInputs(t, calculator.fields.pushFoldInputs, pushFold)}
-      </Text>
-    </Column>
+      <TrendTable rows={rows} rateLabel={rateLabel} markedRow={markedRow} />
+    </>
   );
 });
 
-const styles = StyleSheet.create({
-  summary: { paddingHorizontal: 2, paddingBottom: 4 },
-  pushLimit: { marginTop: 4 },
-});
+const styles = StyleSheet.create({ assumption: { paddingHorizontal: 2 } });

@@ -1,10 +1,10 @@
+import type { TFunction } from 'i18next';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { zip } from 'remeda';
 
+import { joinFacts } from '@/components/plans/format-plan';
+import type { AdvisedTrendRow } from '@/domain/advice/counts/advise-trend';
 import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
-import type { TrendRow } from '@/domain/odds/calculate-trend';
-import type { Mode } from '@/domain/situation/manual-counts';
 import { formatPercent } from '@/i18n/format';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
@@ -13,53 +13,41 @@ import { Row } from '@/ui/layout/stack';
 import { TableScrollView } from '@/ui/layout/table-scroll-view';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
-type TrendTableProps = {
-  mode: Mode;
-  primaryLabel: string;
-  rows: TrendRow[];
-  highlightedRow: TrendRow | undefined;
-};
+/** The inner width of the card in a window 320 points wide. */
+const MIN_TABLE_WIDTH = 290;
 
-/** Every later column is a rate. */
-const COUNT_COLUMN_STYLES = ['discardCell', 'drawCell'] as const;
+type RateCell = { label: string; probability: number };
 
-/** The cells after the discard count. */
-function formatCells(row: TrendRow): string[] {
-  const partialRates = row.mode === 'tenpai' ? [row.tsumoProbability, row.ronProbability] : [];
-  return [String(row.drawCount), ...[...partialRates, getPrimaryProbability(row)].map(formatPercent)];
+/** The specification's rates of `row`, followed by its win rate if it has one. */
+function listRateCells(t: TFunction, row: AdvisedTrendRow, rateLabel: string): RateCell[] {
+  const cells = [{ label: rateLabel, probability: getPrimaryProbability(row) }];
+  if (row.mode === 'tenpai') {
+    cells.unshift(
+      { label: t('result.tsumo'), probability: row.tsumoProbability },
+      { label: t('result.ron'), probability: row.ronProbability },
+    );
+  }
+  if (row.winProbability !== null)
+    cells.push({ label: t('result.winRate'), probability: row.winProbability });
+  return cells;
 }
 
-export function TrendTable({ mode, primaryLabel, rows, highlightedRow }: TrendTableProps) {
+type TrendTableProps = { rows: AdvisedTrendRow[]; rateLabel: string; markedRow: AdvisedTrendRow | undefined };
+
+export function TrendTable({ rows, rateLabel, markedRow }: TrendTableProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-
-  const partialRateLabels = mode === 'tenpai' ? [t('result.tsumo'), t('result.ron')] : [];
-  const columnLabels = [t('result.drawsLeft'), ...partialRateLabels, primaryLabel];
-
+  const [currentRow] = rows;
   return (
     <Card>
-      <TableScrollView minWidth={290}>
-        <Row aria-hidden gap={0} style={styles.row}>
-          {[t('trend.discards'), ...columnLabels].map((label, index) => (
-            <Text
-              key={label}
-              size="footnote"
-              weight="semibold"
-              color="textMuted"
-              align={index === 0 ? 'left' : 'right'}
-              style={styles[COUNT_COLUMN_STYLES[index] ?? 'rateCell']}
-            >
-              {label}
-            </Text>
-          ))}
-        </Row>
-        {rows.map((row, index) => (
-          <TableRow
+      <TableScrollView minWidth={MIN_TABLE_WIDTH}>
+        {currentRow && <HeaderRow rateCells={listRateCells(t, currentRow, rateLabel)} />}
+        {rows.map((row) => (
+          <BodyRow
             key={row.discardCount}
             row={row}
-            columnLabels={columnLabels}
-            isCurrent={index === 0}
-            isHighlighted={row === highlightedRow}
+            rateCells={listRateCells(t, row, rateLabel)}
+            isCurrent={row === currentRow}
+            isMarked={row === markedRow}
           />
         ))}
       </TableScrollView>
@@ -67,46 +55,71 @@ export function TrendTable({ mode, primaryLabel, rows, highlightedRow }: TrendTa
   );
 }
 
-type TableRowProps = { row: TrendRow; columnLabels: string[]; isCurrent: boolean; isHighlighted: boolean };
-
-function TableRow({ row, columnLabels, isCurrent, isHighlighted }: TableRowProps) {
+function HeaderRow({ rateCells }: { rateCells: RateCell[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const cells = zip(columnLabels, formatCells(row));
-  const color = isHighlighted ? 'danger' : 'text';
-  const spokenParts = [
+  const textProps = { size: 'footnote', weight: 'semibold', color: 'textMuted' } as const;
+  return (
+    <Row aria-hidden testID="trend-table-header" gap={0} style={styles.row}>
+      <Text {...textProps} style={styles.discardCell}>
+        {t('trend.discards')}
+      </Text>
+      {/* The text has its own line break, because CJK text would wrap inside a word. */}
+      <Text {...textProps} align="right" style={styles.drawCell}>
+        {t('trend.drawsLeft')}
+      </Text>
+      {rateCells.map(({ label }) => (
+        <Text key={label} {...textProps} align="right" style={styles.rateCell}>
+          {label}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+type BodyRowProps = { row: AdvisedTrendRow; rateCells: RateCell[]; isCurrent: boolean; isMarked: boolean };
+
+function BodyRow({ row, rateCells, isCurrent, isMarked }: BodyRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const textProps = { size: 'label', color: isMarked ? 'warning' : 'text' } as const;
+  const labelParts = [
     t('counts.discards', { count: row.discardCount }),
-    ...cells.map(([label, value]) => `${label} ${value}`),
-    ...(isHighlighted ? [t('trend.firstBelow')] : []),
+    `${t('result.drawsLeft')} ${row.drawCount}`,
+    ...rateCells.map(({ label, probability }) => `${label} ${formatPercent(probability)}`),
+    isMarked && t('trend.firstBelow'),
   ];
 
   return (
     <Row
       accessible
-      accessibilityLabel={spokenParts.join(', ')}
+      accessibilityLabel={joinFacts(labelParts, ', ')}
       gap={0}
-      style={[styles.row, styles.bodyRow, isHighlighted && styles.highlighted]}
+      style={[styles.row, styles.bodyRow, isMarked && styles.marked]}
     >
       <Row gap={4} style={styles.discardCell}>
-        <Text weight="bold" color={color}>
+        <Text {...textProps} weight="bold">
           {row.discardCount}
         </Text>
-        {isHighlighted && <Icon icon={Flag} size={15} color="danger" />}
-        {isCurrent && !isHighlighted && (
-          <Text size="caption" color="textMuted">
+        {isMarked && <Icon icon={Flag} size={14} color="warning" />}
+        {isCurrent && !isMarked && (
+          <Text size="footnote" color="textMuted">
             {t('trend.now')}
           </Text>
         )}
       </Row>
-      {cells.map(([label, value], index) => (
+      <Text {...textProps} align="right" style={styles.drawCell}>
+        {row.drawCount}
+      </Text>
+      {rateCells.map(({ label, probability }, index) => (
         <Text
           key={label}
-          weight={index === cells.length - 1 ? 'bold' : 'medium'}
-          color={color}
+          {...textProps}
+          weight={index === rateCells.length - 1 ? 'bold' : 'medium'}
           align="right"
-          style={index === 0 ? styles.drawCell : styles.rateCell}
+          style={styles.rateCell}
         >
-          {value}
+          {formatPercent(probability)}
         </Text>
       ))}
     </Row>
@@ -114,11 +127,11 @@ function TableRow({ row, columnLabels, isCurrent, isHighlighted }: TableRowProps
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { minHeight: 42, paddingHorizontal: 12 },
+  row: { minHeight: 40, paddingHorizontal: '3%' },
   bodyRow: { borderTopWidth: 1, borderColor: colors.border },
-  highlighted: { backgroundColor: colors.dangerContainer },
-  discardCell: { flex: 1.1 },
-  drawCell: { flex: 1 },
-  // Fits `100.0%` at the table's minimum width.
-  rateCell: { width: '22%' },
+  marked: { backgroundColor: colors.warningContainer },
+  // The flex values are the widths in points of six columns at `MIN_TABLE_WIDTH`.
+  discardCell: { flex: 47 },
+  drawCell: { flex: 34 },
+  rateCell: { flex: 48 },
 }));

@@ -10,26 +10,16 @@ import {
   selectLabelIndexes,
   X_LABEL_WIDTH,
 } from './chart-layout';
+import { type ChartLine, getLineStyle } from './chart-line';
 import { Text } from '../content/text';
 import { type ColorName, TEXT_SIZES } from '../theme/theme';
 import { createStylesHook, useColors } from '../theme/themed-styles';
 
-export type ChartLine = {
-  /** One value from 0 to 100 for each label. */
-  percents: readonly number[];
-  color: ColorName;
-  /** Draws the line dashed and without points. */
-  isReference?: boolean;
-  /** Points that are drawn large in the danger color. */
-  markedIndexes?: readonly number[];
-};
-
 /** Later `lines` are drawn over earlier ones. */
-type ChartData = { labels: readonly string[]; lines: readonly ChartLine[] };
+type ChartData = { labels: readonly string[]; lines: readonly ChartLine[]; markColor?: ColorName };
 
 const Y_LABEL_WIDTH = 34;
 const LABEL_HEIGHT = TEXT_SIZES.footnote.lineHeight;
-const POINT_RADIUS = 3.5;
 const MARKED_POINT_RADIUS = 6;
 
 /** Percentages over at least one label. Screen readers get `summary` instead of the drawing. */
@@ -50,27 +40,26 @@ export function LineChart({ summary, ...chartData }: ChartData & { summary: stri
 }
 
 /** The library clips points on its own x axis, so it draws only the lines, over axes that are inset. */
-function Plot({ labels, lines, plotWidth }: ChartData & { plotWidth: number }) {
+function Plot({ labels, lines, markColor = 'danger', plotWidth }: ChartData & { plotWidth: number }) {
   const styles = useStyles();
   const colors = useColors();
   const { tickPercents, getHeight } = createPercentScale(lines.flatMap((line) => line.percents));
   const pointSpacing = calculatePointSpacing(plotWidth, labels.length);
   const markedIndexes = lines.flatMap((line) => line.markedIndexes ?? []);
 
-  const dataSet = lines.map((line) => ({
-    color: colors[line.color],
-    thickness: line.isReference ? 1.5 : 2.5,
-    strokeDashArray: line.isReference ? [4, 4] : undefined,
-    hideDataPoints: line.isReference,
-    data: line.percents.map((percent, index) => {
+  const dataSet = lines.map((line) => {
+    const { thickness, pointRadius, dashPattern } = getLineStyle(line);
+    const data = line.percents.map((percent, index) => {
       const isMarked = line.markedIndexes?.includes(index);
       return {
         value: getHeight(percent),
-        dataPointColor: colors[isMarked ? 'danger' : line.color],
-        dataPointRadius: isMarked ? MARKED_POINT_RADIUS : POINT_RADIUS,
+        hideDataPoint: !isMarked && pointRadius === 0,
+        dataPointColor: colors[isMarked ? markColor : line.color],
+        dataPointRadius: isMarked ? MARKED_POINT_RADIUS : pointRadius,
       };
-    }),
-  }));
+    });
+    return { data, color: colors[line.color], thickness, strokeDashArray: dashPattern };
+  });
 
   return (
     <View aria-hidden style={styles.chart}>
@@ -85,7 +74,7 @@ function Plot({ labels, lines, plotWidth }: ChartData & { plotWidth: number }) {
       ))}
       {selectLabelIndexes({ pointCount: labels.length, pointSpacing, markedIndexes }).map((index) => (
         <View key={index} style={[styles.xLabel, { left: index * pointSpacing }]}>
-          <AxisLabel text={labels[index]} isMarked={markedIndexes.includes(index)} />
+          <AxisLabel text={labels[index]} markColor={markedIndexes.includes(index) ? markColor : undefined} />
         </View>
       ))}
       <View style={styles.lines}>
@@ -109,13 +98,13 @@ function Plot({ labels, lines, plotWidth }: ChartData & { plotWidth: number }) {
 }
 
 /** Has a fixed size; a table or list beside the chart shows the values at the user's text size. */
-function AxisLabel({ text, isMarked }: { text: string | undefined; isMarked?: boolean }) {
+function AxisLabel({ text, markColor }: { text: string | undefined; markColor?: ColorName }) {
   return (
     <Text
       allowFontScaling={false}
       size="footnote"
-      weight={isMarked ? 'bold' : 'medium'}
-      color={isMarked ? 'danger' : 'textMuted'}
+      weight={markColor ? 'bold' : 'medium'}
+      color={markColor ?? 'textMuted'}
     >
       {text}
     </Text>
