@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createCall, createInputs } from '@test/support/create-inputs';
+import { createSituation } from '@test/support/create-situation';
 import {
   emitLayoutEvents,
   finishAnimations,
@@ -11,7 +11,7 @@ import {
   typeText,
 } from '@test/support/gestures';
 import { createHand } from '@test/support/hand-notation';
-import { renderApp, renderWithInputs, restartApp } from '@test/support/render-app';
+import { renderApp, renderWithSituation, restartApp } from '@test/support/render-app';
 import { createSituationRecord } from '@test/support/stored-records';
 
 /** Resets before the restart, so that the stored draft cannot supply the inputs. */
@@ -29,28 +29,29 @@ async function saveRestartAndReopen(storage) {
 
 describe('acceptance checks of saved situations', () => {
   it('10: restores every input after saving and restarting', async () => {
-    const inputs = createInputs({
-      mode: 'iishanten',
+    const situation = createSituation({
       seat: 'south',
       discardCount: 7,
-      winningTileCount: 5,
-      acceptanceTileCount: 12,
-      finalWaitTileCount: 7,
-      targetTileCount: 3,
-      requiredTileCount: 2,
       unseenOverride: 90,
-      isTsumoOnly: true,
-      calls: [createCall('ownKan')],
-      opponents: ['riichi', 'folded', 'suspected'],
-      pushFoldInputs: { handStatus: 'open', han: 5, fu: 40, discardClass: 'suji28' },
+      calls: [{ id: 'call-1', kind: 'ownKan', createdAt: '2027-01-08T12:00:00.000Z', discardCount: 7 }],
+      counts: {
+        mode: 'iishanten',
+        winningTileCount: 5,
+        acceptanceTileCount: 12,
+        finalWaitTileCount: 7,
+        targetTileCount: 3,
+        requiredTileCount: 2,
+      },
+      assumptions: { isOpen: true, han: 5, fu: 40, isFuriten: true, discardClass: 'suji28' },
+      opponents: { left: { state: 'riichi' }, across: { state: 'folded' }, right: { state: 'suspected' } },
       hand: createHand('23478m4067p3455s1z'),
     });
-    const { storage } = await renderWithInputs(inputs);
+    const { storage } = await renderWithSituation(situation);
 
     const { stores } = await saveRestartAndReopen(storage);
 
     expect(getStepperValue('Acceptance tiles')).toBe(12);
-    expect(stores.calculator.inputs).toEqual(inputs);
+    expect(stores.draft.situation).toEqual(situation);
   });
 
   it('11: shows the empty state after swiping and confirming a deletion', async () => {

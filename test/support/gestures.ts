@@ -86,7 +86,7 @@ export async function performAccessibilityAction(element, actionName) {
   await finishAnimations();
 }
 
-export async function swipeRowLeft(situationId) {
+export async function swipeRowLeft(situationId, { isCancelled = false } = {}) {
   await emitLayoutEvents();
   const [detector] = screen
     .getByTestId(`saved-row-${situationId}`)
@@ -99,16 +99,12 @@ export async function swipeRowLeft(situationId) {
     .mockReturnValueOnce(null)
     .mockReturnValueOnce({ x: 0, y: 0, width: 0, height: 0, pageX: 310, pageY: 0 });
 
-  const states = [State.UNDETERMINED, State.BEGAN, State.ACTIVE, State.END];
-  for (let index = 1; index < states.length; index += 1) {
-    await act(() => {
-      detector.props.onGestureHandlerStateChange({
-        handlerTag,
-        oldState: states[index - 1],
-        state: states[index],
-        handlerData: { translationX: -200, velocityX: 0 },
-      });
-    });
-  }
+  const event = { handlerTag, handlerData: { translationX: -200, velocityX: 0 } };
+  const changeState = (oldState, state) =>
+    act(() => detector.props.onGestureHandlerStateChange({ ...event, oldState, state }));
+  await changeState(State.UNDETERMINED, State.BEGAN);
+  await changeState(State.BEGAN, State.ACTIVE);
+  await act(() => detector.props.onGestureHandlerEvent({ ...event, state: State.ACTIVE }));
+  await changeState(State.ACTIVE, isCancelled ? State.CANCELLED : State.END);
   await advanceTime(2000);
 }

@@ -1,5 +1,10 @@
+import { isDeepEqual } from 'remeda';
+
+import { getHandPhase } from './hand-phase';
+import { DEFAULT_MANUAL_COUNTS } from './manual-counts';
 import type { Situation } from './situation';
 import { exceedsLength } from '../text-length';
+import { countHandTiles } from '../tiles/hand';
 
 export const MAX_SITUATION_COUNT = 2000;
 
@@ -29,4 +34,11 @@ export function findNameError(name: string): 'empty' | 'tooLong' | null {
 
 export function findNoteError(note: string): 'tooLong' | null {
   return exceedsLength(note, MAX_NOTE_LENGTH) ? 'tooLong' : null;
+}
+
+/** Whether tiles rather than counts describe `situation`: a linked hand, or an incomplete one with default counts. */
+export function isHandSituation(situation: Situation): boolean {
+  const { source, hand, counts } = situation;
+  const isHandStarted = countHandTiles(hand) > 0 && getHandPhase(situation) === 'incomplete';
+  return source === 'hand' || (isHandStarted && isDeepEqual(counts, DEFAULT_MANUAL_COUNTS));
 }

@@ -4,26 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { useStores } from '@/stores/stores-context';
 
-import { InputsPreview } from './inputs-preview';
 import { SituationForm } from './situation-form';
+import { SituationPreview } from './situation-preview';
 
 export const EditScreen = observer(function EditScreen() {
   const { t } = useTranslation();
   const { savedSituations } = useStores();
   const { id } = useLocalSearchParams<{ id: string }>();
-  if (!savedSituations.isLoaded) return null;
+  if (savedSituations.status === 'pending') return null;
 
-  const situation = savedSituations.findSituation(id);
-  if (situation === undefined) return <Redirect href="/saved" />;
+  const savedSituation = savedSituations.findSituation(id);
+  if (savedSituation === undefined) return <Redirect href="/saved" />;
   return (
     <SituationForm
       title={t('saved.edit')}
-      initialText={situation}
+      initialText={savedSituation}
       actions={[
-        { label: t('common.save'), submit: (text) => savedSituations.updateSituation(situation, text) },
+        { label: t('common.save'), submit: (text) => savedSituations.updateText(savedSituation, text) },
       ]}
     >
-      <InputsPreview inputs={situation.inputs} />
+      <SituationPreview
+        situation={savedSituation.situation}
+        turnCount={savedSituation.history?.turnCount ?? 0}
+      />
     </SituationForm>
   );
 });

@@ -2,45 +2,50 @@ import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { observer } from 'mobx-react-lite';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { SavedSituation } from '@/domain/situation/saved-situation';
+import { isHandSituation, type SavedSituation } from '@/domain/situation/saved-situation';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Pressable } from '@/ui/controls/pressable';
-import { Card } from '@/ui/layout/card';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { ConfirmationSheet } from '@/ui/sheet/confirmation-sheet';
 import { Sheet } from '@/ui/sheet/sheet';
 import { SheetButton } from '@/ui/sheet/sheet-button';
 import { GAP, RADII } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
-import { SituationSummary, useSituationSummary } from './situation-summary';
+import { SavedRowContent } from './saved-row-content';
 
-export const SavedRow = observer(function SavedRow({ situation }: { situation: SavedSituation }) {
+/** At 100% text size, including the gap to the card. */
+const DELETE_ACTION_WIDTH = 88;
+
+export const SavedRow = memo(function SavedRow({ savedSituation }: { savedSituation: SavedSituation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { calculator, savedSituations, settings } = useStores();
-  const summary = useSituationSummary(situation, settings.values.coefficients);
+  const { textScale } = useWindowLayout();
+  const { draft, savedSituations } = useStores();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  // A cancelled drag emits no closing event, so `wasDragged` only mounts the action and never blocks a press.
+  const [wasDragged, setWasDragged] = useState(false);
+  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
   const [openSheet, setOpenSheet] = useState<'menu' | 'deleteConfirmation' | null>(null);
+  const { id, name, note, situation } = savedSituation;
 
-  function loadSituation() {
-    // The touch that swipes the row, or closes it, can also end as a press.
-    if (isSwiped) return;
-    calculator.loadSituation(situation);
-    router.navigate('/');
+  function openSituation() {
+    // The tap that closes an open row can also end as a press.
+    if (isSwipedOpen) return;
+    draft.loadSavedSituation(savedSituation, savedSituations.readPlayedTurns(savedSituation));
+    router.navigate(isHandSituation(situation) ? '/hand' : '/');
   }
 
   function editSituation() {
-    router.navigate({ pathname: '/edit/[id]', params: { id: situation.id } });
+    router.navigate({ pathname: '/edit/[id]', params: { id } });
   }
 
   function requestDeletion() {
@@ -49,59 +54,53 @@ export const SavedRow = observer(function SavedRow({ situation }: { situation: S
   }
 
   return (
-    <View testID={`saved-row-${situation.id}`}>
+    <View testID={`saved-row-${id}`}>
       <ReanimatedSwipeable
         ref={swipeableRef}
         overshootRight={false}
         containerStyle={styles.swipeable}
-        renderRightActions={() => <DeleteAction isRevealed={isSwiped} onPress={requestDeletion} />}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-        onSwipeableWillOpen={() => setIsSwiped(true)}
-        onSwipeableClose={() => setIsSwiped(false)}
-      >
-        <Card>
-          <Pressable
-            accessibilityLabel={summary.spokenLabel}
-            accessibilityHint={t('saved.rowHint')}
-            accessibilityActions={[
-              { name: 'edit', label: t('saved.edit') },
-              { name: 'delete', label: t('common.delete') },
-            ]}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-              if (actionName === 'edit') editSituation();
-              if (actionName === 'delete') requestDeletion();
-            }}
-            onPress={loadSituation}
-          >
-            <SituationSummary situation={situation} summary={summary} />
-          </Pressable>
-          <View style={styles.menuButton}>
-            <IconButton
-              icon={EllipsisVertical}
-              label={`${t('saved.menu')}: ${situation.name}`}
-              color="textMuted"
-              onPress={() => setOpenSheet('menu')}
-            />
+        childrenContainerStyle={styles.foreground}
+        renderRightActions={() => (
+          <View aria-hidden={!isSwipedOpen} style={{ width: DELETE_ACTION_WIDTH * textScale }}>
+            {(wasDragged || isSwipedOpen) && <DeleteAction onPress={requestDeletion} />}
           </View>
-        </Card>
+        )}
+        onSwipeableOpenStartDrag={() => setWasDragged(true)}
+        onSwipeableWillOpen={() => setIsSwipedOpen(true)}
+        onSwipeableClose={() => setIsSwipedOpen(false)}
+      >
+        <SavedRowContent
+          savedSituation={savedSituation}
+          onOpen={openSituation}
+          onEdit={editSituation}
+          onDelete={requestDeletion}
+        />
+        <View style={styles.menuButton}>
+          <IconButton
+            icon={EllipsisVertical}
+            label={`${t('saved.menu')}: ${name}`}
+            color="textMuted"
+            onPress={() => setOpenSheet('menu')}
+          />
+        </View>
       </ReanimatedSwipeable>
       {openSheet === 'menu' && (
-        <Sheet title={situation.name} closeAction="cancel" onDismiss={() => setOpenSheet(null)}>
-          {situation.note !== '' && (
-            <Text color="textMuted" style={styles.note}>
-              {situation.note}
-            </Text>
-          )}
+        <Sheet title={name} closeAction="cancel" onDismiss={() => setOpenSheet(null)}>
           <SheetButton label={t('saved.edit')} icon={Pencil} tone="secondary" onPress={editSituation} />
           <SheetButton label={t('common.delete')} icon={Trash2} tone="danger" onPress={requestDeletion} />
+          {note.trim() !== '' && (
+            <Text color="textMuted" style={styles.note}>
+              {note}
+            </Text>
+          )}
         </Sheet>
       )}
       {openSheet === 'deleteConfirmation' && (
         <ConfirmationSheet
           title={t('saved.deleteTitle')}
-          message={`${situation.name}\n${t('saved.deleteMessage')}`}
+          message={`${name}\n${t('saved.deleteMessage')}`}
           confirmLabel={t('common.delete')}
-          onConfirm={() => savedSituations.deleteSituation(situation.id)}
+          onConfirm={() => savedSituations.deleteSituation(savedSituation)}
           onDismiss={() => setOpenSheet(null)}
         />
       )}
@@ -109,33 +108,31 @@ export const SavedRow = observer(function SavedRow({ situation }: { situation: S
   );
 });
 
-function DeleteAction({ isRevealed, onPress }: { isRevealed: boolean; onPress: () => void }) {
+function DeleteAction({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View aria-hidden={!isRevealed}>
-      <Pressable accessibilityLabel={t('common.delete')} style={styles.deleteAction} onPress={onPress}>
-        <Icon icon={Trash2} color="onDanger" />
-        <Text size="caption" weight="bold" color="onDanger">
-          {t('common.delete')}
-        </Text>
-      </Pressable>
-    </View>
+    <Pressable accessibilityLabel={t('common.delete')} style={styles.deleteAction} onPress={onPress}>
+      <Icon icon={Trash2} color="onDanger" />
+      <Text size="caption" weight="bold" color="onDanger">
+        {t('common.delete')}
+      </Text>
+    </Pressable>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   swipeable: { overflow: 'visible' },
-  menuButton: { position: 'absolute', top: 12, right: 0 },
-  note: { marginBottom: GAP, paddingHorizontal: 2 },
+  // A pressed card is translucent, and would otherwise show the action behind it.
+  foreground: { borderRadius: RADII.card, backgroundColor: colors.background },
+  menuButton: { position: 'absolute', top: GAP, right: 0 },
+  note: { marginVertical: GAP, paddingHorizontal: 2 },
   deleteAction: {
     flex: 1,
-    minWidth: 80,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     marginLeft: GAP,
-    paddingHorizontal: GAP,
     borderRadius: RADII.card,
     backgroundColor: colors.danger,
   },

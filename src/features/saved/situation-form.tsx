@@ -77,8 +77,8 @@ export function SituationForm({ title, initialText, actions, children }: Situati
             accessibilityLabel={t('saveForm.name')}
             defaultValue={initialText.name}
             hasError={shownNameError !== null}
+            clearButtonMode="while-editing"
             returnKeyType="done"
-            selectTextOnFocus
             onChangeText={setName}
           />
         </Field>
@@ -110,7 +110,7 @@ function Field({ label, text, maxLength, error, children }: FieldProps) {
   const { t } = useTranslation();
   return (
     <Column gap={6} style={styles.field}>
-      <Row isSpread style={styles.fieldHeader}>
+      <Row justify="space-between" style={styles.fieldHeader}>
         <Text size="label" weight="bold">
           {label}
         </Text>
