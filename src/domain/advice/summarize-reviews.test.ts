@@ -6,7 +6,7 @@ const REVIEWS = [
   { isBest: true, lostPoints: 80 },
   { isBest: false, lostPoints: 350 },
   { isBest: true, lostPoints: 0 },
-];
+].map((review) => ({ ...review, bestPlan: { placement: null } }));
 
 describe('summarizeReviews', () => {
   it('counts an equally good discard among the best', () => {

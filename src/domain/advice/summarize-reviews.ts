@@ -8,6 +8,8 @@ export type ReviewSummary = {
   bestCount: number;
   /** The sum over the discards that were not among the best. */
   lostPoints: number;
+  /** Every turn was ranked in rank points, so `lostPoints` is 1,000 times their sum. */
+  hasScores: boolean;
 };
 
 /** A player who is already in riichi has no choice of discard. */
@@ -15,11 +17,12 @@ export function isDecision({ situation }: PlayedTurn): boolean {
   return situation.riichi === null;
 }
 
-export function summarizeReviews(reviews: Pick<TurnReview, 'isBest' | 'lostPoints'>[]): ReviewSummary {
+export function summarizeReviews(reviews: TurnReview[]): ReviewSummary {
   const mistakes = reviews.filter(({ isBest }) => !isBest);
   return {
     decisionCount: reviews.length,
     bestCount: reviews.length - mistakes.length,
     lostPoints: sumBy(mistakes, ({ lostPoints }) => lostPoints),
+    hasScores: reviews.every(({ bestPlan }) => bestPlan.placement !== null),
   };
 }
