@@ -3,7 +3,8 @@ import { capitalize, partition, sumBy } from 'remeda';
 
 import type { DangerReason } from '@/domain/danger/danger-reason';
 import type { HandScore, Payment } from '@/domain/scoring/hand-score';
-import { YAKUMAN_HAN } from '@/domain/scoring/yaku/yaku-definition';
+import { MANGAN_HAN } from '@/domain/scoring/payments';
+import { YAKUMAN_HAN } from '@/domain/scoring/yaku/yaku-han';
 import type { YakuId } from '@/domain/scoring/yaku-ids';
 import { formatInteger } from '@/i18n/format';
 
@@ -27,7 +28,7 @@ export function formatYakuList(t: TFunction, score: HandScore): string {
 
 /** `3 han 40 fu`. From 5 han on, fu do not affect the score and are left out. */
 export function formatHanAndFu(t: TFunction, { han, fu }: HandScore): string {
-  return han >= 5 ? t('scoring.han', { han }) : t('scoring.hanAndFu', { han, fu });
+  return han >= MANGAN_HAN ? t('scoring.han', { han }) : t('scoring.hanAndFu', { han, fu });
 }
 
 /** `Mangan` to `2× yakuman`; `null` below mangan. */

@@ -1,97 +1,104 @@
-import { getRank, isHonor, isSimple } from './tile-classes';
+import { getSingletonSet, type KindSet } from './kind-set';
+import { addSequences, addTriplet, createSets, type Sets } from './sets';
+import { isHonor, isSimple, startsSequence } from './tile-classes';
 
-/** One way to split the concealed tiles of a complete hand. A set is named by its lowest `tileIndex`. */
+/** One way to split the concealed tiles of a complete hand. Only the regular form has sets. */
 export type Arrangement = {
   form: 'regular' | 'sevenPairs' | 'thirteenOrphans';
-  /** `null` unless the form is regular. */
-  pairIndex: number | null;
-  sequences: number[];
-  triplets: number[];
+  suitPairs: KindSet;
+  honorPairs: KindSet;
+  sets: Sets;
+};
+
+/** The concealed tiles of a 14-tile hand. */
+type ConcealedTiles = {
+  counts: readonly number[];
+  /** The kinds present, in ascending order. */
+  kinds: number[];
+  /** The kinds with at least two copies. */
+  pairedKinds: number[];
+  /** The sum of every tile's `tileIndex`. */
+  indexSum: number;
 };
 
 const SEVEN_PAIRS_KIND_COUNT = 7;
 const THIRTEEN_ORPHANS_KIND_COUNT = 13;
-const MAX_SEQUENCE_START_RANK = 7;
 
-/** Every split of `counts` into sets and one pair. `kinds` lists the kinds present, in ascending order. */
-function listRegularArrangements(counts: readonly number[], kinds: readonly number[]): Arrangement[] {
+/**
+ * Splits the tiles other than the pair at `pairIndex`, or returns `null` if they form no sets. From the lowest
+ * kind up, copies first continue unfinished sequences. Three of the rest form a triplet, except at
+ * `sequencesOnlyIndex`, and the others start sequences.
+ */
+function splitIntoSets(
+  { counts, kinds }: ConcealedTiles,
+  pairIndex: number,
+  sequencesOnlyIndex?: number,
+): Sets | null {
+  const sets = createSets();
+  let lackingOneCount = 0;
+  let lackingTwoCount = 0;
+
+  for (let index = 0; index < kinds.length; index += 1) {
+    const kind = kinds[index] ?? 0;
+    let freeCount = (counts[kind] ?? 0) - lackingOneCount - lackingTwoCount - (kind === pairIndex ? 2 : 0);
+    lackingOneCount = lackingTwoCount;
+    lackingTwoCount = 0;
+    if (freeCount === 0) continue;
+    if (freeCount < 0) return null;
+
+    if (freeCount >= 3 && kind !== sequencesOnlyIndex) {
+      addTriplet(sets, kind, 'concealedTriplet');
+      freeCount -= 3;
+    }
+    if (freeCount > 0) {
+      if (kinds[index + 2] !== kind + 2 || !startsSequence(kind)) return null;
+      addSequences(sets, kind, freeCount);
+      lackingTwoCount = freeCount;
+    }
+  }
+  return sets;
+}
+
+function createRegularArrangement(pairIndex: number, sets: Sets): Arrangement {
+  const pair = getSingletonSet(pairIndex);
+  return isHonor(pairIndex)
+    ? { form: 'regular', suitPairs: 0, honorPairs: pair, sets }
+    : { form: 'regular', suitPairs: pair, honorPairs: 0, sets };
+}
+
+function createIrregularArrangement(form: Arrangement['form'], pairedKinds: number[]): Arrangement {
+  const arrangement = { form, suitPairs: 0, honorPairs: 0, sets: createSets() };
+  for (const kind of pairedKinds)
+    arrangement[isHonor(kind) ? 'honorPairs' : 'suitPairs'] |= getSingletonSet(kind);
+  return arrangement;
+}
+
+/** Every arrangement of `tiles`; none if the hand is not complete. */
+export function listArrangements(tiles: ConcealedTiles): Arrangement[] {
+  const { kinds, pairedKinds, indexSum } = tiles;
   const arrangements: Arrangement[] = [];
-  const remainingCounts = counts.slice();
-  const sequences: number[] = [];
-  const triplets: number[] = [];
 
-  function addCopies(tileIndex: number, copyCount: number): void {
-    remainingCounts[tileIndex] = (remainingCounts[tileIndex] ?? 0) + copyCount;
+  pairedKinds.forEach((pairIndex) => {
+    // The indexes of any set sum to a multiple of 3, which rules out most pairs.
+    const sets = (indexSum - 2 * pairIndex) % 3 === 0 ? splitIntoSets(tiles, pairIndex) : null;
+    if (sets === null) return;
+    arrangements.push(createRegularArrangement(pairIndex, sets));
+    if (sets.tripletCount < 3) return;
+
+    // Three consecutive triplets are also three identical sequences. No other split has the same pair.
+    pairedKinds.forEach((kind, index) => {
+      const sequenceSets =
+        pairedKinds[index + 2] === kind + 2 && kind !== pairIndex
+          ? splitIntoSets(tiles, pairIndex, kind)
+          : null;
+      if (sequenceSets !== null) arrangements.push(createRegularArrangement(pairIndex, sequenceSets));
+    });
+  });
+
+  if (pairedKinds.length === SEVEN_PAIRS_KIND_COUNT)
+    arrangements.push(createIrregularArrangement('sevenPairs', pairedKinds));
+  if (kinds.length === THIRTEEN_ORPHANS_KIND_COUNT && !kinds.some(isSimple)) {
+    arrangements.push(createIrregularArrangement('thirteenOrphans', pairedKinds));
   }
-
-  function addSequences(tileIndex: number, sequenceCount: number): void {
-    for (let offset = 0; offset < 3; offset += 1) addCopies(tileIndex + offset, sequenceCount);
-  }
-
-  function canStartSequence(tileIndex: number): boolean {
-    return (
-      remainingCounts[tileIndex + 1] !== 0 &&
-      remainingCounts[tileIndex + 2] !== 0 &&
-      !isHonor(tileIndex) &&
-      getRank(tileIndex) <= MAX_SEQUENCE_START_RANK
-    );
-  }
-
-  /** The lowest remaining tile must start a triplet, the pair or a sequence. */
-  function splitFrom(kindIndex: number, pairIndex: number | null): void {
-    const tileIndex = kinds[kindIndex];
-    if (tileIndex === undefined) {
-      arrangements.push({
-        form: 'regular',
-        pairIndex,
-        sequences: sequences.slice(),
-        triplets: triplets.slice(),
-      });
-      return;
-    }
-    const count = remainingCounts[tileIndex] ?? 0;
-    if (count === 0) {
-      splitFrom(kindIndex + 1, pairIndex);
-      return;
-    }
-    // A kind's triplet or pair precedes its sequences, so that no arrangement is listed twice.
-    const hasSequence = sequences[sequences.length - 1] === tileIndex;
-    if (count >= 3 && !hasSequence) {
-      triplets.push(tileIndex);
-      addCopies(tileIndex, -3);
-      splitFrom(kindIndex, pairIndex);
-      addCopies(tileIndex, 3);
-      triplets.pop();
-    }
-    if (count >= 2 && !hasSequence && pairIndex === null) {
-      addCopies(tileIndex, -2);
-      splitFrom(kindIndex, tileIndex);
-      addCopies(tileIndex, 2);
-    }
-    if (canStartSequence(tileIndex)) {
-      sequences.push(tileIndex);
-      addSequences(tileIndex, -1);
-      splitFrom(kindIndex, pairIndex);
-      addSequences(tileIndex, 1);
-      sequences.pop();
-    }
-  }
-
-  splitFrom(0, null);
-  return arrangements;
-}
-
-function findIrregularForm(counts: readonly number[], kinds: readonly number[]): Arrangement['form'] | null {
-  if (kinds.length === SEVEN_PAIRS_KIND_COUNT && kinds.every((kind) => counts[kind] === 2))
-    return 'sevenPairs';
-  if (kinds.length === THIRTEEN_ORPHANS_KIND_COUNT && !kinds.some(isSimple)) return 'thirteenOrphans';
-  return null;
-}
-
-/** The arrangements of a 14-tile hand's concealed `counts`; empty if the hand is not complete. */
-export function listArrangements(counts: readonly number[], kinds: readonly number[]): Arrangement[] {
-  const arrangements = listRegularArrangements(counts, kinds);
-  const form = findIrregularForm(counts, kinds);
-  if (form !== null) arrangements.push({ form, pairIndex: null, sequences: [], triplets: [] });
   return arrangements;
 }

@@ -1,55 +1,48 @@
 import { listArrangements, type Arrangement } from './arrangements';
+import { calculateGroupFu } from './fu';
 import type { ScoringContext } from './scoring-context';
-import { describeSets, SET_YAKU } from './yaku/set-yaku';
-import { describeTiles, TILE_YAKU } from './yaku/tile-yaku';
-import { combineYaku, findYaku, type YakuTotal } from './yaku/yaku-definition';
+import { findGroupYaku } from './yaku/group-yaku';
+import type { YakuAccumulator } from './yaku/yaku-han';
 import { MAX_HAND_TILE_COUNT, TILES_PER_SET } from '../tiles/hand';
 
 /** The part of a score that all winning tiles and win types of one 14-tile hand share. */
 export type DecomposedHand = {
   context: ScoringContext;
-  /** Each arrangement with the yaku that it has on any win. Empty if the hand is not complete. */
-  arrangements: { arrangement: Arrangement; yaku: YakuTotal }[];
+  /** Each arrangement with the yaku and fu of its groups. Empty if the hand is not complete. */
+  arrangements: { arrangement: Arrangement; groupYaku: YakuAccumulator; groupFu: number }[];
+  /** In the concealed tiles and the melds, without red fives. */
   doraCount: number;
 };
 
-function listKinds(counts: readonly number[]): number[] {
-  const kinds: number[] = [];
-  for (let tileIndex = 0; tileIndex < counts.length; tileIndex += 1) {
-    if (counts[tileIndex] !== 0) kinds.push(tileIndex);
-  }
-  return kinds;
-}
-
-function addMeldTiles(concealedCounts: readonly number[], { melds }: ScoringContext): number[] {
-  const counts = concealedCounts.slice();
-  for (const { tileIndexes } of melds) {
-    for (const tileIndex of tileIndexes) counts[tileIndex] = (counts[tileIndex] ?? 0) + 1;
-  }
-  return counts;
-}
-
 /** `concealedCounts` is indexed by `tileIndex` and includes the winning tile. The result does not retain it. */
 export function decomposeHand(concealedCounts: readonly number[], context: ScoringContext): DecomposedHand {
-  const concealedKinds = listKinds(concealedCounts);
-  const concealedTileCount = concealedKinds.reduce((total, kind) => total + (concealedCounts[kind] ?? 0), 0);
-  if (concealedTileCount + TILES_PER_SET * context.melds.length !== MAX_HAND_TILE_COUNT) {
-    return { context, arrangements: [], doraCount: 0 };
-  }
+  const { melds, doraIndexes } = context;
+  const kinds: number[] = [];
+  const pairedKinds: number[] = [];
+  let tileCount = TILES_PER_SET * melds.meldCount;
+  let indexSum = 0;
+  concealedCounts.forEach((count, tileIndex) => {
+    if (count === 0) return;
+    kinds.push(tileIndex);
+    if (count > 1) pairedKinds.push(tileIndex);
+    tileCount += count;
+    indexSum += count * tileIndex;
+  });
 
-  const hasMelds = context.melds.length > 0;
-  const counts = hasMelds ? addMeldTiles(concealedCounts, context) : concealedCounts;
-  const kinds = hasMelds ? listKinds(counts) : concealedKinds;
-  const tileYaku = findYaku(TILE_YAKU, describeTiles(counts, kinds), context);
+  const arrangements =
+    tileCount === MAX_HAND_TILE_COUNT
+      ? listArrangements({ counts: concealedCounts, kinds, pairedKinds, indexSum })
+      : [];
   return {
     context,
-    arrangements: listArrangements(concealedCounts, concealedKinds).map((arrangement) => ({
+    arrangements: arrangements.map((arrangement) => ({
       arrangement,
-      yaku: combineYaku(tileYaku, findYaku(SET_YAKU, describeSets(arrangement, context), context)),
+      groupYaku: findGroupYaku(arrangement, concealedCounts, context),
+      groupFu: calculateGroupFu(arrangement, context),
     })),
-    doraCount: kinds.reduce(
-      (total, kind) => total + (counts[kind] ?? 0) * (context.doraCounts[kind] ?? 0),
-      0,
+    doraCount: doraIndexes.reduce(
+      (total, doraIndex) => total + (concealedCounts[doraIndex] ?? 0),
+      melds.doraCount,
     ),
   };
 }

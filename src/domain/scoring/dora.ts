@@ -1,3 +1,5 @@
+import { fromKeys } from 'remeda';
+
 import {
   DRAGON_INDEXES,
   FIRST_HONOR_INDEX,
@@ -6,7 +8,7 @@ import {
   WHITE_DRAGON_INDEX,
   WIND_INDEXES,
 } from './tile-classes';
-import { countCopies, getTileIndex, getTileKind, RANKS_PER_SUIT, type Tile } from '../tiles/tile';
+import { ALL_TILES, countCopies, getTileIndex, getTileKind, RANKS_PER_SUIT, type Tile } from '../tiles/tile';
 
 /** The suit, the winds or the dragons: the range of `tileIndex` values within which an indicator wraps. */
 function getDoraCycle(tileIndex: number): { firstIndex: number; length: number } {
@@ -16,11 +18,21 @@ function getDoraCycle(tileIndex: number): { firstIndex: number; length: number }
   return { firstIndex: tileIndex - getRank(tileIndex) + 1, length: RANKS_PER_SUIT };
 }
 
-/** The dora is the tile that follows `indicator`. */
-export function getDoraTile(indicator: Tile): Tile {
+function calculateDoraIndex(indicator: Tile): number {
   const indicatorIndex = getTileIndex(indicator);
   const { firstIndex, length } = getDoraCycle(indicatorIndex);
-  return getTileKind(firstIndex + ((indicatorIndex - firstIndex + 1) % length));
+  return firstIndex + ((indicatorIndex - firstIndex + 1) % length);
+}
+
+const DORA_INDEXES = fromKeys(ALL_TILES, calculateDoraIndex);
+
+export function getDoraIndex(indicator: Tile): number {
+  return DORA_INDEXES[indicator];
+}
+
+/** The dora is the tile that follows `indicator`. */
+export function getDoraTile(indicator: Tile): Tile {
+  return getTileKind(getDoraIndex(indicator));
 }
 
 /** The han that one copy of each kind adds, indexed by `tileIndex`. */

@@ -1,5 +1,7 @@
+import type { Arrangement } from './arrangements';
+import { DRAGONS, hasAny, type KindSet } from './kind-set';
 import type { ScoringContext } from './scoring-context';
-import { isSimple, WHITE_DRAGON_INDEX } from './tile-classes';
+import { isSimple } from './tile-classes';
 import { isTripletCompletedByRon, type Interpretation, type WaitShape } from './win';
 import type { MeldKind } from '../tiles/hand';
 
@@ -10,9 +12,10 @@ const CLOSED_RON_FU = 10;
 const TSUMO_FU = 2;
 const VALUE_PAIR_FU = 2;
 
-/** For a set of simples; terminals and honors double it. */
-const SET_FU: Record<MeldKind | 'concealedTriplet', number> = {
-  chi: 0,
+export type TripletKind = Exclude<MeldKind, 'chi'> | 'concealedTriplet';
+
+/** For simples; terminals and honors double it. */
+const TRIPLET_FU: Record<TripletKind, number> = {
   pon: 2,
   concealedTriplet: 4,
   openKan: 8,
@@ -21,54 +24,37 @@ const SET_FU: Record<MeldKind | 'concealedTriplet', number> = {
 
 const WAIT_FU: Record<WaitShape, number> = { ryanmen: 0, shanpon: 0, kanchan: 2, penchan: 2, tanki: 2 };
 
-function calculateSetFu(kind: keyof typeof SET_FU, tileIndex: number): number {
-  return SET_FU[kind] * (isSimple(tileIndex) ? 1 : 2);
+export function calculateTripletFu(kind: TripletKind, tileIndex: number): number {
+  return TRIPLET_FU[kind] * (isSimple(tileIndex) ? 1 : 2);
 }
 
 /** A pair of a wind that is both the round's and the seat's counts twice. */
-function calculatePairFu(
-  pairIndex: number | null,
-  { roundWindIndex, seatWindIndex }: ScoringContext,
-): number {
-  if (pairIndex === null) return 0;
-  if (pairIndex >= WHITE_DRAGON_INDEX) return VALUE_PAIR_FU;
-  return (
-    (pairIndex === roundWindIndex ? VALUE_PAIR_FU : 0) + (pairIndex === seatWindIndex ? VALUE_PAIR_FU : 0)
-  );
+function calculateHonorPairFu(pair: KindSet, { roundWind, seatWind }: ScoringContext): number {
+  if (hasAny(pair, DRAGONS)) return VALUE_PAIR_FU;
+  return (pair === roundWind ? VALUE_PAIR_FU : 0) + (pair === seatWind ? VALUE_PAIR_FU : 0);
 }
 
-/** Pinfu is a closed hand whose sets, pair and wait earn no fu. */
-export function isPinfu({ arrangement, waitShape }: Interpretation, context: ScoringContext): boolean {
-  return (
-    waitShape === 'ryanmen' &&
-    arrangement.sequences.length === 4 &&
-    calculatePairFu(arrangement.pairIndex, context) === 0
-  );
+/** The fu of the pair, the concealed triplets and the melds. */
+export function calculateGroupFu({ honorPairs, sets }: Arrangement, context: ScoringContext): number {
+  return sets.fu + context.melds.sets.fu + (honorPairs === 0 ? 0 : calculateHonorPairFu(honorPairs, context));
 }
 
-function calculateWinTypeFu(interpretation: Interpretation, context: ScoringContext): number {
-  if (interpretation.winType === 'ron') return context.isOpen ? 0 : CLOSED_RON_FU;
-  return isPinfu(interpretation, context) ? 0 : TSUMO_FU;
+/** Whether the sets, the pair and the wait earn no fu. In a closed hand this is the yaku pinfu. */
+export function hasPinfuShape({ waitShape, groupFu }: Interpretation): boolean {
+  return waitShape === 'ryanmen' && groupFu === 0;
 }
 
 /** The fu of a win, rounded up to a multiple of 10 except for seven pairs. */
-export function calculateFu(interpretation: Interpretation, context: ScoringContext): number {
-  const { arrangement, waitShape, winningTileIndex } = interpretation;
+export function calculateFu(interpretation: Interpretation, { isOpen }: ScoringContext): number {
+  const { arrangement, groupFu, waitShape, winningTileIndex, winType } = interpretation;
   if (arrangement.form === 'sevenPairs') return SEVEN_PAIRS_FU;
 
-  let fu =
-    BASE_FU +
-    calculateWinTypeFu(interpretation, context) +
-    WAIT_FU[waitShape] +
-    calculatePairFu(arrangement.pairIndex, context);
-  arrangement.triplets.forEach((tileIndex) => {
-    const isOpenTriplet = tileIndex === winningTileIndex && isTripletCompletedByRon(interpretation);
-    fu += calculateSetFu(isOpenTriplet ? 'pon' : 'concealedTriplet', tileIndex);
-  });
-  context.melds.forEach(({ kind, lowestTileIndex }) => {
-    fu += calculateSetFu(kind, lowestTileIndex);
-  });
-
-  const roundedFu = Math.ceil(fu / 10) * 10;
-  return context.isOpen ? Math.max(roundedFu, MIN_OPEN_HAND_FU) : roundedFu;
+  let fu = BASE_FU + groupFu + WAIT_FU[waitShape];
+  if (winType === 'ron' && !isOpen) fu += CLOSED_RON_FU;
+  if (winType === 'tsumo' && !hasPinfuShape(interpretation)) fu += TSUMO_FU;
+  if (isTripletCompletedByRon(interpretation)) {
+    fu +=
+      calculateTripletFu('pon', winningTileIndex) - calculateTripletFu('concealedTriplet', winningTileIndex);
+  }
+  return isOpen && fu === BASE_FU ? MIN_OPEN_HAND_FU : Math.ceil(fu / 10) * 10;
 }

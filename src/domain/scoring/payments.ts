@@ -1,3 +1,5 @@
+import { fromKeys, sumBy } from 'remeda';
+
 import type { HandScore, Payment, ScoreLimit, WinType } from './hand-score';
 
 export type Winner = { isDealer: boolean; winType: WinType };
@@ -11,6 +13,9 @@ type Share = { payer: Payment['payer']; payerCount: number; multiplier: number }
 /** What each honba adds to a win. The payers of a tsumo split it. */
 export const HONBA_POINTS = 300;
 
+const WIN_TYPES = ['ron', 'tsumo'] as const;
+
+export const MANGAN_HAN = 5;
 const MANGAN_BASE_POINTS = 2000;
 const YAKUMAN_BASE_POINTS = 8000;
 
@@ -19,7 +24,7 @@ const LIMITS: { limit: ScoreLimit; minHan: number; basePoints: number }[] = [
   { limit: 'sanbaiman', minHan: 11, basePoints: 6000 },
   { limit: 'baiman', minHan: 8, basePoints: 4000 },
   { limit: 'haneman', minHan: 6, basePoints: 3000 },
-  { limit: 'mangan', minHan: 5, basePoints: MANGAN_BASE_POINTS },
+  { limit: 'mangan', minHan: MANGAN_HAN, basePoints: MANGAN_BASE_POINTS },
 ];
 
 const DEALER_WIN_SHARES: Record<WinType, Share[]> = {
@@ -39,22 +44,10 @@ function getShares({ isDealer, winType }: Winner): Share[] {
   return (isDealer ? DEALER_WIN_SHARES : NON_DEALER_WIN_SHARES)[winType];
 }
 
-function calculateSharePoints(basePoints: number, share: Share): number {
-  return Math.ceil((basePoints * share.multiplier) / 100) * 100;
-}
-
-function calculateTotalPoints(basePoints: number, winner: Winner): number {
-  return getShares(winner).reduce(
-    (total, share) => total + share.payerCount * calculateSharePoints(basePoints, share),
-    0,
-  );
-}
-
 /** The unit of all payments. 4 han 30 fu is not rounded up to mangan. */
 export function calculateBasePoints({ han, fu, yakumanCount = 0 }: HandValue): number {
   if (yakumanCount > 0) return yakumanCount * YAKUMAN_BASE_POINTS;
-  const unlimitedPoints = fu * 2 ** (han + 2);
-  if (unlimitedPoints < MANGAN_BASE_POINTS) return unlimitedPoints;
+  if (han < MANGAN_HAN) return Math.min(fu * 2 ** (han + 2), MANGAN_BASE_POINTS);
   return LIMITS.find(({ minHan }) => han >= minHan)?.basePoints ?? MANGAN_BASE_POINTS;
 }
 
@@ -62,17 +55,32 @@ function findLimit(basePoints: number): ScoreLimit | null {
   return LIMITS.find((entry) => basePoints >= entry.basePoints)?.limit ?? null;
 }
 
+function createPayments(basePoints: number, winner: Winner): Payments {
+  const shares = getShares(winner).map((share) => ({
+    ...share,
+    points: Math.ceil((basePoints * share.multiplier) / 100) * 100,
+  }));
+  return {
+    limit: findLimit(basePoints),
+    payments: shares.map(({ payer, points }) => ({ payer, points })),
+    totalPoints: sumBy(shares, ({ payerCount, points }) => payerCount * points),
+  };
+}
+
+/** The score table by base points. A row is calculated when it is first read. */
+const scoreTable = new Map<number, Record<'dealer' | 'nonDealer', Record<WinType, Payments>>>();
+
 /** Who pays what for a win, without honba and sticks. */
 export function calculatePayments(win: HandValue & Winner): Payments {
   const basePoints = calculateBasePoints(win);
-  return {
-    limit: findLimit(basePoints),
-    payments: getShares(win).map((share) => ({
-      payer: share.payer,
-      points: calculateSharePoints(basePoints, share),
-    })),
-    totalPoints: calculateTotalPoints(basePoints, win),
-  };
+  let row = scoreTable.get(basePoints);
+  if (row === undefined) {
+    const createCells = (isDealer: boolean) =>
+      fromKeys(WIN_TYPES, (winType) => createPayments(basePoints, { isDealer, winType }));
+    row = { dealer: createCells(true), nonDealer: createCells(false) };
+    scoreTable.set(basePoints, row);
+  }
+  return (win.isDealer ? row.dealer : row.nonDealer)[win.winType];
 }
 
 /** What one of the other three players pays, without honba. */
@@ -87,5 +95,6 @@ export function getPointsPaidBy(
 /** The total of `score` with `bonusHan` more han. Bonus han add nothing to a yakuman or without a yaku. */
 export function calculatePointsWithBonus(score: HandScore, bonusHan: number, winner: Winner): number {
   if (bonusHan === 0 || score.han === 0 || score.limit === 'yakuman') return score.totalPoints;
-  return calculateTotalPoints(calculateBasePoints({ han: score.han + bonusHan, fu: score.fu }), winner);
+  const { isDealer, winType } = winner;
+  return calculatePayments({ han: score.han + bonusHan, fu: score.fu, isDealer, winType }).totalPoints;
 }

@@ -6,7 +6,7 @@ import type { WinTiming } from './win';
 import { DEFAULT_GAME_RULES } from '../rules/game-rules';
 import type { Seat, Wind } from '../rules/seats';
 import { countHandTiles, MAX_HAND_TILE_COUNT, type Hand } from '../tiles/hand';
-import { countCopies, getTileIndex, isRedFive, type Tile } from '../tiles/tile';
+import { getTileIndex, TILE_KINDS, type Tile } from '../tiles/tile';
 
 export type ScoreParameters = {
   /** 13 tiles without `winningTile`, or 14 tiles with it. */
@@ -22,9 +22,7 @@ export type ScoreParameters = {
   timing?: WinTiming;
 };
 
-function countRedFives(tiles: readonly Tile[]): number {
-  return tiles.filter(isRedFive).length;
-}
+const ZERO_COUNTS = Array.from(TILE_KINDS, () => 0);
 
 /** The yaku, han, fu and payments of one win; 0 points if the hand is incomplete or has no yaku. */
 export function scoreHand({
@@ -38,16 +36,19 @@ export function scoreHand({
   rules = DEFAULT_GAME_RULES,
   timing,
 }: ScoreParameters): HandScore {
-  const { concealedTiles, melds } = hand;
-  const tiles =
-    countHandTiles(hand) === MAX_HAND_TILE_COUNT ? concealedTiles : concealedTiles.concat(winningTile);
-  const context = createScoringContext({ melds, roundWind, seatWind, doraIndicators, rules });
+  const context = createScoringContext({ melds: hand.melds, roundWind, seatWind, doraIndicators, rules });
+  const concealedCounts = [...ZERO_COUNTS];
+  let redFiveCount = context.melds.redFiveCount;
 
-  return scoreWin(decomposeHand(countCopies(tiles), context), {
-    winningTileIndex: getTileIndex(winningTile),
-    winType,
-    isRiichi,
-    redFiveCount: melds.reduce((total, meld) => total + countRedFives(meld.tiles), countRedFives(tiles)),
-    timing,
-  });
+  function addTile(tile: Tile): void {
+    const tileIndex = getTileIndex(tile);
+    concealedCounts[tileIndex] = (concealedCounts[tileIndex] ?? 0) + 1;
+    // Only a red five differs from the name of its kind.
+    if (tile !== TILE_KINDS[tileIndex]) redFiveCount += 1;
+  }
+
+  hand.concealedTiles.forEach(addTile);
+  if (countHandTiles(hand) < MAX_HAND_TILE_COUNT) addTile(winningTile);
+  const win = { winningTileIndex: getTileIndex(winningTile), winType, isRiichi, redFiveCount, timing };
+  return scoreWin(decomposeHand(concealedCounts, context), win);
 }

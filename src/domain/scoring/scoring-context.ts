@@ -1,25 +1,26 @@
-import { countDoraByKind } from './dora';
+import { fromKeys } from 'remeda';
+
+import { getDoraIndex } from './dora';
+import { getSingletonSet, type KindSet } from './kind-set';
+import { NO_MELDS, summarizeMelds, type MeldSummary } from './meld-summary';
 import { getWindTileIndex } from './tile-classes';
 import type { GameRules } from '../rules/game-rules';
-import { isDealerSeat, type Seat, type Wind } from '../rules/seats';
-import type { Meld, MeldKind } from '../tiles/hand';
-import { getTileIndex, type Tile } from '../tiles/tile';
+import { isDealerSeat, WINDS, type Seat, type Wind } from '../rules/seats';
+import type { Meld } from '../tiles/hand';
+import type { Tile } from '../tiles/tile';
 
 export type ScoringRules = Pick<GameRules, 'allowsOpenTanyao' | 'hasRedFives'>;
 
-type IndexedMeld = { kind: MeldKind; tileIndexes: number[]; lowestTileIndex: number };
-
 /** The facts that a score depends on, apart from the concealed tiles and the win. */
 export type ScoringContext = {
-  melds: IndexedMeld[];
-  closedKanCount: number;
+  melds: MeldSummary;
   isOpen: boolean;
   isDealer: boolean;
-  roundWindIndex: number;
-  /** `null` if the seat is unknown, which leaves the hand without a seat wind. */
-  seatWindIndex: number | null;
-  /** The han that one copy of each kind adds, indexed by `tileIndex`. */
-  doraCounts: number[];
+  roundWind: KindSet;
+  /** Empty if the seat is unknown. */
+  seatWind: KindSet;
+  /** The `tileIndex` of each indicator's dora. */
+  doraIndexes: number[];
   rules: ScoringRules;
 };
 
@@ -31,10 +32,7 @@ type ContextParameters = {
   rules: ScoringRules;
 };
 
-function indexMeld({ kind, tiles }: Meld): IndexedMeld {
-  const tileIndexes = tiles.map(getTileIndex);
-  return { kind, tileIndexes, lowestTileIndex: Math.min(...tileIndexes) };
-}
+const WIND_SETS = fromKeys(WINDS, (wind) => getSingletonSet(getWindTileIndex(wind)));
 
 export function createScoringContext({
   melds,
@@ -43,15 +41,15 @@ export function createScoringContext({
   doraIndicators,
   rules,
 }: ContextParameters): ScoringContext {
-  const closedKanCount = melds.filter((meld) => meld.kind === 'closedKan').length;
+  const doraIndexes = doraIndicators.map(getDoraIndex);
+  const meldSummary = melds.length === 0 ? NO_MELDS : summarizeMelds(melds, doraIndexes);
   return {
-    melds: melds.map(indexMeld),
-    closedKanCount,
-    isOpen: melds.length > closedKanCount,
+    melds: meldSummary,
+    isOpen: melds.length > meldSummary.closedKanCount,
     isDealer: isDealerSeat(seatWind),
-    roundWindIndex: getWindTileIndex(roundWind),
-    seatWindIndex: seatWind === null ? null : getWindTileIndex(seatWind),
-    doraCounts: countDoraByKind(doraIndicators),
+    roundWind: WIND_SETS[roundWind],
+    seatWind: seatWind === null ? 0 : WIND_SETS[seatWind],
+    doraIndexes,
     rules,
   };
 }

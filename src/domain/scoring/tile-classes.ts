@@ -22,10 +22,15 @@ export function isHonor(tileIndex: number): boolean {
   return tileIndex >= FIRST_HONOR_INDEX;
 }
 
+/** Whether the tile is a suit tile of rank 1–7, and so can be the lowest of a sequence. */
+export function startsSequence(tileIndex: number): boolean {
+  return tileIndex < FIRST_HONOR_INDEX && tileIndex % RANKS_PER_SUIT <= 6;
+}
+
 /** A simple is a suit tile of rank 2–8. */
 export function isSimple(tileIndex: number): boolean {
-  const rank = getRank(tileIndex);
-  return tileIndex < FIRST_HONOR_INDEX && rank > 1 && rank < RANKS_PER_SUIT;
+  const rankIndex = tileIndex % RANKS_PER_SUIT;
+  return tileIndex < FIRST_HONOR_INDEX && rankIndex >= 1 && rankIndex <= 7;
 }
 
 /** A terminal is a suit tile of rank 1 or 9. */

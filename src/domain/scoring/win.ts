@@ -1,17 +1,17 @@
 import type { Arrangement } from './arrangements';
 import type { WinType } from './hand-score';
-import { getRank } from './tile-classes';
+import { getSingletonSet, hasAny } from './kind-set';
+import { getRank, isHonor } from './tile-classes';
 
 /** The moment of a win, for the yaku that the tiles do not show. */
 export type WinTiming = {
   isDoubleRiichi?: boolean;
   isIppatsu?: boolean;
-  /** The last draw of the wall, or the discard after it. */
-  isLastTile?: boolean;
-  /** A kan's replacement draw, or the tile that an opponent adds to a pon. */
-  isKanTile?: boolean;
-  /** The player's first draw, before any call. */
-  isFirstDraw?: boolean;
+  /**
+   * `firstDraw` is the player's first draw before any call. `lastTile` is the wall's last draw or the discard
+   * after it. `kan` is a replacement draw, or the tile that an opponent adds to a pon.
+   */
+  tileSource?: 'firstDraw' | 'lastTile' | 'kan';
 };
 
 export type Win = {
@@ -32,6 +32,8 @@ export type WaitShape = 'ryanmen' | 'kanchan' | 'penchan' | 'shanpon' | 'tanki';
 /** One way to read a win. The winner is paid for the interpretation that is worth the most. */
 export type Interpretation = {
   arrangement: Arrangement;
+  /** Of the pair and the sets, with the winning tile's triplet counted as concealed. */
+  groupFu: number;
   waitShape: WaitShape;
   winningTileIndex: number;
   winType: WinType;
@@ -39,17 +41,26 @@ export type Interpretation = {
 
 /** The shapes that `winningTileIndex` can have completed in `arrangement`. */
 export function listWaitShapes(
-  { form, pairIndex, sequences, triplets }: Arrangement,
+  { form, suitPairs, honorPairs, sets }: Arrangement,
   winningTileIndex: number,
 ): WaitShape[] {
+  if (form !== 'regular') return ['tanki'];
+  const winningKind = getSingletonSet(winningTileIndex);
+  if (isHonor(winningTileIndex)) {
+    if (honorPairs === winningKind) return ['tanki'];
+    return hasAny(sets.honorTriplets, winningKind) ? ['shanpon'] : [];
+  }
+
+  const { sequences, suitTriplets } = sets;
+  const rank = getRank(winningTileIndex);
   const shapes: WaitShape[] = [];
-  if (form !== 'regular' || pairIndex === winningTileIndex) shapes.push('tanki');
-  if (triplets.includes(winningTileIndex)) shapes.push('shanpon');
-  if (sequences.includes(winningTileIndex))
-    shapes.push(getRank(winningTileIndex) === 7 ? 'penchan' : 'ryanmen');
-  if (sequences.includes(winningTileIndex - 1)) shapes.push('kanchan');
-  if (sequences.includes(winningTileIndex - 2))
-    shapes.push(getRank(winningTileIndex) === 3 ? 'penchan' : 'ryanmen');
+  if (suitPairs === winningKind) shapes.push('tanki');
+  if (hasAny(suitTriplets, winningKind)) shapes.push('shanpon');
+  if (hasAny(sequences, winningKind)) shapes.push(rank === 7 ? 'penchan' : 'ryanmen');
+  if (rank >= 2 && hasAny(sequences, getSingletonSet(winningTileIndex - 1))) shapes.push('kanchan');
+  if (rank >= 3 && hasAny(sequences, getSingletonSet(winningTileIndex - 2))) {
+    shapes.push(rank === 3 ? 'penchan' : 'ryanmen');
+  }
   return shapes;
 }
 

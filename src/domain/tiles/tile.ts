@@ -25,7 +25,7 @@ export const RANKS_PER_SUIT = 9;
 export const RED_FIVE_RANK = 5;
 
 export function isRedFive(tile: Tile): boolean {
-  return tile.startsWith('0');
+  return tile === '0m' || tile === '0p' || tile === '0s';
 }
 
 export function getTileSuit(tile: Tile): Suit {
