@@ -12,6 +12,12 @@ export function sampleEvent(generator: RandomGenerator, probability: number): bo
   return uniformFloat64(generator) < probability;
 }
 
+export function sampleItem<Item>(generator: RandomGenerator, items: readonly Item[]): Item {
+  const item = items[uniformInt(generator, 0, items.length - 1)];
+  if (item === undefined) throw new RangeError('items must not be empty');
+  return item;
+}
+
 /** Fisher–Yates shuffle in place. It stops once the first `prefixLength` tiles are a uniform sample. */
 export function shuffleTiles(generator: RandomGenerator, tiles: number[], prefixLength = tiles.length): void {
   for (let index = 0; index < Math.min(prefixLength, tiles.length); index += 1) {
