@@ -2,11 +2,11 @@ import { createGameState, type GameFields } from './game-state';
 import type { PlaceGain } from './hand-advice';
 import { findPlace } from '../placement/evaluate-outcome';
 import { isLastRound, type GameState } from '../placement/game-state';
+import { settleRound } from '../round-model/settlement';
 import type { GameRules } from '../rules/game-rules';
 import { isOpponentDealer, OPPONENT_POSITIONS, type OpponentPosition } from '../rules/seats';
 import type { HandScore, Payment, WinType } from '../scoring/hand-score';
-import { getPointsPaidBy, HONBA_POINTS } from '../scoring/payments';
-import { countTableSticks, RIICHI_STICK_POINTS } from '../situation/scores';
+import { countTableSticks } from '../situation/scores';
 
 /** `discarder` is `null` for a tsumo. */
 type PlayerWin = { payments: Payment[]; discarder: OpponentPosition | null };
@@ -17,20 +17,13 @@ export function findPlaceAfterWin(
   game: GameState,
   { payments, discarder }: PlayerWin,
 ): number {
-  const payerCount = discarder === null ? OPPONENT_POSITIONS.length : 1;
-  const honbaPoints = (HONBA_POINTS * situation.round.honbaCount) / payerCount;
-
-  function calculateLoss(position: OpponentPosition): number {
-    const points = getPointsPaidBy(payments, {
-      isDealer: isOpponentDealer(game.seat, position),
-      isDiscarder: position === discarder,
-    });
-    return points === 0 ? 0 : points + honbaPoints;
-  }
-
-  const [left, across, right] = [calculateLoss('left'), calculateLoss('across'), calculateLoss('right')];
-  const stickPoints = RIICHI_STICK_POINTS * countTableSticks(situation);
-  return findPlace(game, [left + across + right + stickPoints, -left, -across, -right]);
+  const stakes = {
+    dealer:
+      OPPONENT_POSITIONS.find((position) => isOpponentDealer(game.seat, position)) ?? ('player' as const),
+    honbaCount: situation.round.honbaCount,
+    stickCount: countTableSticks(situation),
+  };
+  return findPlace(game, settleRound({ winner: 'player', discarder, payments }, stakes));
 }
 
 /** The wins on one tile that raise the player's place; `null` unless a last round has a place to gain. */

@@ -83,15 +83,6 @@ export function calculatePayments(win: HandValue & Winner): Payments {
   return (win.isDealer ? row.dealer : row.nonDealer)[win.winType];
 }
 
-/** What one of the other three players pays, without honba. */
-export function getPointsPaidBy(
-  payments: Payment[],
-  player: { isDealer: boolean; isDiscarder: boolean },
-): number {
-  const isPayer = { discarder: player.isDiscarder, dealer: player.isDealer, nonDealer: !player.isDealer };
-  return payments.find(({ payer }) => isPayer[payer])?.points ?? 0;
-}
-
 /** The total of `score` with `bonusHan` more han. Bonus han add nothing to a yakuman or without a yaku. */
 export function calculatePointsWithBonus(score: HandScore, bonusHan: number, winner: Winner): number {
   if (bonusHan === 0 || score.han === 0 || score.limit === 'yakuman') return score.totalPoints;
