@@ -24,9 +24,14 @@ export function formatInteger(value: number): string {
   return integerFormat.format(value);
 }
 
+/** Rounds to a multiple of 50, with halves away from 0. */
+export function roundPoints(points: number): number {
+  return Math.sign(points) * Math.round(Math.abs(points) / POINT_ROUNDING_UNIT) * POINT_ROUNDING_UNIT;
+}
+
 /** The magnitude of expected `points`, rounded to 50. */
 export function formatPoints(points: number): string {
-  return formatInteger(Math.round(Math.abs(points) / POINT_ROUNDING_UNIT) * POINT_ROUNDING_UNIT);
+  return formatInteger(roundPoints(Math.abs(points)));
 }
 
 /** Expected `points` with a sign, unless they round to 0. */

@@ -1,15 +1,14 @@
 import type { TFunction } from 'i18next';
-import { firstBy, isDeepEqual, isTruthy, unique } from 'remeda';
+import { firstBy, isDeepEqual, isTruthy, round, unique } from 'remeda';
 
-import { getMarginPoints, isEquallyGood } from '@/domain/advice/compare-plans';
+import { isEquallyGood } from '@/domain/advice/compare-plans';
 import type { HandAdvice, HandPlan, PlaceGain, Wait } from '@/domain/advice/hand-advice';
 import type { Plan } from '@/domain/advice/plan';
-import { POINTS_PER_RANK_POINT } from '@/domain/placement/evaluate-outcome';
 import { OPPONENT_POSITIONS } from '@/domain/rules/seats';
 import type { HandScore } from '@/domain/scoring/hand-score';
 import { hasOpenHand } from '@/domain/situation/hand-phase';
 import type { Situation } from '@/domain/situation/situation';
-import { formatInteger, formatPoints, formatSignedPoints } from '@/i18n/format';
+import { formatInteger, formatPoints, formatSignedPoints, roundPoints } from '@/i18n/format';
 
 import { formatRisk, formatWholePercent } from './format-risk';
 import { formatYakuList } from '../format-score';
@@ -35,24 +34,28 @@ export function formatPlanTitle(t: TFunction, { situation, advice, plan }: Advis
   return isNamedByShanten ? formatShanten(t, plan.shanten) : t(`plans.actions.${plan.action}`);
 }
 
-/** Expected points, or expected rank points if scores are entered. */
-export function formatPlanValue(t: TFunction, { expectedPoints, placement }: Plan): string {
-  if (placement === null) return formatSignedPoints(expectedPoints);
-  const sign = placement.expectedRankPoints <= -0.05 ? '−' : '+';
-  return t('plans.rankPoints', { points: `${sign}${Math.abs(placement.expectedRankPoints).toFixed(1)}` });
+/** The number that `formatPlanValue` shows. */
+function roundPlanValue({ expectedPoints, placement }: HandPlan): number {
+  return placement === null ? roundPoints(expectedPoints) : round(placement.expectedRankPoints, 1);
 }
 
-/** "Best", "Equally good", or the distance to the best plan in the unit of `formatPlanValue`. */
+/** Expected points, or expected rank points if scores are entered. */
+export function formatPlanValue(t: TFunction, plan: HandPlan): string {
+  const value = roundPlanValue(plan);
+  if (plan.placement === null) return formatSignedPoints(value);
+  return t('plans.rankPoints', { points: `${value < 0 ? '−' : '+'}${Math.abs(value).toFixed(1)}` });
+}
+
+/** "Best", "Equally good", or the difference between the displayed values of the best plan and this one. */
 export function formatPlanRank(t: TFunction, { advice, plan }: AdvisedPlan): string {
   const [bestPlan = plan] = advice.plans;
   if (plan === bestPlan) return t('plans.best');
   if (isEquallyGood(plan, bestPlan)) return t('plans.equallyGood');
 
-  const marginPoints = getMarginPoints(bestPlan, plan);
-  const rankPoints = (marginPoints / POINTS_PER_RANK_POINT).toFixed(1);
+  const margin = roundPlanValue(bestPlan) - roundPlanValue(plan);
   return t('plans.margin', {
     margin:
-      plan.placement === null ? formatPoints(marginPoints) : t('plans.rankPoints', { points: rankPoints }),
+      plan.placement === null ? formatPoints(margin) : t('plans.rankPoints', { points: margin.toFixed(1) }),
   });
 }
 
@@ -79,14 +82,14 @@ export function formatDiscardSafety(t: TFunction, { advice, plan }: AdvisedPlan)
 export function formatFoldFacts(t: TFunction, { advice, plan }: AdvisedPlan): string {
   const [firstThreat, secondThreat] = advice.threatPositions;
   const count = plan.safeTileCount ?? 0;
-  if (firstThreat === undefined) return formatPlanRates(t, plan);
+  if (firstThreat === undefined) return t('verdicts.noThreat');
   if (count === 0) return t('plans.noSafeTile');
   if (secondThreat !== undefined) return t('plans.safeTurns', { count });
   return t('plans.safeTurnsAgainst', { count, opponent: t(`opponents.positions.${firstThreat}`) });
 }
 
 /** The score of a ron, or that of a tsumo if `plan` cannot ron on `wait`. */
-export function getWaitScore(plan: HandPlan, { ron, tsumo }: Wait): HandScore {
+function getWaitScore(plan: HandPlan, { ron, tsumo }: Wait): HandScore {
   return ron.totalPoints === 0 || plan.tags.includes('furiten') ? tsumo : ron;
 }
 
