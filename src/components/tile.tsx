@@ -22,6 +22,8 @@ const HONORS = [
 
 export const TILE_HEIGHT_RATIO = 1.4;
 const CORNER_RADIUS_RATIO = 0.16;
+/** On a narrower tile, the corner label would cover the picture. */
+const MIN_LABELLED_WIDTH = 17;
 const OUTLINE_WIDTH = 0.5;
 
 function getHonor(tile: TileValue): (typeof HONORS)[number] {
@@ -62,12 +64,12 @@ export const Tile = memo(function Tile({
   style,
 }: TileProps) {
   const styles = useStyles();
-  const hasLabel = usePreferences().showTileLabels && !isDecorative;
+  const hasLabel = usePreferences().showTileLabels && !isDecorative && width >= MIN_LABELLED_WIDTH;
   const edgeHeight = Math.max(2, Math.round(width * 0.07));
   const faceHeight = height - edgeHeight - OUTLINE_WIDTH;
-  const imageWidth = (width - 2 * OUTLINE_WIDTH) * (hasLabel ? 0.9 : 1);
-  const imageHeight = hasLabel ? Math.min(faceHeight * 0.94, width * 1.12) : faceHeight;
   const labelSize = Math.max(8, Math.round(width * 0.26));
+  const imageWidth = (width - 2 * OUTLINE_WIDTH) * (hasLabel ? 0.88 : 1);
+  const imageHeight = hasLabel ? Math.min(faceHeight * 0.94, width * 1.36 - labelSize) : faceHeight;
   return (
     <View
       aria-hidden

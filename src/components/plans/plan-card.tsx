@@ -165,19 +165,19 @@ function PushFacts({ situation, advice, plan }: AdvisedPlan) {
         tileWidth={FOOTER_TILE_WIDTH}
         maxWidth={contentWidth - 2 * SCREEN_PADDING - CHEVRON_WIDTH - textWidth}
       />
-      <View style={[styles.note, !isStacked && styles.flexible]}>
+      <View style={[styles.notes, !isStacked && styles.rightAligned]}>
         {tagLabels.map((label) => (
           <Tag key={label} label={label} tone="resultDanger" />
         ))}
         {tagLabels.length === 0 && note !== null && (
-          <Text size="caption" weight="semibold" color="resultMuted">
+          <Text size="caption" weight="semibold" color="resultMuted" align={isStacked ? 'left' : 'right'}>
             {note}
           </Text>
         )}
+        <Text weight="bold" color="resultText">
+          {formatWaitPoints(plan) ?? t('counts.tiles', { count: plan.liveTileCount })}
+        </Text>
       </View>
-      <Text weight="bold" color="resultText" style={styles.total}>
-        {formatWaitPoints(plan) ?? t('counts.tiles', { count: plan.liveTileCount })}
-      </Text>
     </>
   );
 }
@@ -208,11 +208,11 @@ const useStyles = createStylesHook((colors) => ({
     gap: 4,
     paddingLeft: SCREEN_PADDING,
     paddingRight: 10,
-    paddingVertical: 5,
+    paddingVertical: 3,
     backgroundColor: colors.resultFooter,
   },
   footerFacts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
-  note: { alignItems: 'flex-start', gap: 2 },
-  total: { flexShrink: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 6 },
+  notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
+  rightAligned: { flex: 1, justifyContent: 'flex-end' },
 }));

@@ -30,7 +30,7 @@ export const HandActionRow = observer(function HandActionRow() {
   const gap = useSectionGap();
   const labelPosition = useLabelPosition();
   return (
-    <View style={[styles.row, { paddingBottom: gap }]}>
+    <View style={[styles.row, { paddingTop: gap - 1, paddingBottom: gap }]}>
       <UndoButton />
       {tab.isEditing ? (
         <MainButton label={t('common.done')} onPress={() => tab.setEditTarget(null)} />
@@ -154,8 +154,17 @@ const PlayPlanButton = observer(function PlayPlanButton() {
 });
 
 function MainButton(props: ComponentProps<typeof Button>) {
-  const { textScale } = useWindowLayout();
-  return <Button style={[styles.mainButton, { flexBasis: MIN_MAIN_BUTTON_WIDTH * textScale }]} {...props} />;
+  const { isCompact, textScale } = useWindowLayout();
+  return (
+    <Button
+      style={[
+        styles.mainButton,
+        isCompact && styles.compactButton,
+        { flexBasis: MIN_MAIN_BUTTON_WIDTH * textScale },
+      ]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -165,7 +174,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-around',
     paddingHorizontal: SCREEN_PADDING,
-    paddingTop: 5,
   },
+  compactButton: { minHeight: 48 },
   mainButton: { flexGrow: 1, marginLeft: 4, paddingHorizontal: 6 },
 });

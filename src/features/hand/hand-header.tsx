@@ -136,7 +136,15 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'space-between',
     paddingHorizontal: 8,
   },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: 2 },
+  // The negative margin puts the border of `surface` inside the touch target's height.
+  fact: {
+    maxWidth: '100%',
+    marginVertical: -1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 2,
+  },
   dora: { gap: 1 },
   doraLabel: { marginRight: 3 },
   menuButton: { alignItems: 'center', justifyContent: 'center' },

@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
-import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
+import { GAP, RADII, SCREEN_PADDING } from '@/ui/theme/theme';
 
 const COMPACT_GAP = 6;
 
@@ -25,7 +25,9 @@ export function ScrollSection({ followsEnd, children }: ScrollSectionProps) {
       ref={scrollViewRef}
       testID="hand-scroll-section"
       alwaysBounceVertical={false}
-      contentContainerStyle={[styles.section, { gap }]}
+      showsVerticalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={{ gap }}
       onContentSizeChange={
         followsEnd ? () => scrollViewRef.current?.scrollToEnd({ animated: false }) : undefined
       }
@@ -40,4 +42,7 @@ export function PinnedSection({ children }: { children: ReactNode }) {
   return <View style={[styles.section, { gap, paddingTop: gap }]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ section: { paddingHorizontal: SCREEN_PADDING } });
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: SCREEN_PADDING, borderRadius: RADII.control },
+  section: { paddingHorizontal: SCREEN_PADDING },
+});

@@ -9,7 +9,7 @@ import { GAP } from '@/ui/theme/theme';
 export const AREA_TILE_GAP = 2;
 
 export function useAreaTileWidth(): number {
-  return useWindowLayout().isCompact ? 26 : 33;
+  return useWindowLayout().isCompact ? 25 : 33;
 }
 
 type AreaCardProps = {
@@ -45,7 +45,7 @@ export function AreaCard({ hint, footer, aside, rowWidth, children }: AreaCardPr
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 12 },
-  compactCard: { gap: 6, paddingHorizontal: 10, paddingVertical: GAP },
+  compactCard: { gap: 4, paddingHorizontal: 10, paddingTop: 7, paddingBottom: 5 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: GAP },
   tiles: {
     flexDirection: 'row',

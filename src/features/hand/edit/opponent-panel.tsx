@@ -137,4 +137,4 @@ const Fact = memo(function Fact({ label, value }: { label: string; value: string
   );
 });
 
-const styles = StyleSheet.create({ facts: { gap: 4, maxWidth: '100%' } });
+const styles = StyleSheet.create({ facts: { maxWidth: '100%' } });

@@ -113,7 +113,11 @@ const PileTile = memo(function PileTile({
       accessibilityLabel={joinFacts([`${index + 1}: ${getTileName(t, tile)}`, ...marks], ', ')}
       accessibilityState={{ selected: isSelected }}
       isRepeatable={false}
-      style={[styles.tileButton, isRiichi && { width: width * TILE_HEIGHT_RATIO }]}
+      style={[
+        styles.tileButton,
+        isRiichi && { width: width * TILE_HEIGHT_RATIO },
+        isSelected && styles.raised,
+      ]}
       onPress={() => onPress(index)}
     >
       <Tile
@@ -129,7 +133,8 @@ const PileTile = memo(function PileTile({
 const useStyles = createStylesHook((colors) => ({
   tileButton: { minWidth: 0, minHeight: 0, alignItems: 'center' },
   sideways: { transform: [{ rotate: '-90deg' }] },
-  selected: { outlineWidth: 2.5, outlineStyle: 'solid', outlineColor: colors.primary },
+  raised: { zIndex: 1, transform: [{ scale: 1.12 }] },
+  selected: { outlineWidth: 3, outlineStyle: 'solid', outlineColor: colors.primary },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   action: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8, borderRadius: RADII.control },
 }));

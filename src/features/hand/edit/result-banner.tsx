@@ -39,7 +39,7 @@ export const ResultBanner = observer(function ResultBanner() {
   const { plan } = shownPlan;
   return (
     <View accessible accessibilityLabel={formatPlanLabel(t, shownPlan)} testID="result-banner" style={style}>
-      <PlanTile plan={plan} width={isCompact ? 26 : 31} iconColor="resultMuted" />
+      <PlanTile plan={plan} width={isCompact ? 24 : 31} iconColor="resultMuted" />
       <Text
         size={titleSize}
         weight="bold"
@@ -71,7 +71,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.resultCard,
     backgroundColor: colors.resultBackground,
   },
-  compact: { minHeight: 50, gap: 7, paddingHorizontal: SCREEN_PADDING, borderRadius: RADII.card },
+  compact: { minHeight: 44, gap: 7, paddingHorizontal: SCREEN_PADDING, borderRadius: RADII.card },
   title: { flexShrink: 0 },
   values: { flex: 1 },
 }));

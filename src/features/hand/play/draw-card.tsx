@@ -33,8 +33,9 @@ import { useHandTab } from '../hand-tab-state';
 
 const PADDING = 16;
 const CHEVRON_WIDTH = 20;
-/** The widths reserved for text beside tiles, at 100% text size. */
+/** The widths reserved for text, at 100% text size. */
 const WAIT_VALUE_WIDTH = 110;
+const MIN_TAGS_WIDTH = 95;
 const DISCARDS_LABEL_WIDTH = 80;
 /** Keeps the height of a line whose text is pending. */
 const PENDING_TEXT = '\u00A0';
@@ -91,9 +92,9 @@ type DrawSummaryProps = { advisedPlan: AdvisedPlan | null; hasPlacement: boolean
 function DrawSummary({ advisedPlan, hasPlacement, onPress }: DrawSummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useWindowLayout();
+  const { isCompact, textScale } = useWindowLayout();
   const texts = advisedPlan && describePlan(t, advisedPlan);
-  const tileWidth = isCompact ? 25 : 28;
+  const tileWidth = isCompact ? 23 : 28;
   return (
     <Pressable
       testID="hand-summary"
@@ -115,16 +116,18 @@ function DrawSummary({ advisedPlan, hasPlacement, onPress }: DrawSummaryProps) {
           size={isCompact ? 'title' : 'display'}
           weight="bold"
           color="resultText"
-          style={!isCompact && styles.winRate}
+          style={isCompact ? styles.compactWinRate : styles.winRate}
         >
           {advisedPlan ? formatPercentNumber(advisedPlan.plan.winProbability) : PENDING_TEXT}
           <Text size="subtitle" weight="bold" color="resultText" maxFontSizeMultiplier={1.3}>
             {advisedPlan && '%'}
           </Text>
         </Text>
-        {texts?.tagLabels.map((label) => (
-          <Tag key={label} label={label} tone="resultDanger" />
-        ))}
+        <View style={[styles.tags, { flexBasis: texts?.tagLabels.length ? MIN_TAGS_WIDTH * textScale : 0 }]}>
+          {texts?.tagLabels.map((label) => (
+            <Tag key={label} label={label} tone="resultDanger" />
+          ))}
+        </View>
         <Text size={isCompact ? 'subtitle' : 'headline'} weight="bold" color="resultText">
           {texts?.tileCount}
         </Text>
@@ -192,12 +195,14 @@ const OwnDiscards = observer(function OwnDiscards() {
 });
 
 const useStyles = createStylesHook((colors) => ({
-  summary: { paddingHorizontal: PADDING, paddingTop: 12, paddingBottom: 10 },
+  summary: { paddingHorizontal: PADDING, paddingTop: 14, paddingBottom: 12 },
   compactSummary: { paddingTop: GAP, paddingBottom: GAP },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', columnGap: 2 },
   wrapping: { flexWrap: 'wrap' },
+  tags: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 3, paddingHorizontal: GAP },
   fixed: { flexShrink: 0 },
-  winRate: { fontSize: 44, lineHeight: 56 },
+  winRate: { fontSize: 46, lineHeight: 58, marginBottom: 6 },
+  compactWinRate: { lineHeight: 37 },
   tiles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   waitValue: { flexGrow: 1 },
   places: { paddingTop: GAP },

@@ -23,7 +23,7 @@ const RESULT_CARDS = { incomplete: IncompleteCard, draw: DrawCard, discard: Disc
 
 /** The result above the controls of a turn. At large text sizes only the hand's row stays pinned. */
 export const PlayArea = observer(function PlayArea() {
-  const { view } = useHandTab();
+  const { view, hasKeyboard } = useHandTab();
   const { canPinPanels } = useWindowLayout();
   const ResultCard = RESULT_CARDS[view];
   const turnControls =
@@ -49,8 +49,9 @@ export const PlayArea = observer(function PlayArea() {
         <OtherPlans />
       </ScrollSection>
       <PinnedSection>
+        {view === 'win' && <HandStrip />}
         {canPinPanels && turnControls}
-        {view !== 'discard' && <HandStrip />}
+        {hasKeyboard && <HandStrip />}
       </PinnedSection>
       <ResultAnnouncer />
     </>

@@ -10,11 +10,13 @@ import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
 import { Card } from '@/ui/layout/card';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
 /** Opens Review, once a discard has been played. */
 export const ReviewEntry = observer(function ReviewEntry() {
   const { t } = useTranslation();
   const { draft, review } = useStores();
+  const { isCompact } = useWindowLayout();
   if (draft.playedTurns.length === 0) return null;
 
   const { summary } = review;
@@ -26,7 +28,7 @@ export const ReviewEntry = observer(function ReviewEntry() {
     <Card>
       <Pressable
         accessibilityLabel={`${t('hand.review.title')}, ${caption}`}
-        style={styles.entry}
+        style={[styles.entry, !isCompact && styles.regularEntry]}
         onPress={() => router.navigate('/review')}
       >
         <Icon icon={ListChecks} />
@@ -49,7 +51,8 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingLeft: 12,
     paddingRight: 9,
-    paddingVertical: 6,
+    paddingVertical: 3,
   },
+  regularEntry: { minHeight: 52 },
   text: { flex: 1 },
 });

@@ -23,7 +23,7 @@ export const hand = {
     },
     start: {
       title: 'Tap your tiles',
-      text: '13 tiles show your waits. 14 rank every discard in points.',
+      text: '13 tiles show your waits. 14 rank every discard.',
       example: 'Try an example',
       exampleCaption: 'Tenpai against a riichi: what would you discard?',
     },
@@ -50,7 +50,7 @@ export const hand = {
     winRates: { push: 'win rate if you push', riichi: 'win rate if you riichi', inRiichi: 'win rate' },
     requests: {
       discards: '{{opponent}}: enter their discards',
-      discardsCaption: 'Until then, no tile is known to be safe',
+      discardsCaption: 'They show which of your tiles are safe',
       melds_one: 'Enter the meld you left out',
       melds_other: 'Enter the {{count}} melds you left out',
       meldsCaption: 'Until then, an open hand of {{han}} han is assumed',
