@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { openSheet, pressButton, selectOption } from '@test/support/gestures';
+import { getLargeTile, renderHandTab } from '@test/support/hand-tab';
+
+/** Tanyao with a closed wait: 2 han 30 fu by tsumo, and 1 han 40 fu by ron. */
+const WINNING_HAND = '234678m35p23455s+4p; seat W; turn 9';
+
+describe('a winning hand', () => {
+  it('says who pays what for a tsumo', async () => {
+    await renderHandTab(WINNING_HAND);
+
+    expect(screen.getByLabelText('The dealer pays: 1,000')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Each non-dealer pays: 500')).toBeOnTheScreen();
+  });
+
+  it('says what the discarder pays for a ron', async () => {
+    await renderHandTab(WINNING_HAND);
+
+    await selectOption('Ron');
+
+    expect(screen.getByLabelText('The discarder pays: 1,300')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['honba 2', 'Honba: +600'],
+    ['sticks 1; left riichi', 'Riichi sticks: +2,000'],
+  ])('adds the bonus for "%s"', async (fields, expectedLabel) => {
+    await renderHandTab(`${WINNING_HAND}; ${fields}`);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Furiten', '234678m45p23455s+6p; discards 3p'],
+    ['No yaku', '123678m35p23455s+4p'],
+  ])('rejects a ron with "%s"', async (expectedTitle, table) => {
+    await renderHandTab(table);
+
+    await selectOption('Ron');
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('offers its discards on request', async () => {
+    await renderHandTab(WINNING_HAND);
+
+    await pressButton('Discard instead');
+
+    expect(getLargeTile('2 man')).toBeEnabled();
+  });
+
+  it('leads to the next round', async () => {
+    await renderHandTab(WINNING_HAND);
+
+    await openSheet('Next round');
+    await pressButton(/non-dealer won/i);
+
+    expect(screen.getByRole('button', { name: 'East 2, My seat: South' })).toBeOnTheScreen();
+  });
+});
+
+it('shows the discards of a complete hand without a yaku', async () => {
+  await renderHandTab('234m789p99s [123s] [456p]; turn 8');
+
+  expect(screen.getByText('No yaku: the hand is complete, but it can’t win.')).toBeOnTheScreen();
+  expect(getLargeTile('9 sou')).toBeEnabled();
+});
