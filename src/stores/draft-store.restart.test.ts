@@ -28,6 +28,17 @@ describe('after a restart', () => {
     expect(draft).toMatchObject(ROUND);
   });
 
+  it('undoes a loaded round one played turn at a time', () => {
+    const storage = createMemoryStorage();
+    createTestStores(storage).draft.loadSavedSituation({ id: 'first', ...ROUND }, ROUND.playedTurns);
+
+    const { draft } = createTestStores(storage);
+    draft.undo();
+
+    const [firstTurn, secondTurn, { situation }] = ROUND.playedTurns;
+    expect(draft).toMatchObject({ situation, playedTurns: [firstTurn, secondTurn] });
+  });
+
   it('has no undo step from before the last replacement', () => {
     const storage = createMemoryStorage();
     const { draft } = createTestStores(storage);

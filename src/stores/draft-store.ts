@@ -69,7 +69,7 @@ export class DraftStore {
   }
 
   get canUndo(): boolean {
-    return this.undoSteps.length > 0;
+    return this.undoSteps.length > 0 || this.playedTurns.length > 0;
   }
 
   /** Returns whether `command` changed the situation. If it did, the change is one undo step. */
@@ -114,10 +114,10 @@ export class DraftStore {
 
   undo(): void {
     const step = this.undoSteps.at(-1);
-    if (step === undefined) return;
-
     this.undoSteps = this.undoSteps.slice(0, -1);
-    if (isEditStep(step)) this.revertEdit(step);
+
+    if (step === undefined) this.revertPlayedTurn();
+    else if (isEditStep(step)) this.revertEdit(step);
     else this.setRoundState(step.replacedState);
   }
 
@@ -156,6 +156,13 @@ export class DraftStore {
         ? this.playedTurns.slice(0, playedTurnCount)
         : this.playedTurns;
     this.setRoundState({ situation, playedTurns, savedSituationId: this.savedSituationId });
+  }
+
+  /** For turns without edit steps: those of a loaded round after a restart, or beyond the step limit. */
+  private revertPlayedTurn(): void {
+    const { playedTurns, savedSituationId } = this;
+    const situation = playedTurns.at(-1)?.situation;
+    if (situation) this.setRoundState({ situation, playedTurns: playedTurns.slice(0, -1), savedSituationId });
   }
 
   private commitReplacement(state: RoundState, reason: ReplacementReason): void {
