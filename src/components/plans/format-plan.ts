@@ -35,12 +35,12 @@ export function formatPlanTitle(t: TFunction, { situation, advice, plan }: Advis
 }
 
 /** The number that `formatPlanValue` shows. */
-function roundPlanValue({ expectedPoints, placement }: HandPlan): number {
+function roundPlanValue({ expectedPoints, placement }: Plan): number {
   return placement === null ? roundPoints(expectedPoints) : round(placement.expectedRankPoints, 1);
 }
 
 /** Expected points, or expected rank points if scores are entered. */
-export function formatPlanValue(t: TFunction, plan: HandPlan): string {
+export function formatPlanValue(t: TFunction, plan: Plan): string {
   const value = roundPlanValue(plan);
   if (plan.placement === null) return formatSignedPoints(value);
   return t('plans.rankPoints', { points: `${value < 0 ? '−' : '+'}${Math.abs(value).toFixed(1)}` });
