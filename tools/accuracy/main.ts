@@ -1,29 +1,29 @@
-/** Prints the error of Net and of the round model against published outcomes of real games. */
-import { formatError } from './format-rates';
-import { measureNetError, measureRoundModelError, PUBLISHED_ROWS, type PublishedRow } from './measure-errors';
-import { formatTable } from '../format-table';
+/** Compares the models with published figures of real games. `--fit` refits the round model instead. */
+import { parseArgs } from 'node:util';
 
-const ROW_FILTERS: Record<string, (row: PublishedRow) => boolean> = {
-  All: () => true,
-  'Used in the fit': (row) => row.isUsedInFit,
-  'Not used in the fit': (row) => !row.isUsedInFit,
-  'Dama, nobody in riichi': (row) => row.handStatus === 'dama',
-  'First riichi': (row) => row.handStatus === 'riichi' && row.riichiOpponentCount === 0,
-  'Riichi against one riichi': (row) => row.riichiOpponentCount === 1,
-  'Riichi against two riichi': (row) => row.riichiOpponentCount === 2,
-};
+import { createCrossValidatedPredictor, fitConstants, PARTITION_COUNT } from './fit-constants';
+import { formatOutcomeReport } from './outcome-report';
+import { createPredictor, predictFoldCost, predictOutcomes } from './predict-outcomes';
 
-const tableRows = Object.entries(ROW_FILTERS).map(([label, isIncluded]) => {
-  const rows = PUBLISHED_ROWS.filter(isIncluded);
-  return {
-    Rows: label,
-    Count: String(rows.length),
-    'Net: win': formatError(measureNetError(rows)),
-    'Round model: win': formatError(measureRoundModelError(rows, 'winRate')),
-    'Round model: deal-in': formatError(measureRoundModelError(rows, 'dealInRate')),
-    'Round model: draw': formatError(measureRoundModelError(rows, 'drawRate')),
-  };
-});
+function printSection(title: string, body: string): void {
+  console.log(`## ${title}\n\n${body}\n`);
+}
 
-console.log('Mean absolute error (bias: predicted - published), in percentage points\n');
-console.log(formatTable(tableRows));
+function printAccuracy(): void {
+  printSection('Round model', formatOutcomeReport({ predictOutcomes, predictFoldCost }));
+}
+
+function printFit(): void {
+  const constants = fitConstants(() => true);
+  const lines = Object.entries(constants).map(([name, value]) => `  ${name}: ${value},`);
+  printSection('Constants for src/domain/round-model/fitted-constants.ts', lines.join('\n'));
+  printSection('Fitted to all rows', formatOutcomeReport(createPredictor(constants)));
+  printSection(
+    `Left out of the fit (${PARTITION_COUNT}-fold cross-validation by discard count)`,
+    formatOutcomeReport(createCrossValidatedPredictor()),
+  );
+}
+
+const { values: options } = parseArgs({ options: { fit: { type: 'boolean' } } });
+if (options.fit) printFit();
+else printAccuracy();

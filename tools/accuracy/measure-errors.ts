@@ -1,45 +1,22 @@
-import { meanBy } from 'remeda';
-
-import { type Seat, WINDS } from '@/domain/rules/seats';
-import type { OpponentState } from '@/domain/situation/opponents';
-
-import { type OutcomeRates, predictNetRate, predictRoundRates, type TenpaiSituation } from './predict-rates';
-import publishedOutcomes from './published-outcomes.json';
+import type { Predictor } from './predict-outcomes';
+import { FOLD_COST_ROWS, type OutcomeRow, type RateName } from './published-rows';
 import { type ErrorSummary, summarizeErrors } from './summarize-errors';
 
-export const PUBLISHED_ROWS = publishedOutcomes.rows;
-export type PublishedRow = (typeof PUBLISHED_ROWS)[number];
-
-/** Riichi opponents are assigned from the left; the others are Normal. */
-function createSituation(row: PublishedRow, seat: Seat): TenpaiSituation {
-  const getState = (opponentIndex: number): OpponentState =>
-    opponentIndex < row.riichiOpponentCount ? 'riichi' : 'normal';
-  return {
-    handStatus: row.handStatus === 'riichi' ? 'riichi' : 'dama',
-    seat,
-    discardCount: row.discardCount,
-    winningTileCount: row.winningTileCount,
-    isTsumoOnly: false,
-    calls: [],
-    opponents: [getState(0), getState(1), getState(2)],
-  };
+/** The error of `predictRate` on the rows that publish `rateName`, or `null` if none does. */
+export function measureRateError(
+  rows: readonly OutcomeRow[],
+  rateName: RateName,
+  predictRate: (row: OutcomeRow) => number,
+): ErrorSummary | null {
+  const errors = rows.flatMap((row) => {
+    const publishedRate = row.rates[rateName];
+    return publishedRate === undefined ? [] : [{ error: predictRate(row) - publishedRate, weight: 1 }];
+  });
+  return errors.length === 0 ? null : summarizeErrors(errors);
 }
 
-function summarizeRowErrors(errors: readonly number[]): ErrorSummary {
-  return summarizeErrors(errors.map((error) => ({ error, weight: 1 })));
-}
-
-/** The error of Net, for the default non-dealer seat, against the published win rates. */
-export function measureNetError(rows: readonly PublishedRow[]): ErrorSummary {
-  return summarizeRowErrors(rows.map((row) => predictNetRate(createSituation(row, 'west')) - row.winRate));
-}
-
-/** The error of one rate of the round model. A published row pools all seats, so the prediction does too. */
-export function measureRoundModelError(
-  rows: readonly PublishedRow[],
-  rateName: keyof OutcomeRates,
-): ErrorSummary {
-  const predictRate = (row: PublishedRow) =>
-    meanBy(WINDS, (seat) => predictRoundRates(createSituation(row, seat))[rateName]);
-  return summarizeRowErrors(rows.map((row) => predictRate(row) - row[rateName]));
+export function measureFoldCostError(predictFoldCost: Predictor['predictFoldCost']): ErrorSummary {
+  return summarizeErrors(
+    FOLD_COST_ROWS.map((row) => ({ error: predictFoldCost(row) - row.points, weight: 1 })),
+  );
 }
