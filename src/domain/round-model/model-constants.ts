@@ -14,9 +14,6 @@ export const RELEASE_BY_STATE = {
   riichi: { forcedRate: 1, normalShare: 0 },
 } as const;
 
-/** Assumed: the release rate of a winning tile of unknown class while nobody is in riichi. */
-export const UNKNOWN_TILE_RELEASE_RATE = 0.55;
-
 /** Assumed: the danger of a useless draw, relative to an average tile. */
 export const USELESS_DRAW_DANGERS = [
   { probability: 0.3, relativeDanger: 0 },

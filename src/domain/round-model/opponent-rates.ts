@@ -19,15 +19,16 @@ export type RateContext = {
 const TENPAI_DELAY_DISCARD_COUNT = 3;
 const EARLY_DISCARD_WEIGHT = 0.25;
 
-function getDefenseFactor({ riichiCount, constants }: RateContext): number {
-  return riichiCount >= 2 ? constants.defenseFactor : 1;
+/** Under two or more riichi, most Normal opponents give up their hands. */
+export function isTableDefending({ riichiCount }: RateContext): boolean {
+  return riichiCount >= 2;
 }
 
-/** The probability that `opponent` is tenpai `turnIndex` turns from now, if the round lasts. */
+/** The probability that `opponent` is tenpai `turnCount` turns from now, if the round lasts. */
 export function estimateTenpaiRate(
   context: RateContext,
   opponent: OpponentInputs,
-  turnIndex: number,
+  turnCount: number,
 ): number {
   const { inputs, constants, riichiCount } = context;
   switch (opponent.state) {
@@ -44,8 +45,9 @@ export function estimateTenpaiRate(
       );
       const presentRate = opponent.openHandTenpaiRate ?? constants.tenpaiPerDiscard * countedDiscards;
       const growth = riichiCount > 0 ? constants.tenpaiGrowthUnderRiichi : constants.tenpaiGrowth;
-      const defenseFactor = opponent.isThreat ? 1 : getDefenseFactor(context);
-      return Math.min(1, presentRate + growth * turnIndex) * defenseFactor;
+      const defenseFactor =
+        isTableDefending(context) && !opponent.isThreat ? constants.defenseTenpaiFactor : 1;
+      return Math.min(1, presentRate + growth * turnCount) * defenseFactor;
     }
   }
 }
@@ -66,7 +68,7 @@ export function estimateReleaseRate(
   normalRate: number,
 ): number {
   const { forcedRate, normalShare } = RELEASE_BY_STATE[opponent.state];
-  const rate = forcedRate + normalShare * normalRate * getDefenseFactor(context);
+  const rate = forcedRate + normalShare * normalRate;
   const shift = context.coefficientShifts[opponent.state].release;
   return shift === 0 ? rate : Math.min(Math.max(rate + shift, 0), Math.max(rate, 1));
 }
@@ -74,6 +76,8 @@ export function estimateReleaseRate(
 /** Each opponent's release rate for a tile of no particular class, such as another opponent's wait. */
 export function listTypicalReleaseRates(context: RateContext): number[] {
   const { inputs, constants, riichiCount } = context;
-  const normalRate = riichiCount > 0 ? constants.opponentReleaseUnderRiichi : constants.opponentRelease;
+  const normalRate =
+    [constants.opponentRelease, constants.opponentReleaseUnderRiichi][riichiCount] ??
+    constants.opponentReleaseUnderTwoRiichi;
   return inputs.opponents.map((opponent) => estimateReleaseRate(context, opponent, normalRate));
 }

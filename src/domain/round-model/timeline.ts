@@ -1,3 +1,5 @@
+import { range } from 'remeda';
+
 import type { EndPayoffs } from './end-payoffs';
 import { AVERAGE_DANGER_WEIGHT, USELESS_DRAW_DANGERS } from './model-constants';
 import { estimateTenpaiRate, listTypicalReleaseRates, type RateContext } from './opponent-rates';
@@ -46,10 +48,10 @@ export function getAverageTileRate({ inputs }: RateContext): number {
 }
 
 /** For each opponent, the probability that an average tile completes their hand. */
-function listWinRates(context: RateContext, turnIndex: number): number[] {
+function listWinRates(context: RateContext, turnCount: number): number[] {
   const tileRate = getAverageTileRate(context);
   return context.inputs.opponents.map(
-    (opponent) => tileRate * estimateTenpaiRate(context, opponent, turnIndex),
+    (opponent) => tileRate * estimateTenpaiRate(context, opponent, turnCount),
   );
 }
 
@@ -65,10 +67,14 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
   const { opponents, drawCount, finalOpponentDrawCount } = context.inputs;
   const releaseRates = listTypicalReleaseRates(context);
   const tileRate = getAverageTileRate(context);
+  const winRatesByTurn = range(0, drawCount + 2).map((turnCount) => listWinRates(context, turnCount));
   const drawDangers = context.isRiichi ? FORCED_DRAW_DANGERS : USELESS_DRAW_DANGERS;
 
   /** Only the first `drawingCount` opponents from the right draw and discard. */
-  function createOpponentPhase(winRates: number[], drawingCount: number): OpponentPhase {
+  function createOpponentPhase(turnNumber: number, drawingCount: number): OpponentPhase {
+    // A tsumo needs the tenpai of the previous turn, while a tenpai reached in this turn can already ron.
+    const previousWinRates = winRatesByTurn[turnNumber - 1] ?? [];
+    const winRates = winRatesByTurn[turnNumber] ?? [];
     const tsumoRates: number[] = [];
     const activeReleaseRates: number[] = [];
     let activeReleaseSum = 0;
@@ -77,7 +83,7 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
       const activity = TURN_OFFSETS[position] <= drawingCount ? 1 : 0;
       const releaseRate = releaseRates[opponentIndex] ?? 0;
       const hazardShift = context.coefficientShifts[state].hazard;
-      tsumoRates.push(activity * limitProbability((winRates[opponentIndex] ?? 0) + hazardShift));
+      tsumoRates.push(activity * limitProbability((previousWinRates[opponentIndex] ?? 0) + hazardShift));
       activeReleaseRates.push(activity * releaseRate);
       activeReleaseSum += activity * releaseRate;
       releaseSum += releaseRate;
@@ -92,10 +98,9 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
     };
   }
 
-  function createTurn(turnIndex: number): Turn {
-    const winRates = listWinRates(context, turnIndex);
-    const { opponentTsumo, ronFactor, otherRon } = createOpponentPhase(winRates, OPPONENT_POSITIONS.length);
-    const dealInFactors = listDealInFactors(context, winRates);
+  function createTurn(turnNumber: number): Turn {
+    const { opponentTsumo, ronFactor, otherRon } = createOpponentPhase(turnNumber, OPPONENT_POSITIONS.length);
+    const dealInFactors = listDealInFactors(context, winRatesByTurn[turnNumber] ?? []);
     const uselessDiscards = drawDangers.map(({ probability, relativeDanger }) => {
       const rates = dealInFactors.map((factor) => factor * relativeDanger * tileRate);
       return { probability, dealIn: createRoundEvent('dealIn', payoffs.laterDealIn, rates) };
@@ -106,9 +111,9 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
   return {
     context,
     payoffs,
-    presentDealInFactors: listDealInFactors(context, listWinRates(context, 0)),
-    turns: Array.from({ length: drawCount }, (_turn, index) => createTurn(index + 1)),
-    finalPhase: createOpponentPhase(listWinRates(context, drawCount + 1), finalOpponentDrawCount),
+    presentDealInFactors: listDealInFactors(context, winRatesByTurn[0] ?? []),
+    turns: range(1, drawCount + 1).map(createTurn),
+    finalPhase: createOpponentPhase(drawCount + 1, finalOpponentDrawCount),
     tenpaiDraw: createRoundEvent('exhaustiveDraw', [payoffs.tenpaiDraw], [1]),
     notenDraw: createRoundEvent('exhaustiveDraw', [payoffs.notenDraw], [1]),
   };
