@@ -18,12 +18,14 @@ export function sampleItem<Item>(generator: RandomGenerator, items: readonly Ite
   return item;
 }
 
-/** Fisher–Yates shuffle in place. It stops once the first `prefixLength` tiles are a uniform sample. */
-export function shuffleTiles(generator: RandomGenerator, tiles: number[], prefixLength = tiles.length): void {
-  for (let index = 0; index < Math.min(prefixLength, tiles.length); index += 1) {
-    const otherIndex = uniformInt(generator, index, tiles.length - 1);
-    const tile = tiles[index] ?? 0;
-    tiles[index] = tiles[otherIndex] ?? 0;
-    tiles[otherIndex] = tile;
+/** Fisher–Yates shuffle in place. It stops once the first `prefixLength` items are a uniform sample. */
+export function shuffleItems(
+  generator: RandomGenerator,
+  items: unknown[],
+  prefixLength = items.length,
+): void {
+  for (let index = 0; index < Math.min(prefixLength, items.length); index += 1) {
+    const otherIndex = uniformInt(generator, index, items.length - 1);
+    [items[index], items[otherIndex]] = [items[otherIndex], items[index]];
   }
 }

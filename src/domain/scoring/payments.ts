@@ -82,10 +82,3 @@ export function calculatePayments(win: HandValue & Winner): Payments {
   }
   return (win.isDealer ? row.dealer : row.nonDealer)[win.winType];
 }
-
-/** The total of `score` with `bonusHan` more han. Bonus han add nothing to a yakuman or without a yaku. */
-export function calculatePointsWithBonus(score: HandScore, bonusHan: number, winner: Winner): number {
-  if (bonusHan === 0 || score.han === 0 || score.limit === 'yakuman') return score.totalPoints;
-  const { isDealer, winType } = winner;
-  return calculatePayments({ han: score.han + bonusHan, fu: score.fu, isDealer, winType }).totalPoints;
-}

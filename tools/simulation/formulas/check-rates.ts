@@ -1,7 +1,7 @@
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import { DEFAULT_COEFFICIENTS } from '@/domain/odds/coefficients';
-import type { SituationInputs } from '@/domain/situation/situation-inputs';
+import type { Situation } from '@/domain/situation/situation';
 
 import { createTrial, RATE_NAMES, type RateName } from './create-trial';
 
@@ -19,9 +19,9 @@ export type RateCheck = {
 
 type CheckOptions = { generator: RandomGenerator; trialCount: number };
 
-/** Compares each of `calculatedRates` with its frequency in trials of `inputs` with the default coefficients. */
+/** Compares each of `calculatedRates` with its frequency in trials of `situation` with the default coefficients. */
 export function checkRates(
-  inputs: SituationInputs,
+  situation: Situation,
   calculatedRates: Partial<Record<RateName, number>>,
   { generator, trialCount }: CheckOptions,
 ): RateCheck[] {
@@ -30,7 +30,7 @@ export function checkRates(
     return calculatedRate === undefined ? [] : [{ rateName, calculatedRate, eventCount: 0 }];
   });
 
-  const runTrial = createTrial(inputs, DEFAULT_COEFFICIENTS);
+  const runTrial = createTrial(situation, DEFAULT_COEFFICIENTS);
   for (let trialIndex = 0; trialIndex < trialCount; trialIndex += 1) {
     const events = runTrial(generator);
     for (const tally of tallies) {

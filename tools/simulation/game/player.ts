@@ -1,64 +1,76 @@
-import { type Wind, WINDS } from '@/domain/rules/seats';
+import type { Wind } from '@/domain/rules/seats';
 import { findAcceptedTiles } from '@/domain/shanten/analyze-counts';
-import { COPIES_PER_KIND } from '@/domain/tiles/tile';
+import type { Call } from '@/domain/situation/legal-calls';
+import type { OpponentDiscard } from '@/domain/situation/opponents';
+import { removeConcealedTiles } from '@/domain/tiles/edit-hand';
+import { EMPTY_HAND, type Hand } from '@/domain/tiles/hand';
+import { COPIES_PER_KIND, countCopies, sortTiles, type Tile } from '@/domain/tiles/tile';
 
-import { addCount, ALL_KINDS, getCount, isYakuhai, type TilePair } from '../tiles';
+import { ALL_KINDS, getCount } from '../tiles';
 
 /** `riichi` and `folded` last until the round ends. */
 export type PlayerStatus = 'pushing' | 'riichi' | 'folded';
 
-/** Counts are indexed by tile. */
-export type Player = {
+/** `hand` holds the concealed tiles and melds only. The counts index them by `tileIndex`. */
+type IndexedHand = { hand: Hand; concealedCounts: number[]; meldCounts: number[] };
+
+export type Player = IndexedHand & {
   seat: Wind;
-  yakuhaiTiles: number[];
   status: PlayerStatus;
-  concealedCounts: number[];
-  meldCounts: number[];
-  callCount: number;
-  /** Copies that this player cannot see. */
+  /** The copies that this player cannot see, by `tileIndex`. */
   unseenCounts: number[];
-  /** Includes discards that another player called. */
-  discardedTiles: number[];
+  discards: OpponentDiscard[];
+  /** The tile that the player has just called, until the discard that follows. */
+  calledTile: Tile | null;
+  riichiDiscardIndex: number | null;
+  /** The player has not discarded since declaring riichi, and nobody has called. */
+  isIppatsu: boolean;
   /** Opponents' discards since this player's last discard or, in riichi, since the declaration. */
-  passedTiles: number[];
-  /** `shanten` and `acceptedTiles` describe the hand as of the last discard. */
+  passedTiles: Tile[];
+  /** `shanten` and `acceptedTileIndexes` describe the hand as of the last discard. */
   shanten: number;
-  acceptedTiles: number[];
+  acceptedTileIndexes: number[];
 };
 
-export function createPlayer(seat: Wind, startingTiles: readonly number[]): Player {
-  const concealedCounts = ALL_KINDS.map(() => 0);
-  for (const tile of startingTiles) addCount(concealedCounts, tile, 1);
-  const { shanten, acceptedTileIndexes } = findAcceptedTiles(concealedCounts);
+export function indexHand(hand: Hand): IndexedHand {
   return {
+    hand,
+    concealedCounts: countCopies(hand.concealedTiles),
+    meldCounts: countCopies(...hand.melds.map((meld) => meld.tiles)),
+  };
+}
+
+export function createPlayer(seat: Wind, concealedTiles: Tile[]): Player {
+  const indexedHand = indexHand({ ...EMPTY_HAND, concealedTiles });
+  return {
+    ...indexedHand,
+    ...findAcceptedTiles(indexedHand.concealedCounts),
     seat,
-    yakuhaiTiles: ALL_KINDS.filter((tile) => isYakuhai(tile, WINDS.indexOf(seat))),
     status: 'pushing',
-    concealedCounts,
-    meldCounts: ALL_KINDS.map(() => 0),
-    callCount: 0,
-    unseenCounts: concealedCounts.map((count) => COPIES_PER_KIND - count),
-    discardedTiles: [],
+    unseenCounts: indexedHand.concealedCounts.map((count) => COPIES_PER_KIND - count),
+    discards: [],
+    calledTile: null,
+    riichiDiscardIndex: null,
+    isIppatsu: false,
     passedTiles: [],
-    shanten,
-    acceptedTiles: acceptedTileIndexes,
   };
 }
 
 export function listConcealedKinds(player: Player): number[] {
-  return ALL_KINDS.filter((tile) => getCount(player.concealedCounts, tile) > 0);
+  return ALL_KINDS.filter((tileIndex) => getCount(player.concealedCounts, tileIndex) > 0);
 }
 
-/** The copies of `tiles` that `player` cannot see. */
-export function countLiveTiles(player: Player, tiles: readonly number[]): number {
-  return tiles.reduce((sum, tile) => sum + getCount(player.unseenCounts, tile), 0);
+/** The copies of `tileIndexes` that `player` cannot see. */
+export function countLiveTiles(player: Player, tileIndexes: readonly number[]): number {
+  return tileIndexes.reduce((sum, tileIndex) => sum + getCount(player.unseenCounts, tileIndex), 0);
 }
 
-/** A chi or pon: an opponent's discard and the two concealed tiles that it joins. */
-export type Call = { calledTile: number; ownTiles: TilePair };
+/** The simulation has no kans, so every meld is a call. */
+export function countCalls(player: Player): number {
+  return player.hand.melds.length;
+}
 
-export function addMeld(player: Player, { calledTile, ownTiles }: Call): void {
-  for (const tile of ownTiles) addCount(player.concealedCounts, tile, -1);
-  for (const tile of [calledTile, ...ownTiles]) addCount(player.meldCounts, tile, 1);
-  player.callCount += 1;
+export function addCalledMeld(hand: Hand, { kind, calledTile, handTiles }: Call): Hand {
+  const meld = { kind, tiles: sortTiles([calledTile, ...handTiles]) };
+  return { ...removeConcealedTiles(hand, handTiles), melds: [...hand.melds, meld] };
 }

@@ -1,54 +1,46 @@
+import type { HandScore, WinType } from '@/domain/scoring/hand-score';
+import { scoreHand } from '@/domain/scoring/score-hand';
+import { getTileIndex, getTileKind, type Tile } from '@/domain/tiles/tile';
+
 import type { Player } from './player';
-import { ALL_KINDS, getCount, isSimple } from '../tiles';
+import { ROUND_WIND, type Table } from './table';
 
-const TRIPLET_SIZE = 3;
-const TERMINALS_AND_HONORS = ALL_KINDS.filter((tile) => !isSimple(tile));
-
-function countOwnCopies(player: Player, tile: number): number {
-  return getCount(player.concealedCounts, tile) + getCount(player.meldCounts, tile);
-}
-
-export function hasYakuhaiTriplet(player: Player): boolean {
-  return player.yakuhaiTiles.some((tile) => countOwnCopies(player, tile) >= TRIPLET_SIZE);
-}
-
-export function completesYakuhaiTriplet(player: Player, tile: number): boolean {
-  return player.yakuhaiTiles.includes(tile) && countOwnCopies(player, tile) === TRIPLET_SIZE - 1;
-}
-
-export function breaksYakuhaiTriplet(player: Player, discardedTile: number): boolean {
+/** Whether waiting on `tileIndex` makes `player` furiten. Every player can see this. */
+export function isFuritenTile({ discards, passedTiles }: Player, tileIndex: number): boolean {
   return (
-    player.yakuhaiTiles.includes(discardedTile) && countOwnCopies(player, discardedTile) === TRIPLET_SIZE
+    discards.some(({ tile }) => getTileIndex(tile) === tileIndex) ||
+    passedTiles.some((tile) => getTileIndex(tile) === tileIndex)
   );
 }
 
-export function countTerminalsAndHonors(player: Player): number {
-  return TERMINALS_AND_HONORS.reduce((sum, tile) => sum + countOwnCopies(player, tile), 0);
+/** The score of a win on `winningTile` now; `null` if the hand is incomplete, has no yaku, or is a furiten ron. */
+export function findWinningScore(
+  table: Table,
+  player: Player,
+  { winningTile, winType }: { winningTile: Tile; winType: WinType },
+): HandScore | null {
+  const { shanten, acceptedTileIndexes } = player;
+  if (shanten > 0 || !acceptedTileIndexes.includes(getTileIndex(winningTile))) return null;
+  if (winType === 'ron' && acceptedTileIndexes.some((tileIndex) => isFuritenTile(player, tileIndex)))
+    return null;
+
+  const isRiichi = player.status === 'riichi';
+  const score = scoreHand({
+    hand: player.hand,
+    winningTile,
+    winType,
+    isRiichi,
+    roundWind: ROUND_WIND,
+    seatWind: player.seat,
+    doraIndicators: isRiichi ? [...table.doraIndicators, ...table.uraDoraIndicators] : table.doraIndicators,
+    timing: { isIppatsu: player.isIppatsu, tileSource: table.liveWall.length === 0 ? 'lastTile' : undefined },
+  });
+  return score.totalPoints > 0 ? score : null;
 }
 
-/** Whether the hand completed by `tile` has riichi, yakuhai or all simples. */
-function hasYaku(player: Player, tile: number): boolean {
-  return (
-    player.status === 'riichi' ||
-    hasYakuhaiTriplet(player) ||
-    completesYakuhaiTriplet(player, tile) ||
-    (isSimple(tile) && countTerminalsAndHonors(player) === 0)
+/** The `tileIndex` of each kind on which `player` can win by `winType`. */
+export function listWinningKinds(table: Table, player: Player, winType: WinType): number[] {
+  return player.acceptedTileIndexes.filter(
+    (tileIndex) => findWinningScore(table, player, { winningTile: getTileKind(tileIndex), winType }) !== null,
   );
-}
-
-/** Whether waiting on `tile` makes `player` furiten. Every player can see this. */
-export function isFuritenTile(player: Player, tile: number): boolean {
-  return player.discardedTiles.includes(tile) || player.passedTiles.includes(tile);
-}
-
-/** The tiles on which `player` can win by tsumo. For a closed hand, tsumo is itself a yaku. */
-export function listTsumoTiles(player: Player): number[] {
-  if (player.shanten > 0) return [];
-  return player.acceptedTiles.filter((tile) => player.callCount === 0 || hasYaku(player, tile));
-}
-
-/** The tiles on which `player` can win by ron. Furiten on one tile of the wait excludes them all. */
-export function listRonTiles(player: Player): number[] {
-  if (player.shanten > 0 || player.acceptedTiles.some((tile) => isFuritenTile(player, tile))) return [];
-  return player.acceptedTiles.filter((tile) => hasYaku(player, tile));
 }

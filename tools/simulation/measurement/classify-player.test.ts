@@ -11,7 +11,7 @@ describe('classifyPlayer', () => {
     ['suspected', 'pushing', 2, 8],
     ['suspected', 'pushing', 3, 3],
   ])('is %s for a %s player with %i calls and %i discards', (expected, status, callCount, discardCount) => {
-    const player = { status, callCount, discardedTiles: new Array(discardCount).fill(0) };
+    const player = { status, hand: { melds: new Array(callCount) }, discards: new Array(discardCount) };
 
     expect(classifyPlayer(player)).toBe(expected);
   });

@@ -13,11 +13,11 @@ const SUSPECTED_THRESHOLDS = [
 ];
 
 /** The state that an opponent would enter for `player`. */
-export function classifyPlayer({ status, callCount, discardedTiles }: Player): OpponentState {
+export function classifyPlayer({ status, hand, discards }: Player): OpponentState {
   if (status !== 'pushing') return status;
   const isSuspected = SUSPECTED_THRESHOLDS.some(
     ({ minCallCount, minDiscardCount }) =>
-      callCount >= minCallCount && discardedTiles.length >= minDiscardCount,
+      hand.melds.length >= minCallCount && discards.length >= minDiscardCount,
   );
   return isSuspected ? 'suspected' : 'normal';
 }

@@ -1,6 +1,7 @@
 import { fromKeys, sum } from 'remeda';
 
 import { OPPONENT_STATES } from '@/domain/situation/opponents';
+import { getTileIndex } from '@/domain/tiles/tile';
 
 import { classifyPlayer } from './classify-player';
 import type { Measurement } from './measurement';
@@ -8,7 +9,7 @@ import { RateEstimator } from './rate-estimator';
 import type { Turn, Win } from '../game/play-round';
 import { countLiveTiles, type Player } from '../game/player';
 import { listOpponents, listRiichiOpponents, type Table } from '../game/table';
-import { listRonTiles } from '../game/win-rules';
+import { listWinningKinds } from '../game/win-rules';
 
 function createStateEstimators() {
   return {
@@ -35,9 +36,10 @@ export class StateMeasurement implements Measurement {
     const { player, discard } = turn;
     const isTenpaiPush = discard.shanten === 0 && discard.status !== 'folded';
     for (const opponent of listOpponents(table, player)) {
-      const ronTiles = listRonTiles(opponent);
-      if (isTenpaiPush) this.getEstimators(opponent).dealIn.addTrial(ronTiles.includes(discard.tile));
-      if (ronTiles.length > 0) this.recordRelease(table, turn, opponent, ronTiles);
+      const ronKinds = listWinningKinds(table, opponent, 'ron');
+      if (isTenpaiPush)
+        this.getEstimators(opponent).dealIn.addTrial(ronKinds.includes(getTileIndex(discard.tile)));
+      if (ronKinds.length > 0) this.recordRelease(table, turn, opponent, ronKinds);
     }
   }
 
@@ -59,11 +61,11 @@ export class StateMeasurement implements Measurement {
     return this.estimators[classifyPlayer(player)];
   }
 
-  private recordRelease(table: Table, turn: Turn, waitingPlayer: Player, ronTiles: number[]): void {
+  private recordRelease(table: Table, turn: Turn, waitingPlayer: Player, ronKinds: number[]): void {
     const { player, drawnTile, discard } = turn;
     const estimators = this.getEstimators(player);
-    const isReleased = ronTiles.includes(discard.tile);
-    const tileRate = countLiveTiles(waitingPlayer, ronTiles) / sum(waitingPlayer.unseenCounts);
+    const isReleased = ronKinds.includes(getTileIndex(discard.tile));
+    const tileRate = countLiveTiles(waitingPlayer, ronKinds) / sum(waitingPlayer.unseenCounts);
     const hasRiichi = listRiichiOpponents(table, player).length > 0;
 
     estimators.release.addEvents(Number(isReleased), tileRate);
@@ -71,6 +73,7 @@ export class StateMeasurement implements Measurement {
       Number(isReleased),
       tileRate,
     );
-    if (drawnTile !== null && ronTiles.includes(drawnTile)) estimators.drawnTileRelease.addTrial(isReleased);
+    if (drawnTile !== null && ronKinds.includes(getTileIndex(drawnTile)))
+      estimators.drawnTileRelease.addTrial(isReleased);
   }
 }

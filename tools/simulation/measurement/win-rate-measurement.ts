@@ -1,17 +1,14 @@
 import type { NumberRange } from '@/domain/situation/input-ranges';
-import { countRiichiOpponents } from '@/domain/situation/opponents';
-import type { HandStatus } from '@/domain/situation/push-fold-inputs';
 
-import { describeTenpai } from './describe-tenpai';
+import { describeTenpai, type TenpaiDescription } from './describe-tenpai';
 import type { Measurement } from './measurement';
 import { type RateEstimate, RateEstimator } from './rate-estimator';
-import { predictNetRate, predictRoundRates, type TenpaiSituation } from '../../accuracy/predict-rates';
 import type { Turn, Win } from '../game/play-round';
 import type { Player } from '../game/player';
 import type { Table } from '../game/table';
 
 type HandGroup = {
-  handStatus: HandStatus;
+  handStatus: TenpaiDescription['handStatus'];
   riichiOpponentCounts: NumberRange;
   discardCounts: NumberRange;
   winningTileCounts: NumberRange;
@@ -42,12 +39,12 @@ function isInRange(value: number, { min, max }: NumberRange): boolean {
   return value >= min && value <= max;
 }
 
-function isInGroup(situation: TenpaiSituation, group: HandGroup): boolean {
+function isInGroup(tenpai: TenpaiDescription, group: HandGroup): boolean {
   return (
-    situation.handStatus === group.handStatus &&
-    isInRange(countRiichiOpponents(situation.opponents), group.riichiOpponentCounts) &&
-    isInRange(situation.discardCount, group.discardCounts) &&
-    isInRange(situation.winningTileCount, group.winningTileCounts)
+    tenpai.handStatus === group.handStatus &&
+    isInRange(tenpai.riichiOpponentCount, group.riichiOpponentCounts) &&
+    isInRange(tenpai.discardCount, group.discardCounts) &&
+    isInRange(tenpai.winningTileCount, group.winningTileCounts)
   );
 }
 
@@ -59,21 +56,21 @@ export class WinRateMeasurement implements Measurement {
     netSum: 0,
     roundModelSum: 0,
   }));
-  private readonly firstTenpaiByPlayer = new Map<Player, TenpaiSituation>();
+  private readonly firstTenpaiByPlayer = new Map<Player, TenpaiDescription>();
 
   onDiscardPassed(table: Table, { player }: Turn): void {
     if (this.firstTenpaiByPlayer.has(player)) return;
-    const situation = describeTenpai(table, player);
-    if (situation !== null) this.firstTenpaiByPlayer.set(player, situation);
+    const tenpai = describeTenpai(table, player);
+    if (tenpai !== null) this.firstTenpaiByPlayer.set(player, tenpai);
   }
 
   onRoundFinished(_table: Table, win: Win | null): void {
     for (const tally of this.tallies) {
-      for (const [player, situation] of this.firstTenpaiByPlayer) {
-        if (!isInGroup(situation, tally.group)) continue;
+      for (const [player, tenpai] of this.firstTenpaiByPlayer) {
+        if (!isInGroup(tenpai, tally.group)) continue;
         tally.estimator.addTrial(player === win?.winner);
-        tally.netSum += predictNetRate(situation);
-        tally.roundModelSum += predictRoundRates(situation).winRate;
+        tally.netSum += tenpai.netRate;
+        tally.roundModelSum += tenpai.roundModelRate;
       }
       tally.estimator.finishRound();
     }

@@ -17,3 +17,9 @@ export function formatEstimate(estimate: RateEstimate | null, fractionDigitCount
     .map((value) => formatPercent(value, fractionDigitCount))
     .join(' ± ');
 }
+
+/** A mean number of points and the half-width of its confidence interval. */
+export function formatPointEstimate(estimate: RateEstimate | null): string {
+  if (estimate === null) return 'no data';
+  return [estimate.rate, estimate.margin].map((value) => formatCount(Math.round(value))).join(' ± ');
+}

@@ -1,8 +1,8 @@
+import { SUSPECTED_TENPAI_RATE } from '@/domain/danger/opponent-tenpai';
 import { DEFAULT_COEFFICIENTS } from '@/domain/odds/coefficients';
-import { FIXED_TENPAI_RATES, FOLDED_RELEASE_RATE } from '@/domain/push-fold/model-constants';
-import { createOpponentModels, createOpponentTurnEvents } from '@/domain/push-fold/round-events';
+import { FITTED_CONSTANTS } from '@/domain/round-model/fitted-constants';
+import { RELEASE_BY_STATE } from '@/domain/round-model/model-constants';
 import { OPPONENT_STATES } from '@/domain/situation/opponents';
-import { DEFAULT_INPUTS } from '@/domain/situation/situation-inputs';
 
 import { formatEstimate, formatSection } from './format-values';
 import { formatPercent } from '../../accuracy/format-rates';
@@ -27,29 +27,23 @@ export function formatCoefficientReport({ estimators }: StateMeasurement): strin
   return formatSection('Default coefficients', rows);
 }
 
-/** The round model's release rate is its ron rate for a player who can ron on every tile. */
-function getSuspectedReleaseRate(player: { isInRiichi: boolean }): number {
-  const opponents = createOpponentModels({
-    ...DEFAULT_INPUTS,
-    opponents: ['suspected', 'suspected', 'suspected'],
-  });
-  const events = createOpponentTurnEvents(opponents, { ...player, ronTileRate: 1 });
-  return events.find(({ outcome }) => outcome === 'ron')?.rate ?? 0;
+function getSuspectedReleaseRate(normalRate: number): number {
+  return RELEASE_BY_STATE.suspected.forcedRate + RELEASE_BY_STATE.suspected.normalShare * normalRate;
 }
 
 export function formatAssumptionReport({ estimators: { folded, suspected } }: StateMeasurement): string {
   const assumptions = [
-    ['Tenpai, folded', FIXED_TENPAI_RATES.folded, folded.tenpai],
-    ['Tenpai, suspected', FIXED_TENPAI_RATES.suspected, suspected.tenpai],
-    ['Release, folded', FOLDED_RELEASE_RATE, folded.release],
+    ['Tenpai, folded', 0, folded.tenpai],
+    ['Tenpai, suspected', SUSPECTED_TENPAI_RATE, suspected.tenpai],
+    ['Release, folded', RELEASE_BY_STATE.folded.forcedRate, folded.release],
     [
       'Release, suspected, nobody in riichi',
-      getSuspectedReleaseRate({ isInRiichi: false }),
+      getSuspectedReleaseRate(FITTED_CONSTANTS.opponentRelease),
       suspected.releaseWithoutRiichi,
     ],
     [
       'Release, suspected, against a riichi',
-      getSuspectedReleaseRate({ isInRiichi: true }),
+      getSuspectedReleaseRate(FITTED_CONSTANTS.opponentReleaseUnderRiichi),
       suspected.releaseWithRiichi,
     ],
   ] as const;
