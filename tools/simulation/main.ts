@@ -1,14 +1,14 @@
-/** Checks the odds formulas and measures the coefficients by simulation. See docs/accuracy.md. */
+/** Checks the formulas and coefficients or, with `--match`, the advice by simulation. See docs/accuracy.md. */
 import { setImmediate } from 'node:timers/promises';
+import { isMainThread } from 'node:worker_threads';
 
 import { Presets, SingleBar } from 'cli-progress';
 
-import { calculateOdds } from '@/domain/odds/calculate-odds';
-import { DEFAULT_COEFFICIENTS } from '@/domain/odds/coefficients';
-
 import { checkRates } from './formulas/check-rates';
-import { FORMULA_SITUATIONS } from './formulas/situations';
+import { calculateDefaultOdds, FORMULA_SITUATIONS } from './formulas/situations';
 import { dealTable } from './game/table';
+import { formatMatchReport } from './match/match-report';
+import { playWallsInWorkers, runMatchWorker } from './match/match-workers';
 import { measureRound } from './measurement/measurement';
 import { RealismMeasurement } from './measurement/realism-measurement';
 import { StateMeasurement } from './measurement/state-measurement';
@@ -44,9 +44,9 @@ async function runFormulaCheck({ trialCount, seed }: SimulationOptions): Promise
   const generator = createGenerator(seed);
   const progressBar = startProgressBar('situations', FORMULA_SITUATIONS.length);
   const checks = [];
-  for (const { name, inputs } of FORMULA_SITUATIONS) {
-    const odds = calculateOdds(inputs, DEFAULT_COEFFICIENTS);
-    const rateChecks = checkRates(inputs, odds, { generator, trialCount });
+  for (const { name, situation } of FORMULA_SITUATIONS) {
+    const odds = calculateDefaultOdds(situation);
+    const rateChecks = checkRates(situation, odds, { generator, trialCount });
     checks.push(...rateChecks.map((check) => ({ ...check, situationName: name })));
     await advanceProgressBar(progressBar);
   }
@@ -76,6 +76,20 @@ async function runCoefficientCheck({ roundCount, seed }: SimulationOptions): Pro
   console.log(formatWinRateReport(winRates.listResults()));
 }
 
+async function runMatch(options: SimulationOptions): Promise<void> {
+  const results = [];
+  const progressBar = startProgressBar('rounds', options.roundCount);
+  try {
+    for await (const result of playWallsInWorkers(__filename, options)) {
+      results.push(result);
+      progressBar.increment();
+    }
+  } finally {
+    progressBar.stop();
+  }
+  console.log(formatMatchReport(results));
+}
+
 async function runSimulation(args: string[]): Promise<number> {
   let options: SimulationOptions;
   try {
@@ -85,16 +99,24 @@ async function runSimulation(args: string[]): Promise<number> {
     return EXIT_CODES.invalidArguments;
   }
 
-  const { seed, trialCount, roundCount } = options;
-  console.log(
-    `Seed: ${seed}. Trials per situation: ${formatCount(trialCount)}. Rounds: ${formatCount(roundCount)}.`,
-  );
+  const { isMatch, seed, trialCount, roundCount } = options;
+  console.log(`Seed: ${seed}. Rounds: ${formatCount(roundCount)}.`);
   console.log('Rates are in percent; ± is a 95% confidence interval.\n');
+  if (isMatch) {
+    await runMatch(options);
+    return EXIT_CODES.success;
+  }
+
+  console.log(`Trials per situation: ${formatCount(trialCount)}.`);
   const hasPassed = await runFormulaCheck(options);
   await runCoefficientCheck(options);
   return hasPassed ? EXIT_CODES.success : EXIT_CODES.formulaMismatch;
 }
 
-void runSimulation(process.argv.slice(2)).then((exitCode) => {
-  process.exitCode = exitCode;
-});
+if (isMainThread) {
+  void runSimulation(process.argv.slice(2)).then((exitCode) => {
+    process.exitCode = exitCode;
+  });
+} else {
+  runMatchWorker();
+}

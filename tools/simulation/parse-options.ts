@@ -1,10 +1,22 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import type { NumberRange } from '@/domain/situation/input-ranges';
 
-export const USAGE = 'Usage: npm run simulate -- [--rounds N] [--trials N] [--seed S]';
+export const USAGE = [
+  'Usage: npm run simulate -- [--rounds N] [--trials N] [--seed S]',
+  '       npm run simulate -- --match [--rounds N] [--workers N] [--seed S]',
+].join('\n');
 
-export type SimulationOptions = { roundCount: number; trialCount: number; seed: number };
+export type SimulationOptions = {
+  isMatch: boolean;
+  workerCount: number;
+  roundCount: number;
+  trialCount: number;
+  seed: number;
+};
+
+const MAX_WORKER_COUNT = 64;
 
 function parseInteger(optionName: string, text: string, { min, max }: NumberRange): number {
   const value = Number(text);
@@ -19,13 +31,20 @@ export function parseOptions(args: string[]): SimulationOptions {
   const { values } = parseArgs({
     args,
     options: {
-      rounds: { type: 'string', default: '100000' },
+      match: { type: 'boolean', default: false },
+      workers: { type: 'string', default: String(Math.min(availableParallelism(), MAX_WORKER_COUNT)) },
+      rounds: { type: 'string' },
       trials: { type: 'string', default: '1000000' },
       seed: { type: 'string', default: '1' },
     },
   });
   return {
-    roundCount: parseInteger('rounds', values.rounds, { min: 1, max: 10_000_000 }),
+    isMatch: values.match,
+    workerCount: parseInteger('workers', values.workers, { min: 1, max: MAX_WORKER_COUNT }),
+    // A match keeps every wall's result in memory.
+    roundCount: values.match
+      ? parseInteger('rounds', values.rounds ?? '10000', { min: 1, max: 500_000 })
+      : parseInteger('rounds', values.rounds ?? '100000', { min: 1, max: 10_000_000 }),
     // Below the minimum, the normal approximation of the formula check does not hold.
     trialCount: parseInteger('trials', values.trials, { min: 1000, max: 100_000_000 }),
     seed: parseInteger('seed', values.seed, { min: 0, max: 2 ** 32 - 1 }),
