@@ -4,6 +4,7 @@ import { adviseHand } from '@/domain/advice/advise-hand';
 import { adviseCounts, type CountsAdvice } from '@/domain/advice/counts/advise-counts';
 import { adviseTrend, type TrendAdvice } from '@/domain/advice/counts/advise-trend';
 import { deriveModelInputs } from '@/domain/advice/derive-model-inputs';
+import { findPushPlan } from '@/domain/advice/find-push-plan';
 import { findSelectedPlan } from '@/domain/advice/find-selected-plan';
 import type { HandAdvice, HandPlan } from '@/domain/advice/hand-advice';
 import type { ModelInputs } from '@/domain/advice/model-inputs';
@@ -45,10 +46,8 @@ export class ResultsStore {
     return this.handAdvice && findSelectedPlan(this.handAdvice, this.source.situation.selectedPlan);
   }
 
-  /** The selected plan, or the best other plan if that is Fold. The Calculator shows what pushing gives. */
   get handPushPlan(): HandPlan | null {
-    if (this.selectedPlan?.action !== 'fold') return this.selectedPlan;
-    return this.handAdvice?.plans.find(({ action }) => action !== 'fold') ?? null;
+    return this.handAdvice && findPushPlan(this.handAdvice, this.source.situation.selectedPlan);
   }
 
   /** `null` while the source is `hand` and the search is pending; so are the values derived from it. */

@@ -1,7 +1,7 @@
 import { sumBy } from 'remeda';
 
 import { adviseHand } from './advise-hand';
-import { findSelectedPlan } from './find-selected-plan';
+import { findPushPlan } from './find-push-plan';
 import type { HandPlan } from './hand-advice';
 import { deriveCountsInputs, type ModelInputs } from './model-inputs';
 import type { ModelSettings } from '../settings/settings';
@@ -34,15 +34,15 @@ function applyHandPlan(inputs: ModelInputs, situation: Situation, plan: HandPlan
   };
 }
 
-/** For `source: 'hand'`, this searches the hand unless the caller passes the `selectedPlan` that it has. */
+/** For `source: 'hand'`, this searches the hand unless the caller passes the result of `findPushPlan`. */
 export function deriveModelInputs(
   situation: Situation,
   settings: ModelSettings,
-  selectedPlan?: HandPlan,
+  pushPlan?: HandPlan,
 ): ModelInputs {
   const inputs = deriveCountsInputs(situation, settings.gameRules);
   if (situation.source === 'counts') return inputs;
 
-  const plan = selectedPlan ?? findSelectedPlan(adviseHand(situation, settings), situation.selectedPlan);
+  const plan = pushPlan ?? findPushPlan(adviseHand(situation, settings), situation.selectedPlan);
   return plan ? applyHandPlan(inputs, situation, plan) : inputs;
 }
