@@ -2,25 +2,25 @@ import * as fc from 'fast-check';
 import { mapValues, omit } from 'remeda';
 
 import oddsCases from '@test/fixtures/odds-cases.json';
-import { coefficientsArbitrary, inputsArbitrary, PROPERTY_OPTIONS } from '@test/support/arbitraries';
-import { createInputs } from '@test/support/create-inputs';
+import { coefficientsArbitrary, PROPERTY_OPTIONS } from '@test/support/arbitraries';
+import { createModelInputs, modelInputsArbitrary } from '@test/support/model-inputs';
 
 import { calculateOdds, getPrimaryProbability } from './calculate-odds';
 import { DEFAULT_COEFFICIENTS } from './coefficients';
-import { getModeTileCount, hasTileCountConflict, TILE_COUNT_FIELDS } from '../situation/tile-counts';
+import { hasTileCountConflict } from './odds-inputs';
 
 const ROUNDING_TOLERANCE = 1e-12;
 
 function calculateDefaultOdds(overrides) {
-  return calculateOdds(createInputs(overrides), DEFAULT_COEFFICIENTS);
+  return calculateOdds(createModelInputs(overrides), DEFAULT_COEFFICIENTS);
 }
 
 function addModeTile(inputs) {
-  return { ...inputs, [TILE_COUNT_FIELDS[inputs.mode]]: getModeTileCount(inputs) + 1 };
+  return { ...inputs, tileCount: inputs.tileCount + 1 };
 }
 
 function createModeArbitrary(mode) {
-  return inputsArbitrary.filter((inputs) => inputs.mode === mode);
+  return modelInputsArbitrary.filter((inputs) => inputs.mode === mode);
 }
 
 describe('calculateOdds', () => {
@@ -76,7 +76,7 @@ describe('calculateOdds', () => {
   });
 
   it('keeps every rate finite and within 0..1', () => {
-    const property = fc.property(inputsArbitrary, coefficientsArbitrary, (inputs, coefficients) => {
+    const property = fc.property(modelInputsArbitrary, coefficientsArbitrary, (inputs, coefficients) => {
       const odds = calculateOdds(inputs, coefficients);
       const rates = Object.values(omit(odds, ['mode', 'drawCount', 'unseenTileCount']));
 

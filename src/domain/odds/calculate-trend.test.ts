@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 
-import { inputsArbitrary, PROPERTY_OPTIONS } from '@test/support/arbitraries';
-import { createInputs } from '@test/support/create-inputs';
+import { PROPERTY_OPTIONS } from '@test/support/arbitraries';
+import { createModelInputs, modelInputsArbitrary } from '@test/support/model-inputs';
 
 import { calculateOdds, getPrimaryProbability } from './calculate-odds';
-import { calculateTrend, findFirstRowBelow } from './calculate-trend';
+import { calculateTrend, findFirstRowBelow, findLastingDropRow } from './calculate-trend';
 import { DEFAULT_COEFFICIENTS } from './coefficients';
 
 function calculateRows(overrides) {
-  return calculateTrend(createInputs(overrides), DEFAULT_COEFFICIENTS);
+  return calculateTrend(createModelInputs(overrides), DEFAULT_COEFFICIENTS);
 }
 
 function createRows(probabilities) {
@@ -22,6 +22,16 @@ describe('calculateTrend', () => {
       { discardCount: 16, drawCount: 1, unseenTileCount: 58 },
       { discardCount: 17, drawCount: 0, unseenTileCount: 54 },
     ]);
+  });
+
+  it.each([
+    ['34', { unseenOverride: 40 }, [40, 36, 34]],
+    ['the tile count', { mode: 'iishanten', acceptanceTileCount: 57 }, [62, 58, 57]],
+    ['a manual count below 34', { unseenOverride: 20 }, [20, 20, 20]],
+  ])('limits the unseen tiles to at least %s', (_title, overrides, expected) => {
+    const rows = calculateRows({ discardCount: 15, ...overrides });
+
+    expect(rows.map((row) => row.unseenTileCount)).toEqual(expected);
   });
 
   it('recalculates the rates for a later turn', () => {
@@ -41,7 +51,7 @@ describe('calculateTrend', () => {
   });
 
   it('starts with the current odds', () => {
-    const property = fc.property(inputsArbitrary, (inputs) => {
+    const property = fc.property(modelInputsArbitrary, (inputs) => {
       expect(calculateRows(inputs)[0]).toMatchObject(calculateOdds(inputs, DEFAULT_COEFFICIENTS));
     });
 
@@ -49,7 +59,7 @@ describe('calculateTrend', () => {
   });
 
   it('ends at the first row without a draw', () => {
-    const property = fc.property(inputsArbitrary, (inputs) => {
+    const property = fc.property(modelInputsArbitrary, (inputs) => {
       const rows = calculateRows(inputs);
 
       expect(rows.findIndex((row) => row.drawCount === 0)).toBe(rows.length - 1);
@@ -59,7 +69,7 @@ describe('calculateTrend', () => {
   });
 
   it('keeps the result of every row finite and within 0..1', () => {
-    const property = fc.property(inputsArbitrary, (inputs) => {
+    const property = fc.property(modelInputsArbitrary, (inputs) => {
       const probabilities = calculateRows(inputs).map(getPrimaryProbability);
 
       expect(Math.min(...probabilities)).toBeGreaterThanOrEqual(0);
@@ -85,5 +95,17 @@ describe('findFirstRowBelow', () => {
 
   it('finds no row below a threshold of 0', () => {
     expect(findFirstRowBelow(createRows([0.1, 0]), 0)).toBeUndefined();
+  });
+});
+
+describe('findLastingDropRow', () => {
+  it('skips a drop from which Net recovers', () => {
+    const rows = createRows([0.19, 0.21, 0.18, 0.1]);
+
+    expect(findLastingDropRow(rows, 20)).toBe(rows[2]);
+  });
+
+  it('finds no row if the last one is not below the threshold', () => {
+    expect(findLastingDropRow(createRows([0.1, 0.3]), 20)).toBeUndefined();
   });
 });

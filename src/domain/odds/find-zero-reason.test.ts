@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { coefficientsArbitrary, inputsArbitrary, PROPERTY_OPTIONS } from '@test/support/arbitraries';
-import { createInputs } from '@test/support/create-inputs';
+import { coefficientsArbitrary, PROPERTY_OPTIONS } from '@test/support/arbitraries';
+import { createModelInputs, modelInputsArbitrary } from '@test/support/model-inputs';
 
 import { calculateOdds, getPrimaryProbability } from './calculate-odds';
 import { findZeroReason } from './find-zero-reason';
@@ -15,15 +15,15 @@ describe('findZeroReason', () => {
     ['tooFewCopies', { mode: 'target', targetTileCount: 2, requiredTileCount: 3 }],
     ['tooFewDraws', { mode: 'target', discardCount: 16, requiredTileCount: 2 }],
   ])('returns %s for %j', (expected, overrides) => {
-    expect(findZeroReason(createInputs(overrides))).toBe(expected);
+    expect(findZeroReason(createModelInputs(overrides))).toBe(expected);
   });
 
   it('reports missing draws before missing tiles', () => {
-    expect(findZeroReason(createInputs({ discardCount: 17, winningTileCount: 0 }))).toBe('noDraws');
+    expect(findZeroReason(createModelInputs({ discardCount: 17, winningTileCount: 0 }))).toBe('noDraws');
   });
 
   it('returns a reason exactly when the primary probability is 0', () => {
-    const property = fc.property(inputsArbitrary, coefficientsArbitrary, (inputs, coefficients) => {
+    const property = fc.property(modelInputsArbitrary, coefficientsArbitrary, (inputs, coefficients) => {
       const isZero = getPrimaryProbability(calculateOdds(inputs, coefficients)) === 0;
 
       expect(findZeroReason(inputs) !== null).toBe(isZero);

@@ -1,21 +1,21 @@
-import { createInputs } from '@test/support/create-inputs';
+import { createModelInputs } from '@test/support/model-inputs';
 
 import { DEFAULT_COEFFICIENTS } from './coefficients';
 import { calculateWinSteps, sumReleaseThousandths } from './win-steps';
 
 function calculateSteps(overrides) {
-  return calculateWinSteps(createInputs(overrides), DEFAULT_COEFFICIENTS);
+  return calculateWinSteps(createModelInputs(overrides), DEFAULT_COEFFICIENTS);
 }
 
 describe('sumReleaseThousandths', () => {
   it('adds the release coefficients of the three opponents', () => {
-    const inputs = createInputs({ opponents: ['folded', 'suspected', 'riichi'] });
+    const inputs = createModelInputs({ opponents: ['folded', 'suspected', 'riichi'] });
 
     expect(sumReleaseThousandths(inputs, DEFAULT_COEFFICIENTS)).toBe(950);
   });
 
   it('is 0 for a tsumo-only hand', () => {
-    expect(sumReleaseThousandths(createInputs({ isTsumoOnly: true }), DEFAULT_COEFFICIENTS)).toBe(0);
+    expect(sumReleaseThousandths(createModelInputs({ isTsumoOnly: true }), DEFAULT_COEFFICIENTS)).toBe(0);
   });
 });
 
