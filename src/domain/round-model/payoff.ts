@@ -7,6 +7,12 @@ export type Payoff = {
   placeProbabilities: readonly number[];
 };
 
+const NO_PLACES: readonly number[] = [];
+
+export function createPointsPayoff(points: number): Payoff {
+  return { utility: points, points, placeProbabilities: NO_PLACES };
+}
+
 /** The weighted mean of `payoffs`. Without any weight, the result is zero. */
 export function mixPayoffs(payoffs: readonly Payoff[], weights: readonly number[]): Payoff {
   const totalWeight = weights.reduce((total, weight) => total + weight, 0);

@@ -45,7 +45,7 @@ export type RoundInputs = {
   honbaCount: number;
   /** The sticks on the table, that of an earlier riichi of the player's included. */
   stickCount: number;
-  /** `null` unless the entered scores are valid. */
+  /** `null` unless the entered scores are valid and the seat is known. */
   scores: Record<TablePosition, number> | null;
 };
 
@@ -72,6 +72,6 @@ export function deriveRoundInputs(situation: Situation, rules: GameRules): Round
     roundNumber: round.number,
     honbaCount: round.honbaCount,
     stickCount: countTableSticks(situation),
-    scores: resolvedScores.status === 'valid' ? resolvedScores.scores : null,
+    scores: resolvedScores.status === 'valid' && seat !== null ? resolvedScores.scores : null,
   };
 }

@@ -1,4 +1,4 @@
-import type { ScoreChanges } from '../placement/game-state';
+import { NO_SCORE_CHANGES, type ScoreChanges } from '../placement/game-state';
 import { OPPONENT_POSITIONS, TABLE_POSITIONS, type TablePosition } from '../rules/seats';
 import type { Payment } from '../scoring/hand-score';
 import { HONBA_POINTS } from '../scoring/payments';
@@ -14,36 +14,42 @@ type Stakes = { dealer: TablePosition; honbaCount: number; stickCount: number };
 /** The total that the players without tenpai pay to those with it. */
 const DRAW_PAYMENT_POINTS = 3000;
 
-function mapPositions(getChange: (position: TablePosition) => number): ScoreChanges {
-  return [getChange('player'), getChange('left'), getChange('across'), getChange('right')];
+const SCORE_INDEXES = { player: 0, left: 1, across: 2, right: 3 } as const;
+
+function getPaymentPoints({ payments }: Win, payer: Payment['payer']): number {
+  return payments.find((payment) => payment.payer === payer)?.points ?? 0;
 }
 
-function calculateAmountPaid(win: Win, position: TablePosition, { dealer, honbaCount }: Stakes): number {
-  const getPoints = (payer: Payment['payer']) =>
-    win.payments.find((payment) => payment.payer === payer)?.points ?? 0;
+function settleWin(win: Win, { dealer, honbaCount, stickCount }: Stakes): ScoreChanges {
+  const changes: [number, number, number, number] = [0, 0, 0, 0];
   const honbaPoints = HONBA_POINTS * honbaCount;
 
-  if (position === win.discarder) return getPoints('discarder') + honbaPoints;
-  if (position === win.winner || win.discarder !== null) return 0;
-  return getPoints(position === dealer ? 'dealer' : 'nonDealer') + honbaPoints / OPPONENT_POSITIONS.length;
-}
+  function payWinner(position: TablePosition, points: number): void {
+    changes[SCORE_INDEXES[position]] -= points;
+    changes[SCORE_INDEXES[win.winner]] += points;
+  }
 
-function settleWin(win: Win, stakes: Stakes): ScoreChanges {
-  const amountsPaid = mapPositions((position) => calculateAmountPaid(win, position, stakes));
-  const gain = amountsPaid.reduce((total, points) => total + points, RIICHI_STICK_POINTS * stakes.stickCount);
-  return mapPositions(
-    (position) =>
-      (position === win.winner ? gain : 0) - (amountsPaid[TABLE_POSITIONS.indexOf(position)] ?? 0),
-  );
+  changes[SCORE_INDEXES[win.winner]] = RIICHI_STICK_POINTS * stickCount;
+  if (win.discarder !== null) {
+    payWinner(win.discarder, getPaymentPoints(win, 'discarder') + honbaPoints);
+    return changes;
+  }
+  for (const position of TABLE_POSITIONS) {
+    if (position === win.winner) continue;
+    const points = getPaymentPoints(win, position === dealer ? 'dealer' : 'nonDealer');
+    payWinner(position, points + honbaPoints / OPPONENT_POSITIONS.length);
+  }
+  return changes;
 }
 
 function settleDraw({ tenpaiPositions }: ExhaustiveDraw): ScoreChanges {
   const tenpaiCount = tenpaiPositions.length;
   const notenCount = TABLE_POSITIONS.length - tenpaiCount;
-  return mapPositions((position) => {
-    if (tenpaiCount === 0 || notenCount === 0) return 0;
-    return DRAW_PAYMENT_POINTS / (tenpaiPositions.includes(position) ? tenpaiCount : -notenCount);
-  });
+  if (tenpaiCount === 0 || notenCount === 0) return NO_SCORE_CHANGES;
+
+  const getChange = (position: TablePosition) =>
+    DRAW_PAYMENT_POINTS / (tenpaiPositions.includes(position) ? tenpaiCount : -notenCount);
+  return [getChange('player'), getChange('left'), getChange('across'), getChange('right')];
 }
 
 /** What `end` adds to each score. A winner takes every stick; a draw leaves them on the table. */

@@ -1,4 +1,4 @@
-import { mixPayoffs, type Payoff } from './payoff';
+import { createPointsPayoff, type Payoff } from './payoff';
 import type { RoundInputs } from './round-inputs';
 import { isDealerRepeat, type RoundEnd, settleRound } from './settlement';
 import { createOutcomeEvaluator, POINTS_PER_RANK_POINT } from '../placement/evaluate-outcome';
@@ -29,7 +29,7 @@ function createSeatValuation(inputs: RoundInputs, seat: Wind, rules: GameRules):
     const newStickCount = isRiichi && !inputs.isInRiichi ? 1 : 0;
     const changes = settleRound(end, { dealer, honbaCount, stickCount: stickCount + newStickCount });
     const points = changes[0] - RIICHI_STICK_POINTS * newStickCount;
-    if (evaluateOutcome === null) return { utility: points, points, placeProbabilities: [] };
+    if (evaluateOutcome === null) return createPointsPayoff(points);
 
     const { expectedRankPoints, placeProbabilities } = evaluateOutcome(
       [points, changes[1], changes[2], changes[3]],
@@ -45,10 +45,8 @@ export function createValuation(inputs: RoundInputs, rules: GameRules): Valuatio
   const valuations = Object.values(SEAT_BY_DEALER_POSITION).map((seat) =>
     createSeatValuation(inputs, seat, rules),
   );
-  const weights = valuations.map(() => 1);
-  return (describeEnd, isRiichi) =>
-    mixPayoffs(
-      valuations.map((valueEnd) => valueEnd(describeEnd, isRiichi)),
-      weights,
-    );
+  return (describeEnd, isRiichi) => {
+    const pointsSum = valuations.reduce((sum, valueEnd) => sum + valueEnd(describeEnd, isRiichi).points, 0);
+    return createPointsPayoff(pointsSum / valuations.length);
+  };
 }
