@@ -5,22 +5,33 @@ import { DANGER_WEIGHTS } from '../../danger/danger-weights';
 import { calculatePresentWeightRisk } from '../../round-model/discard-risk';
 import { createInduction } from '../../round-model/induction';
 import type { RoundModel } from '../../round-model/round-model';
-import { DEFAULT_HAND_ASSUMPTIONS, DISCARD_CLASSES } from '../../situation/hand-assumptions';
+import { getWaitTileClass } from '../../round-model/wait-rates';
+import { DEFAULT_HAND_ASSUMPTIONS, DISCARD_CLASSES, type WaitKind } from '../../situation/hand-assumptions';
 import { INPUT_RANGES } from '../../situation/input-ranges';
+import { getTileIndex } from '../../tiles/tile';
+import type { HandPlan } from '../hand-advice';
 import type { ModelInputs } from '../model-inputs';
-import { getPlanUtility, type Plan } from '../plan';
+import { getPlanUtility } from '../plan';
 import { VERDICT_MARGIN_POINTS } from '../select-verdict';
+
+function findWaitKind({ waits }: HandPlan): WaitKind {
+  const tileClasses = new Set(waits.map(({ tile }) => getWaitTileClass(getTileIndex(tile))));
+  if (tileClasses.size !== 1) return 'any';
+  if (tileClasses.has('honor')) return 'honor';
+  if (tileClasses.has('terminal')) return 'terminal';
+  return tileClasses.has('rank456') ? 'middle' : 'any';
+}
 
 /**
  * `inputs` with the assumptions that behave like `plan` in the present turn: a tile class of the same risk,
  * and the han that give about the same utility. They stand for the hand in turns whose tiles are unknown.
  */
-export function matchHandPlan(model: RoundModel, inputs: ModelInputs, plan: Plan): ModelInputs {
+export function matchHandPlan(model: RoundModel, inputs: ModelInputs, plan: HandPlan): ModelInputs {
   const discardClass = firstBy(DISCARD_CLASSES, (candidate) =>
     Math.abs(calculatePresentWeightRisk(model, DANGER_WEIGHTS[candidate]) - plan.discardRisk),
   );
-  const { fu, waitKind } = DEFAULT_HAND_ASSUMPTIONS;
-  const assumptions = { ...inputs.assumptions, fu, waitKind, discardClass };
+  const { fu } = DEFAULT_HAND_ASSUMPTIONS;
+  const assumptions = { ...inputs.assumptions, fu, waitKind: findWaitKind(plan), discardClass };
   const minUtility = getPlanUtility(plan) - VERDICT_MARGIN_POINTS;
   const han = findMinHan(createInduction(model), { ...inputs, assumptions }, minUtility);
   return { ...inputs, assumptions: { ...assumptions, han: han ?? INPUT_RANGES.han.max } };
