@@ -52,7 +52,9 @@ describe('calculateTrend', () => {
 
   it('starts with the current odds', () => {
     const property = fc.property(modelInputsArbitrary, (inputs) => {
-      expect(calculateRows(inputs)[0]).toMatchObject(calculateOdds(inputs, DEFAULT_COEFFICIENTS));
+      expect(calculateTrend(inputs, DEFAULT_COEFFICIENTS)[0]).toMatchObject(
+        calculateOdds(inputs, DEFAULT_COEFFICIENTS),
+      );
     });
 
     fc.assert(property, PROPERTY_OPTIONS);
@@ -60,7 +62,7 @@ describe('calculateTrend', () => {
 
   it('ends at the first row without a draw', () => {
     const property = fc.property(modelInputsArbitrary, (inputs) => {
-      const rows = calculateRows(inputs);
+      const rows = calculateTrend(inputs, DEFAULT_COEFFICIENTS);
 
       expect(rows.findIndex((row) => row.drawCount === 0)).toBe(rows.length - 1);
     });
@@ -70,7 +72,7 @@ describe('calculateTrend', () => {
 
   it('keeps the result of every row finite and within 0..1', () => {
     const property = fc.property(modelInputsArbitrary, (inputs) => {
-      const probabilities = calculateRows(inputs).map(getPrimaryProbability);
+      const probabilities = calculateTrend(inputs, DEFAULT_COEFFICIENTS).map(getPrimaryProbability);
 
       expect(Math.min(...probabilities)).toBeGreaterThanOrEqual(0);
       expect(Math.max(...probabilities)).toBeLessThanOrEqual(1);
