@@ -1,24 +1,16 @@
-import { parseTileIndexes } from '@test/support/parse-tile-indexes';
+import { createScriptedTable } from '@test/support/simulated-table';
 
 import { measureRound } from './measurement';
 import { RealismMeasurement } from './realism-measurement';
 import { StateMeasurement } from './state-measurement';
 import { WinRateMeasurement } from './win-rate-measurement';
-import { createPlayer } from '../game/player';
 
 /**
  * East declares riichi with 1z in the first turn, waiting on 1s and 4s. The others fold with 1z, South after
  * drawing a 1s. East then draws a 4s, the last tile of the wall.
  */
 function measureScriptedRound(measurement) {
-  const players = {
-    east: createPlayer('east', parseTileIndexes('123456m789p2399s')),
-    south: createPlayer('south', parseTileIndexes('147m258p369s1234z')),
-    west: createPlayer('west', parseTileIndexes('258m369p258s1234z')),
-    north: createPlayer('north', parseTileIndexes('369m147p258s1234z')),
-  };
-  const liveWall = parseTileIndexes('1z1s56z4s').reverse();
-  measureRound({ players, liveWall, deadWall: [], discardPile: [] }, [measurement]);
+  measureRound(createScriptedTable('1z1s56z4s'), [measurement]);
   return measurement;
 }
 
