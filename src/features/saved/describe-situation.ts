@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { keys } from 'remeda';
+import { isTruthy, keys } from 'remeda';
 
 import { formatRoundName, formatWind } from '@/components/format-round';
 import { formatShanten, joinFacts } from '@/components/plans/format-plan';
@@ -53,7 +53,7 @@ function listOpponentFacts(t: TFunction, { opponents }: Situation): string[] {
 type SavedContent = { situation: Situation; plan: PlanKey | null; turnCount: number };
 
 /** The entered facts that a record stores besides its hand. */
-export function formatContent(t: TFunction, { situation, plan, turnCount }: SavedContent): string {
+export function listContentFacts(t: TFunction, { situation, plan, turnCount }: SavedContent): string[] {
   const { seat, round, calls, hand, unseenOverride } = situation;
   const doraTiles = round.doraIndicators.map(getDoraTile);
   const planName =
@@ -62,8 +62,7 @@ export function formatContent(t: TFunction, { situation, plan, turnCount }: Save
       [t(`plans.actions.${plan.action}`), plan.discardTile && getTileName(t, plan.discardTile)],
       ', ',
     );
-  return joinFacts([
-    situation.riichi === null
+  return [
       ? planName && t('saveForm.facts.plan', { plan: planName })
       : t('plans.inRiichi'),
     seat === null ? t('calculator.nonDealer') : t('saveForm.facts.seat', { seat: formatWind(t, seat) }),
@@ -74,5 +73,6 @@ export function formatContent(t: TFunction, { situation, plan, turnCount }: Save
     unseenOverride !== null && t('saveForm.facts.unseen', { tileCount: unseenOverride }),
     Object.values(round.scores).some((score) => score !== null) && t('round.scores.title'),
     turnCount > 0 && t('saved.playedTurns', { count: turnCount }),
-  ]);
+    situation.riichi === null ? planName && t('saveForm.facts.plan', { plan: planName }) : t('plans.inRiichi'),
+  ].filter(isTruthy);
 }

@@ -16,6 +16,7 @@ import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { formatMode } from './describe-situation';
 import { HandPicture } from './hand-picture';
+import { ResultLine } from './result-line';
 import { summarizeResults } from './summarize-results';
 
 type SavedRowContentProps = {
@@ -73,21 +74,7 @@ export const SavedRowContent = observer(function SavedRowContent({
         </Text>
       </View>
       <HandPicture hand={situation.hand} />
-      {stats.length > 0 && (
-        <View style={styles.results}>
-          {stats.map(({ label, value }, index) => (
-            <View key={label} style={index === stats.length - 1 && styles.lastStat}>
-              <Text size="subtitle" weight="bold" color={index === 0 ? 'primary' : 'text'}>
-                {value}
-              </Text>
-              <Text size="footnote" weight="semibold" color="textMuted">
-                {label}
-              </Text>
-            </View>
-          ))}
-          {verdict && <VerdictBadge verdict={verdict} />}
-        </View>
-      )}
+      <ResultLine stats={stats} verdict={verdict} surface="card" />
       {note.trim() !== '' && (
         <Text size="label" color="textMuted" numberOfLines={2}>
           {note}
@@ -109,6 +96,4 @@ const useStyles = createStylesHook((colors) => ({
   },
   // `paddingRight` keeps the text clear of the row's menu button.
   heading: { gap: 1, paddingRight: 26 },
-  results: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16, rowGap: 4 },
-  lastStat: { flexGrow: 1 },
 }));

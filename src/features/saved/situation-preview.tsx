@@ -1,15 +1,18 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { ResultFooterMessage, ResultPanel, ResultStat } from '@/components/result-panel';
-import { VerdictBadge } from '@/components/verdict-badge';
+import { ResultPanel } from '@/components/result-panel';
 import type { Situation } from '@/domain/situation/situation';
 import { useResults } from '@/stores/stores-context';
-import { Row } from '@/ui/layout/stack';
+import { Text } from '@/ui/content/text';
+import { Column } from '@/ui/layout/stack';
+import { GAP } from '@/ui/theme/theme';
+import { createStylesHook } from '@/ui/theme/themed-styles';
 
-import { formatContent, suggestName } from './describe-situation';
+import { listContentFacts, suggestName } from './describe-situation';
 import { HandPicture } from './hand-picture';
+import { ResultLine } from './result-line';
 import { summarizeResults } from './summarize-results';
 
 type SituationPreviewProps = { situation: Situation; turnCount: number };
@@ -21,28 +24,49 @@ export const SituationPreview = observer(function SituationPreview({
 }: SituationPreviewProps) {
   const { t } = useTranslation();
   const results = useResults(situation);
-  const { stats, verdict } = summarizeResults(t, situation, results);
   const hasPlan = situation.source === 'hand' && !results.handAdvice?.win;
-  const content = formatContent(t, { situation, plan: hasPlan ? results.selectedPlan : null, turnCount });
+  const facts = listContentFacts(t, { situation, plan: hasPlan ? results.selectedPlan : null, turnCount });
   return (
-    <ResultPanel footer={<ResultFooterMessage message={suggestName(t, situation)} caption={content} />}>
-      {stats.length > 0 && (
-        <Row canWrap justify="space-between">
-          <Row canWrap style={styles.stats}>
-            {stats.map((stat, index) => (
-              <ResultStat
-                key={stat.label}
-                {...stat}
-                valueColor={index === 0 ? 'resultAccent' : 'resultText'}
-              />
-            ))}
-          </Row>
-          {verdict && <VerdictBadge verdict={verdict} />}
-        </Row>
-      )}
-      <HandPicture hand={situation.hand} />
+    <ResultPanel footer={<FactList facts={facts} />}>
+      <Column>
+        <Text size="label" weight="semibold" color="resultMuted">
+          {suggestName(t, situation)}
+        </Text>
+        <HandPicture hand={situation.hand} />
+        <ResultLine {...summarizeResults(t, situation, results)} surface="resultPanel" />
+      </Column>
     </ResultPanel>
   );
 });
 
-const styles = StyleSheet.create({ stats: { flexShrink: 1, columnGap: 16 } });
+function FactList({ facts }: { facts: string[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.facts}>
+      {facts.map((fact) => (
+        <View key={fact} style={styles.fact}>
+          <Text size="caption" weight="semibold" color="resultText">
+            {fact}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 5,
+    padding: 12,
+    backgroundColor: colors.resultFooter,
+  },
+  fact: {
+    maxWidth: '100%',
+    paddingHorizontal: GAP,
+    paddingVertical: 3,
+    borderRadius: 11,
+    backgroundColor: colors.resultTrack,
+  },
+}));

@@ -1,7 +1,7 @@
 import { createI18n } from '@/i18n/create-i18n';
 import { createSituation, parseTable } from '@test/support/create-situation';
 
-import { formatContent, hasSuggestedName, suggestName } from './describe-situation';
+import { hasSuggestedName, listContentFacts, suggestName } from './describe-situation';
 
 const { t } = createI18n('en');
 
@@ -29,14 +29,22 @@ describe('hasSuggestedName', () => {
   });
 });
 
-describe('formatContent', () => {
+describe('listContentFacts', () => {
   it('lists the plan, the table and the played turns', () => {
     const situation = parseTable(
       '234678m357p23455s; seat W; dora 5s; seen 22z; left riichi 4z9m; right normal [777z]',
     );
 
-    expect(formatContent(t, { situation, plan: { action: 'dama', discardTile: '7p' }, turnCount: 8 })).toBe(
-      'Plan: Dama, 7 pin · West seat · Dora 5 sou · Left: Riichi, 2 discards · Right: 1 meld · 2 seen · 8 played turns',
-    );
+    expect(
+      listContentFacts(t, { situation, plan: { action: 'dama', discardTile: '7p' }, turnCount: 8 }),
+    ).toEqual([
+      'West seat',
+      'Dora 5 sou',
+      'Left: Riichi, 2 discards',
+      'Right: 1 meld',
+      '2 seen',
+      '8 played turns',
+      'Plan: Dama, 7 pin',
+    ]);
   });
 });
