@@ -35,7 +35,7 @@ export function formatPlanTitle(t: TFunction, { situation, advice, plan }: Advis
 }
 
 /** The number that `formatPlanValue` shows. */
-function roundPlanValue({ expectedPoints, placement }: Plan): number {
+export function roundPlanValue({ expectedPoints, placement }: Plan): number {
   return placement === null ? roundPoints(expectedPoints) : round(placement.expectedRankPoints, 1);
 }
 

@@ -1,14 +1,12 @@
-import { sumBy } from 'remeda';
-
 import type { TurnReview } from './review-turn';
 import type { PlayedTurn } from '../situation/turn-history';
 
 export type ReviewSummary = {
   decisionCount: number;
   bestCount: number;
-  /** The sum over the discards that were not among the best. */
-  lostPoints: number;
-  /** Every turn was ranked in rank points, so `lostPoints` is 1,000 times their sum. */
+  /** The reviews of the discards that were not among the best. */
+  mistakes: TurnReview[];
+  /** Every turn was ranked in rank points. */
   hasScores: boolean;
 };
 
@@ -22,7 +20,7 @@ export function summarizeReviews(reviews: TurnReview[]): ReviewSummary {
   return {
     decisionCount: reviews.length,
     bestCount: reviews.length - mistakes.length,
-    lostPoints: sumBy(mistakes, ({ lostPoints }) => lostPoints),
+    mistakes,
     hasScores: reviews.every(({ bestPlan }) => bestPlan.placement !== null),
   };
 }

@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
+import { sumBy } from 'remeda';
 
 import { formatRoundName, formatWind } from '@/components/format-round';
-import { formatShanten, joinFacts, listTagLabels } from '@/components/plans/format-plan';
+import { formatShanten, joinFacts, listTagLabels, roundPlanValue } from '@/components/plans/format-plan';
 import { formatRisk } from '@/components/plans/format-risk';
 import { getTileName } from '@/components/tile';
 import type { TurnReview } from '@/domain/advice/review-turn';
@@ -18,15 +19,19 @@ export function formatRoundAndSeat(t: TFunction, { round, seat }: Situation): st
   return joinFacts([formatRoundName(t, round), seat && formatWind(t, seat)]);
 }
 
-/** With scores, `lostPoints` is 1,000 times a difference in rank points. */
-export function formatLoss(t: TFunction, lostPoints: number, hasScores: boolean): string {
+/** The sum of the differences between the displayed plan values: in points, or with scores in rank points. */
+export function formatLoss(t: TFunction, reviews: TurnReview[], hasScores: boolean): string {
+  const lostPoints = sumBy(reviews, ({ bestPlan, playedPlan }) => {
+    const margin = roundPlanValue(bestPlan) - roundPlanValue(playedPlan);
+    return bestPlan.placement === null ? margin : margin * POINTS_PER_RANK_POINT;
+  });
   if (!hasScores) return formatPoints(lostPoints);
   return t('plans.rankPoints', { points: (lostPoints / POINTS_PER_RANK_POINT).toFixed(1) });
 }
 
 /** "Best" or "−600". */
-export function formatGrade(t: TFunction, { isBest, lostPoints, bestPlan }: TurnReview): string {
-  return isBest ? t('plans.best') : `−${formatLoss(t, lostPoints, bestPlan.placement !== null)}`;
+export function formatGrade(t: TFunction, review: TurnReview): string {
+  return review.isBest ? t('plans.best') : `−${formatLoss(t, [review], review.bestPlan.placement !== null)}`;
 }
 
 export function formatTurnTitle(t: TFunction, { turn, review }: ReviewedTurn): string {

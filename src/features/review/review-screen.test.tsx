@@ -47,7 +47,9 @@ describe('Review', () => {
     expect(labels).toEqual([
       'Discard 8: East, In riichi, Tenpai · 8 tiles',
       'Discard 7: Red dragon, Riichi, Tenpai · 8 tiles, Best',
-      expect.stringMatching(/^Discard 6: 3 pin, 1-shanten, \d+ tiles, −\d,\d\d0, Best: Riichi, Red dragon$/),
+      expect.stringMatching(
+        /^Discard 6: 3 pin, 1-shanten, 23 tiles · Furiten, −\d,\d\d0, Best: Riichi, Red dragon$/,
+      ),
     ]);
   });
 

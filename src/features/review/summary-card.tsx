@@ -21,7 +21,7 @@ export const SummaryCard = observer(function SummaryCard() {
 
   const decisionCount = draft.playedTurns.filter(isDecision).length;
   const lossLabel = t(summary?.hasScores ? 'review.lostRankPoints' : 'review.lostPoints');
-  const loss = summary ? formatLoss(t, summary.lostPoints, summary.hasScores) : PENDING_VALUE;
+  const loss = summary ? formatLoss(t, summary.mistakes, summary.hasScores) : PENDING_VALUE;
   const accessibilityLabel = summary
     ? `${t('review.summary', { bestCount: summary.bestCount, decisionCount })}, ${lossLabel}: ${loss}`
     : t('review.pending');
@@ -44,7 +44,7 @@ export const SummaryCard = observer(function SummaryCard() {
           <Text size="label" weight="semibold" color="resultMuted">
             {lossLabel}
           </Text>
-          <Text size="numeral" weight="bold" color={summary?.lostPoints ? 'resultDanger' : 'resultText'}>
+          <Text size="numeral" weight="bold" color={summary?.mistakes.length ? 'resultDanger' : 'resultText'}>
             {loss}
           </Text>
         </View>

@@ -78,20 +78,23 @@ function Plot({ labels, lines, markColor = 'danger', plotWidth }: ChartData & { 
         </View>
       ))}
       <View style={styles.lines}>
-        <GiftedLineChart
-          dataSet={dataSet}
-          width={plotWidth}
-          height={PLOT_HEIGHT}
-          maxValue={PLOT_HEIGHT}
-          spacing={pointSpacing}
-          initialSpacing={PLOT_INSET}
-          endSpacing={0}
-          disableScroll
-          hideAxesAndRules
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          yAxisExtraHeight={0}
-        />
+        {/* The library never draws lines that arrive after it has mounted with none. */}
+        {lines.length > 0 && (
+          <GiftedLineChart
+            dataSet={dataSet}
+            width={plotWidth}
+            height={PLOT_HEIGHT}
+            maxValue={PLOT_HEIGHT}
+            spacing={pointSpacing}
+            initialSpacing={PLOT_INSET}
+            endSpacing={0}
+            disableScroll
+            hideAxesAndRules
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            yAxisExtraHeight={0}
+          />
+        )}
       </View>
     </View>
   );
