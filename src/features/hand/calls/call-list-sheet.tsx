@@ -68,7 +68,7 @@ export const CallListSheet = observer(function CallListSheet({
       closeLabel={t('callOrPass.pass')}
       onDismiss={onDismiss}
     >
-      <CallList hand={situation.hand} calls={calls} onSelect={onSelectCall} />
+      <CallList situation={situation} calls={calls} onSelect={onSelectCall} />
     </Sheet>
   );
 });

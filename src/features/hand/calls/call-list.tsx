@@ -7,6 +7,7 @@ import { groupBy } from 'remeda';
 import { joinFacts } from '@/components/plans/format-plan';
 import { evaluateCall } from '@/domain/advice/advise-calls';
 import { isAdvancingCall, type LegalCall, listCallTiles } from '@/domain/situation/legal-calls';
+import type { Situation } from '@/domain/situation/situation';
 import type { Hand } from '@/domain/tiles/hand';
 import { findRedFive } from '@/domain/tiles/tile';
 import { useStores } from '@/stores/stores-context';
@@ -38,13 +39,13 @@ function keepsRedFive({ concealedTiles }: Hand, { handTiles }: LegalCall): boole
     .some((redFive) => redFive && concealedTiles.includes(redFive) && !handTiles.includes(redFive));
 }
 
-type CallListProps = { hand: Hand; calls: LegalCall[]; onSelect: (call: LegalCall) => void };
+type CallListProps = { situation: Situation; calls: LegalCall[]; onSelect: (call: LegalCall) => void };
 
 /** Every legal call against passing, in tile order within each section. */
-export function CallList({ hand, calls, onSelect }: CallListProps) {
+export function CallList({ situation, calls, onSelect }: CallListProps) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
-  const callsBySection = groupBy(calls, (call) => getSection(hand, call));
+  const callsBySection = groupBy(calls, (call) => getSection(situation.hand, call));
   return (
     <>
       {SECTIONS.filter((section) => section in callsBySection).map((section) => (
@@ -69,7 +70,11 @@ export function CallList({ hand, calls, onSelect }: CallListProps) {
                     onPress={() => closeSheet(() => onSelect(call))}
                   />
                 ) : (
-                  <RankedCallRow call={call} onPress={() => closeSheet(() => onSelect(call))} />
+                  <RankedCallRow
+                    situation={situation}
+                    call={call}
+                    onPress={() => closeSheet(() => onSelect(call))}
+                  />
                 )}
               </Fragment>
             ))}
@@ -83,14 +88,14 @@ export function CallList({ hand, calls, onSelect }: CallListProps) {
   );
 }
 
-type RankedCallRowProps = { call: LegalCall; onPress: () => void };
+type RankedCallRowProps = { situation: Situation; call: LegalCall; onPress: () => void };
 
-const RankedCallRow = observer(function RankedCallRow({ call, onPress }: RankedCallRowProps) {
+const RankedCallRow = observer(function RankedCallRow({ situation, call, onPress }: RankedCallRowProps) {
   const { t } = useTranslation();
-  const { draft, evaluations, results, settings } = useStores();
+  const { evaluations, results, settings } = useStores();
   const advice = results.handAdvice;
   const passPlan = advice?.plans[0];
-  const callPlan = evaluations.getResult(evaluateCall, draft.situation, call, settings.modelSettings);
+  const callPlan = evaluations.getResult(evaluateCall, situation, call, settings.modelSettings);
 
   function createBadge(): CallBadge {
     if (advice && canWinByRon(advice, call.calledTile))
@@ -100,7 +105,7 @@ const RankedCallRow = observer(function RankedCallRow({ call, onPress }: RankedC
 
   const facts = joinFacts([
     callPlan ? formatCallFacts(t, callPlan) : t('plans.pending'),
-    keepsRedFive(draft.situation.hand, call) && t('callOrPass.keepsRedFive'),
+    keepsRedFive(situation.hand, call) && t('callOrPass.keepsRedFive'),
   ]);
   return (
     <MeldRow
