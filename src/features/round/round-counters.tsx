@@ -3,11 +3,10 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { setDiscardCount } from '@/domain/situation/commands/calculator';
 import { setCarriedStickCount, setHonbaCount, setWallOverride } from '@/domain/situation/commands/round';
 import { INPUT_RANGES } from '@/domain/situation/input-ranges';
 import type { Situation } from '@/domain/situation/situation';
-import { countWallTiles, getDiscardCountRange } from '@/domain/situation/wall';
+import { countWallTiles } from '@/domain/situation/wall';
 import { useStores } from '@/stores/stores-context';
 import { Tag } from '@/ui/content/tag';
 import { Text } from '@/ui/content/text';
@@ -32,8 +31,6 @@ export function RoundCounters() {
     <Card style={styles.card}>
       <DoraRow />
       <Divider />
-      <DiscardCountStepper />
-      <Divider />
       <WallStepper />
       <Divider />
       <HonbaStepper />
@@ -42,19 +39,6 @@ export function RoundCounters() {
     </Card>
   );
 }
-
-const DiscardCountStepper = observer(function DiscardCountStepper() {
-  const { t } = useTranslation();
-  const { draft } = useStores();
-  return (
-    <StepperRow
-      label={t('calculator.discards')}
-      value={draft.fields.discardCount}
-      range={useSituationValue(getDiscardCountRange)}
-      onChange={(value) => draft.applyCommand(setDiscardCount, value)}
-    />
-  );
-});
 
 const WallStepper = observer(function WallStepper() {
   const { t } = useTranslation();

@@ -24,7 +24,7 @@ describe('the placement card', () => {
 
   it.each([
     ['Enter three scores, and the fourth is filled in.', 'scores 25000 25000 -'],
-    ['Scores and riichi sticks (1) total 101,000, not 100,000.', `sticks 1; ${SCORES}`],
+    ['Scores and sticks (1) total 101,000, not 100,000.', `sticks 1; ${SCORES}`],
     ['Right: −20,000. An online game ends below zero.', 'scores 40000 40000 40000'],
     ['Choose your seat', SCORES],
     ['3,300 behind 2nd', `seat W; ${SCORES}`],

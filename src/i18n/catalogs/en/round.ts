@@ -55,7 +55,7 @@ export const round = {
       },
       causes: {
         incomplete: 'Enter three scores, and the fourth is filled in.',
-        wrongTotal: 'Scores and riichi sticks ({{stickCount}}) total {{total}}, not {{expected}}.',
+        wrongTotal: 'Scores and sticks ({{stickCount}}) total {{total}}, not {{expected}}.',
         negativeScore: '{{name}}: {{score}}. An online game ends below zero.',
         unknownSeat: 'Final places depend on who deals.',
       },
@@ -69,7 +69,7 @@ export const round = {
       repeatDraw: 'Draw, dealer tenpai',
       otherWin: 'A non-dealer won',
       passDraw: 'Draw, dealer noten',
-      caption: 'The scores stay and the tiles are cleared. You can undo this.',
+      caption: 'Scores stay and tiles are cleared. You can undo it.',
     },
   },
 } as const;
