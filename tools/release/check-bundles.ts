@@ -7,6 +7,8 @@ const MAX_BYTECODE_BYTES = 6_500_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|test|tools)\/|^\/src\/.*\.test\.tsx?$/;
 /** Its presence also shows that source paths have the form that the pattern expects. */
 const STORAGE_ADAPTER_SOURCE = '/src/storage/mmkv-storage.ts';
+/** Compiled components import it. They would cache MobX reads and render stale values. */
+const REACT_COMPILER_SOURCE = '/node_modules/react/compiler-runtime.js';
 
 function checkBundle(platform: string): void {
   const directory = path.join(BUNDLE_DIRECTORY, platform);
@@ -22,6 +24,8 @@ function checkBundle(platform: string): void {
   const { sources } = JSON.parse(readFileSync(`${bytecodePath}.map`, 'utf8')) as { sources: string[] };
   if (!sources.includes(STORAGE_ADAPTER_SOURCE))
     throw new Error(`${platform} bundle lacks ${STORAGE_ADAPTER_SOURCE}`);
+  if (sources.includes(REACT_COMPILER_SOURCE))
+    throw new Error(`${platform} bundle uses React Compiler; set experiments.reactCompiler to false`);
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
     throw new Error(`${platform} bundle contains development sources: ${developmentSources.join(', ')}`);
