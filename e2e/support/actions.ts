@@ -20,13 +20,22 @@ export async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Taps `points` 200 ms apart on a paused page clock, so that the interval does not depend on CPU load. */
+export async function tapInQuickSuccession(page, points) {
+  await page.clock.pauseAt(Date.now() + 5000);
+  for (const { x, y } of points) {
+    await page.mouse.click(x, y);
+    // React renders between the steps.
+    for (let stepIndex = 0; stepIndex < 10; stepIndex += 1) await page.clock.runFor(20);
+  }
+  await page.clock.resume();
+  await waitUntilIdle(page, DOUBLE_TAP_INTERVAL_MS);
+}
+
 /** Taps the center of `locator` twice, whatever lies there after the first tap. */
 export async function doubleTap(page, locator) {
-  const { x, y } = await getCenter(locator);
-  await page.mouse.click(x, y);
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  await page.mouse.click(x, y);
-  await waitUntilIdle(page, DOUBLE_TAP_INTERVAL_MS);
+  const point = await getCenter(locator);
+  await tapInQuickSuccession(page, [point, point]);
 }
 
 export async function dragFromCenter(page, locator, { deltaX, deltaY = 0 }) {
