@@ -63,8 +63,6 @@ export function listContentFacts(t: TFunction, { situation, plan, turnCount }: S
       ', ',
     );
   return [
-      ? planName && t('saveForm.facts.plan', { plan: planName })
-      : t('plans.inRiichi'),
     seat === null ? t('calculator.nonDealer') : t('saveForm.facts.seat', { seat: formatWind(t, seat) }),
     doraTiles.length > 0 && `${t('tiles.dora')} ${formatTileNames(t, doraTiles)}`,
     ...listOpponentFacts(t, situation),
@@ -73,6 +71,8 @@ export function listContentFacts(t: TFunction, { situation, plan, turnCount }: S
     unseenOverride !== null && t('saveForm.facts.unseen', { tileCount: unseenOverride }),
     Object.values(round.scores).some((score) => score !== null) && t('round.scores.title'),
     turnCount > 0 && t('saved.playedTurns', { count: turnCount }),
-    situation.riichi === null ? planName && t('saveForm.facts.plan', { plan: planName }) : t('plans.inRiichi'),
+    situation.riichi === null
+      ? planName && t('saveForm.facts.plan', { plan: planName })
+      : t('plans.inRiichi'),
   ].filter(isTruthy);
 }
