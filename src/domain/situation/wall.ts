@@ -7,7 +7,7 @@ import type { Situation } from './situation';
 import { getDrawOrderIndex, OPPONENT_POSITIONS, TURN_OFFSETS } from '../rules/seats';
 import { isKanMeld } from '../tiles/hand';
 
-const LIVE_WALL_SIZE = 70;
+export const LIVE_WALL_SIZE = 70;
 export const DRAWS_PER_TURN = 4;
 
 /** The kans of all players. A kan that is both an entered meld and a `CallEvent` counts once. */
@@ -46,14 +46,14 @@ export function countWallTiles(situation: Situation): number {
 }
 
 /** The wall count in which every fourth tile is the player's, also before the player's first draw. */
-function countAlignedWallTiles(situation: Situation): number {
+export function countAlignedWallTiles(situation: Situation): number {
   const { wallOverride } = situation.round;
   if (wallOverride === null) return estimateWallTiles(situation);
   const isBeforeFirstDraw = situation.discardCount === 0 && wallOverride === LIVE_WALL_SIZE;
   return wallOverride + (isBeforeFirstDraw ? countDrawsBeforeDeal(situation) : 0);
 }
 
-function countReplacementDraws({ calls, discardCount, pendingStep }: Situation): number {
+export function countReplacementDraws({ calls, discardCount, pendingStep }: Situation): number {
   const pendingCalls = calls.filter((call) => !isReplacementDrawn(call, discardCount));
   return Math.max(countCalls(pendingCalls, 'ownKan'), Number(pendingStep?.kind === 'replacementDraw'));
 }

@@ -2,9 +2,10 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deriveCountsInputs } from '@/domain/advice/model-inputs';
+import { hasTileCountConflict } from '@/domain/odds/odds-inputs';
 import { calculateWinSteps, type WinStep } from '@/domain/odds/win-steps';
-import { MODES } from '@/domain/situation/manual-counts';
-import { getModeTileCount, hasTileCountConflict } from '@/domain/situation/tile-counts';
+import { type Mode, MODES } from '@/domain/situation/manual-counts';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';
 import { SegmentedControl } from '@/ui/controls/segmented-control';
@@ -15,15 +16,24 @@ import { TableScrollView } from '@/ui/layout/table-scroll-view';
 import { RADII } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
-import { buildFormulaSteps, FORMULAS, type FormulaStep } from './formula-steps';
+import { buildCountSteps } from './count-steps';
+import { formatProbability, FORMULAS, type FormulaStep } from './formulas';
+import { buildRateSteps } from './rate-steps';
 
 /** Each formula with the calculator's current numbers. The mode switch here changes no input. */
 export const FormulaExplainer = observer(function FormulaExplainer() {
   const { t } = useTranslation();
-  const { calculator, settings } = useStores();
-  const [mode, setMode] = useState(calculator.fields.mode);
-  const inputs = { ...calculator.inputs, mode };
-  const { coefficients } = settings.values;
+  const { draft, results, settings } = useStores();
+  const [selectedMode, setSelectedMode] = useState<Mode | null>(null);
+  const { situation } = draft;
+  const { modelSettings } = settings;
+  if (results.modelInputs === null) return <Text color="textMuted">{t('result.pending')}</Text>;
+
+  const mode = selectedMode ?? results.modelInputs.mode;
+  const inputs =
+    mode === results.modelInputs.mode
+      ? results.modelInputs
+      : deriveCountsInputs({ ...situation, counts: { ...situation.counts, mode } }, modelSettings.gameRules);
 
   return (
     <>
@@ -33,20 +43,22 @@ export const FormulaExplainer = observer(function FormulaExplainer() {
         values={MODES}
         selectedValue={mode}
         getValueLabel={(value) => t(`modes.${value}`)}
-        onChange={setMode}
+        onChange={setSelectedMode}
       />
       {hasTileCountConflict(inputs) ? (
         <Notice
           tone="warning"
           message={t('result.conflictMessage', {
-            tileCount: getModeTileCount(inputs),
-            unseenTileCount: calculator.unseenTileCount,
+            tileCount: inputs.tileCount,
+            unseenTileCount: inputs.unseenTileCount,
           })}
         />
       ) : (
-        buildFormulaSteps(inputs, coefficients).map((step) => (
+        [...buildCountSteps(situation), ...buildRateSteps(inputs, modelSettings)].map((step) => (
           <StepCard key={step.name} step={step}>
-            {step.name === 'net' && <WinStepTable steps={calculateWinSteps(inputs, coefficients)} />}
+            {step.name === 'net' && (
+              <WinStepTable steps={calculateWinSteps(inputs, modelSettings.coefficients)} />
+            )}
           </StepCard>
         ))
       )}
@@ -65,7 +77,7 @@ function StepCard({
   const styles = useStyles();
   return (
     <Card isPadded>
-      <Row accessible accessibilityRole="header" isSpread canWrap>
+      <Row accessible accessibilityRole="header" justify="space-between" canWrap>
         <Text weight="bold">{t(`about.formulas.steps.${name}.title`)}</Text>
         <Text size="subtitle" weight="bold" color="primary">
           {result}
@@ -89,14 +101,9 @@ function StepCard({
 
 const WIN_STEP_HEADERS = ['i', 'm(i)', 'hit(i)', 'S(i − 1)', '+'];
 
-/** Four decimals, so that the last column adds up to the displayed Net. */
 function formatWinStep(step: WinStep): string[] {
   const probabilities = [step.hitProbability, step.survivalProbability, step.winProbability];
-  return [
-    String(step.turnNumber),
-    String(step.effectiveDrawCount),
-    ...probabilities.map((probability) => probability.toFixed(4)),
-  ];
+  return [String(step.turnNumber), String(step.effectiveDrawCount), ...probabilities.map(formatProbability)];
 }
 
 function WinStepTable({ steps }: { steps: WinStep[] }) {

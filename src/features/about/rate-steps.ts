@@ -1,3 +1,5 @@
+import { adviseCounts } from '@/domain/advice/counts/advise-counts';
+import type { ModelInputs } from '@/domain/advice/model-inputs';
 import { calculateOdds } from '@/domain/odds/calculate-odds';
 import {
   COEFFICIENT_SCALE,
@@ -5,54 +7,16 @@ import {
   type Coefficients,
   convertToThousandths,
 } from '@/domain/odds/coefficients';
+import type { OddsInputs } from '@/domain/odds/odds-inputs';
 import { calculateWinSteps, sumReleaseThousandths } from '@/domain/odds/win-steps';
-import { summarizeCalls } from '@/domain/situation/calls';
-import { countBaseDraws, countRemainingDraws } from '@/domain/situation/draw-count';
-import type { SituationInputs } from '@/domain/situation/situation-inputs';
-import { countUnseenTiles, getModeTileCount } from '@/domain/situation/tile-counts';
+import type { ModelSettings } from '@/domain/settings/settings';
 import { formatPercent } from '@/i18n/format';
 
-/** Mathematical notation, the same in every language. */
-export const FORMULAS = {
-  draws: 'n = B − t + s',
-  unseen: 'N = 122 − 4t − 4q',
-  manualUnseen: 'N',
-  tsumo: '1 − C(N − K, n) / C(N, n)',
-  effectiveDraws: 'm = min(N, n + round(n × R))',
-  raw: '1 − C(N − K, m) / C(N, m)',
-  ron: 'hit(n) − (1 − C(N − K, n) / C(N, n))',
-  net: 'Σ (hit(i) − hit(i − 1)) × S(i − 1)',
-  dealIn: '1 − Π (1 − d)',
-  iishanten: '1 − C(N − A, n − 1) / C(N, n − 1)',
-  target: '1 − Σ C(A, j) × C(N − A, n − j) / C(N, n)',
-};
+import { formatProbability, type FormulaStep } from './formulas';
 
-/** `calculation` is the formula with the situation's numbers filled in. */
-export type FormulaStep = { name: keyof typeof FORMULAS; calculation: string; result: string };
-
-function buildCountSteps(inputs: SituationInputs): FormulaStep[] {
-  const { gainedDrawCount, lostDrawCount, kanCount } = summarizeCalls(inputs.calls);
-  const unseenTileCount = String(countUnseenTiles(inputs));
-  return [
-    {
-      name: 'draws',
-      calculation: `${countBaseDraws(inputs.seat, kanCount)} − ${inputs.discardCount} + (${gainedDrawCount} − ${lostDrawCount})`,
-      result: String(countRemainingDraws(inputs)),
-    },
-    inputs.unseenOverride === null
-      ? {
-          name: 'unseen',
-          calculation: `122 − 4 × ${inputs.discardCount} − 4 × ${kanCount}`,
-          result: unseenTileCount,
-        }
-      : { name: 'manualUnseen', calculation: unseenTileCount, result: unseenTileCount },
-  ];
-}
-
-function buildRateSteps(inputs: SituationInputs, coefficients: Coefficients): FormulaStep[] {
+function buildOddsSteps(inputs: OddsInputs, coefficients: Coefficients): FormulaStep[] {
   const odds = calculateOdds(inputs, coefficients);
-  const { drawCount, unseenTileCount } = odds;
-  const tileCount = getModeTileCount(inputs);
+  const { drawCount, unseenTileCount, tileCount } = inputs;
   const otherTileCount = unseenTileCount - tileCount;
 
   function formatHitCalculation(uncappedDrawCount: number): string {
@@ -61,7 +25,7 @@ function buildRateSteps(inputs: SituationInputs, coefficients: Coefficients): Fo
   }
 
   function formatComplementProduct(name: CoefficientName): string {
-    return inputs.opponents
+    return inputs.opponentStates
       .map(
         (state) => (COEFFICIENT_SCALE - convertToThousandths(coefficients[state][name])) / COEFFICIENT_SCALE,
       )
@@ -82,7 +46,11 @@ function buildRateSteps(inputs: SituationInputs, coefficients: Coefficients): Fo
           result: String(effectiveDrawCount),
         },
         { name: 'raw', calculation: formatHitCalculation(effectiveDrawCount), result: raw },
-        { name: 'ron', calculation: `${raw} − ${tsumo}`, result: formatPercent(odds.ronProbability) },
+        {
+          name: 'ron',
+          calculation: [odds.rawWinProbability, odds.tsumoProbability].map(formatProbability).join(' − '),
+          result: formatPercent(odds.ronProbability),
+        },
         {
           name: 'net',
           calculation: `S(i) = (${formatComplementProduct('hazard')})^i`,
@@ -108,7 +76,24 @@ function buildRateSteps(inputs: SituationInputs, coefficients: Coefficients): Fo
   }
 }
 
-/** The steps that lead from `inputs` to the numbers on the result card. */
-export function buildFormulaSteps(inputs: SituationInputs, coefficients: Coefficients): FormulaStep[] {
-  return [...buildCountSteps(inputs), ...buildRateSteps(inputs, coefficients)];
+function buildNextDrawSteps({ mode, drawCount, tileCount, unseenTileCount }: OddsInputs): FormulaStep[] {
+  if (mode === 'tenpai' || drawCount === 0) return [];
+  const calculation = `${tileCount} / ${unseenTileCount}`;
+  return [{ name: 'nextDraw', calculation, result: formatPercent(tileCount / unseenTileCount) }];
+}
+
+function buildWinRateSteps(inputs: ModelInputs, settings: ModelSettings): FormulaStep[] {
+  const plan = inputs.handPlan ?? adviseCounts(inputs, settings)?.pushPlan;
+  if (!plan) return [];
+  const calculation = [plan.outcomes.tsumo, plan.outcomes.ron].map(formatProbability).join(' + ');
+  return [{ name: 'winRate', calculation, result: formatPercent(plan.winProbability) }];
+}
+
+/** The steps that lead from the counts in `inputs` to the rates on the result card. */
+export function buildRateSteps(inputs: ModelInputs, settings: ModelSettings): FormulaStep[] {
+  return [
+    ...buildOddsSteps(inputs, settings.coefficients),
+    ...buildNextDrawSteps(inputs),
+    ...buildWinRateSteps(inputs, settings),
+  ];
 }
