@@ -46,7 +46,6 @@ const WallStepper = observer(function WallStepper() {
   const { tileCount, isAuto } = useSituationValue(selectWall);
   const label = (
     <>
-      {' '}
       <Row canWrap style={styles.labelRow}>
         <Text weight="semibold">{t('round.wall')}</Text>
         {isAuto ? (
