@@ -1,12 +1,7 @@
-import { createSituation, parseTable } from '../../test/support/create-situation';
+import { createCalls, createSituation, parseTable } from '../../test/support/create-situation';
 import { createDraftRecord, createSituationRecord } from '../../test/support/stored-records';
 import { tapControl } from '../support/actions';
 import type { Scenes } from '../support/scene';
-
-function createCalls(kinds, discardCount = 0) {
-  const createdAt = '2027-01-08T12:00:00.000Z';
-  return kinds.map((kind, index) => ({ id: `call-${index}`, kind, createdAt, discardCount }));
-}
 
 const AGAINST_RIICHI = {
   discardCount: 9,
@@ -42,7 +37,7 @@ const TENPAI_TABLE = parseTable(
   '234678m357p23455s; round E2; seat W; turn 9; indicators 4s; left riichi 4z9m1s6z2m9s7p1z*8s',
 );
 const IISHANTEN_TABLE = parseTable('3456m2367p34599s1z; turn 5');
-const THREE_SHANTEN_TABLE = parseTable('2348m2569p3779s14z; turn 3');
+const TWO_SHANTEN_TABLE = parseTable('2348m2567p3477s14z; turn 3');
 
 function createScene(path, situation, locateState, otherFields = {}) {
   return { path, records: { draft: createDraftRecord(situation) }, locateState, ...otherFields };
@@ -101,7 +96,7 @@ export const CALCULATOR_SCENES: Scenes = {
     locateState: locateText('calculator.autoCount', { unseenTileCount: 34 }),
   },
   'calculator-hand': createScene('/', TENPAI_TABLE, locateMargin('push')),
-  'calculator-hand-shanten': createScene('/', THREE_SHANTEN_TABLE, locateText('result.tileRisk')),
+  'calculator-hand-shanten': createScene('/', TWO_SHANTEN_TABLE, locateText('result.tileRisk')),
   'calculator-hand-win': createScene(
     '/',
     parseTable('234678m345p2355s4s; turn 9; indicators 4s'),

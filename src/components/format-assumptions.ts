@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { CountsAdvice } from '@/domain/advice/counts/advise-counts';
-import type { DiscardClass } from '@/domain/situation/hand-assumptions';
+import type { DiscardClass, HandAssumptions } from '@/domain/situation/hand-assumptions';
 import { formatInteger } from '@/i18n/format';
 
 import { joinFacts } from './plans/format-plan';
@@ -21,15 +21,16 @@ const DISCARD_GROUPS = {
   nonSuji456: 'nonSuji',
 } as const satisfies Record<DiscardClass, string>;
 
-/** "Assumes 3,900 · no suji": the ron of `pushPlan`, if it has one, and the kind of tile discarded. */
+/** "Assumes 3,900 · no suji": the ron of `pushPlan`, or the han if it has none, and the kind of tile discarded. */
 export function formatAssumptions(
   t: TFunction,
   { pushPlan, handPoints }: CountsAdvice,
-  discardClass: DiscardClass,
+  { han, discardClass }: HandAssumptions,
 ): string {
   const ronPoints = pushPlan.action === 'dama' ? handPoints.dama : (handPoints.riichi ?? handPoints.dama);
+  const value = ronPoints > 0 ? formatInteger(ronPoints) : t('counts.han', { han });
   const facts = joinFacts([
-    pushPlan.winProbability > 0 && ronPoints > 0 && formatInteger(ronPoints),
+    pushPlan.winProbability > 0 && value,
     t(`discardGroups.${DISCARD_GROUPS[discardClass]}`),
   ]);
   return t('pushFold.assumes', { facts });

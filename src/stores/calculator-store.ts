@@ -177,17 +177,15 @@ export class CalculatorStore {
 
   /** Why the large number, or the specification's rates, are displayed as 0.0%. */
   get hint(): ResultHint | null {
-    const { modelInputs } = this.results;
-    if (modelInputs === null || this.probability === null) return null;
+    const inputs = this.results.modelInputs;
+    if (inputs === null || this.probability === null || this.resultKind === 'win') return null;
+    if (this.probability === 0 && inputs.assumptions.isOpen && this.tags.includes('noYaku')) return 'noYaku';
 
-    const zeroReason = findZeroReason(
-      this.resultKind === 'shanten' ? { ...modelInputs, mode: 'iishanten' } : modelInputs,
-    );
+    const isBeyondIishanten = this.resultKind === 'shanten';
+    const zeroReason = findZeroReason(isBeyondIishanten ? { ...inputs, mode: 'iishanten' } : inputs);
     if (zeroReason !== null || this.probability >= MIN_DISPLAYED_PROBABILITY) return zeroReason;
     if (this.probability > 0) return 'belowDisplayPrecision';
-    return this.resultKind === 'shanten' && this.drawCount <= this.handShanten
-      ? 'noDrawAfterTenpai'
-      : 'noYaku';
+    return isBeyondIishanten && inputs.drawCount <= this.handShanten ? 'noDrawAfterTenpai' : 'noWinningTiles';
   }
 
   /** The status that the counts assume. Only Tenpai can be in riichi. */

@@ -17,6 +17,10 @@ import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { PlansFooter } from './plans-footer';
 
+/** The heights of a card with three plans. Tenpai keeps them, so that a tapped control does not move. */
+const TENPAI_HEIGHT = 232;
+const COMPACT_TENPAI_HEIGHT = 188;
+
 /** Every plan with its outcomes, best first. */
 export const PlansCard = observer(function PlansCard() {
   const { t } = useTranslation();
@@ -28,6 +32,10 @@ export const PlansCard = observer(function PlansCard() {
   if (advice === null || bestPlan === undefined) return null;
 
   const isInRiichi = advice.verdict.kind === 'inRiichi';
+  // With fewer than three plans, the legend has room for the best plan's percentages.
+  const hasAllPlans = otherPlans.length > 1;
+  const minHeight = isCompact ? COMPACT_TENPAI_HEIGHT : TENPAI_HEIGHT;
+
   function getPlanName({ action }: Plan): string {
     if (isInRiichi) return t('verdicts.inRiichi');
     return t(`plans.actions.${action === 'dama' && draft.fields.assumptions.isOpen ? 'push' : action}`);
@@ -40,16 +48,21 @@ export const PlansCard = observer(function PlansCard() {
           {otherPlans.map((plan, rank) => (
             <PlanRow key={rank} name={getPlanName(plan)} plan={plan} />
           ))}
-          <OutcomeLegend />
+          {hasAllPlans && <OutcomeLegend />}
         </View>
       )}
       <PlansFooter advice={advice} />
     </View>
   );
   return (
-    <ResultPanel footer={footer}>
+    <ResultPanel footer={footer} style={bestPlan.shanten === 0 && { minHeight }}>
+      {isInRiichi && (
+        <Text size="caption" weight="semibold" color="resultMuted">
+          {t('pushFold.riichiOutcomesTitle')}
+        </Text>
+      )}
       <PlanRow name={getPlanName(bestPlan)} plan={bestPlan} bestColor={VERDICT_COLORS[advice.verdict.kind]} />
-      {isInRiichi && <OutcomeLegend outcomes={bestPlan.outcomes} />}
+      {!hasAllPlans && <OutcomeLegend outcomes={bestPlan.outcomes} />}
     </ResultPanel>
   );
 });

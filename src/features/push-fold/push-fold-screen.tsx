@@ -38,7 +38,11 @@ export const PushFoldScreen = observer(function PushFoldScreen() {
         <HandValueCard />
         <DiscardClassGrid />
       </ScreenScrollView>
-      <Button label={t('common.done')} style={styles.pinned} onPress={() => router.back()} />
+      <Button
+        label={t('common.done')}
+        style={[styles.pinned, styles.doneButton]}
+        onPress={() => router.back()}
+      />
     </Screen>
   );
 });
@@ -58,4 +62,7 @@ const SituationSummary = observer(function SituationSummary() {
   );
 });
 
-const styles = StyleSheet.create({ pinned: { marginHorizontal: SCREEN_PADDING, marginBottom: GAP } });
+const styles = StyleSheet.create({
+  pinned: { marginHorizontal: SCREEN_PADDING, marginBottom: GAP },
+  doneButton: { marginTop: 6 },
+});

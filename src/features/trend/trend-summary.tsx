@@ -57,7 +57,7 @@ export const TrendSummary = observer(function TrendSummary({
     return (
       <ResultPanel>
         <Headline
-          title={rateLabel}
+          title={t('result.titles.target', { required: draft.fields.counts.requiredTileCount })}
           headline={formatLastChance(t, rows)}
           color="resultText"
           caption={t('result.captions.target')}
@@ -68,7 +68,7 @@ export const TrendSummary = observer(function TrendSummary({
 
   const countsAdvice = calculator.handLink === 'linked' ? null : results.countsAdvice;
   const basis = countsAdvice
-    ? formatAssumptions(t, countsAdvice, draft.fields.assumptions.discardClass)
+    ? formatAssumptions(t, countsAdvice, draft.fields.assumptions)
     : t('calculator.fromHand');
   const footer =
     threshold === null ? (

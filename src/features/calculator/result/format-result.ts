@@ -8,7 +8,7 @@ import type { Stores } from '@/stores/create-stores';
 export function formatResultTitle(t: TFunction, { calculator, draft }: Stores): string {
   switch (calculator.resultKind) {
     case 'tenpai':
-      return t('result.winRateTitle');
+      return t(calculator.handStatus === 'riichi' ? 'result.winRate' : 'result.winRateTitle');
     case 'iishanten':
       return t('result.tenpaiChanceTitle');
     case 'target':

@@ -42,7 +42,7 @@ const CountsFooter = observer(function CountsFooter() {
 
   const message = t('result.discardRisk');
   const risk = formatPercent(advice.pushPlan.discardRisk);
-  const caption = formatAssumptions(t, advice, draft.fields.assumptions.discardClass);
+  const caption = formatAssumptions(t, advice, draft.fields.assumptions);
   return (
     <VerdictFooter
       verdict={advice.verdict}

@@ -38,7 +38,7 @@ export const pushFold = {
     advice: {
       safeDiscard: 'Discard it without riichi and decide next turn',
       noThreat: 'Nobody looks tenpai: keep building your hand',
-      inRiichi: 'Nothing to decide: your stick is already paid',
+      inRiichi: 'Nothing to decide: the stick is paid',
     },
     anyPushHan: 'Worth pushing at any han',
     handStatuses: { closed: 'Closed', open: 'Open', riichi: 'In riichi' },
@@ -66,6 +66,7 @@ export const pushFold = {
       terminal: 'Terminal',
       honor: 'Honor',
     },
+    riichiOutcomesTitle: 'How the round ends',
   },
   pushFoldInfo: {
     title: 'How to read this',

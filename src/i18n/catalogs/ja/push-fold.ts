@@ -63,6 +63,7 @@ export const pushFold: Translated<typeof source> = {
     furitenCaption: 'ツモでしか和了れません。',
     waitKind: '待ちの種類',
     waitKinds: { any: '指定なし', twoSided: '両面', middle: '中張牌', terminal: '1・9', honor: '字牌' },
+    riichiOutcomesTitle: 'この局の結末',
   },
   pushFoldInfo: {
     title: 'この画面の見方',

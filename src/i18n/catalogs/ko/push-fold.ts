@@ -63,6 +63,7 @@ export const pushFold: Translated<typeof source> = {
     furitenCaption: '쯔모로만 화료할 수 있습니다.',
     waitKind: '대기 종류',
     waitKinds: { any: '미지정', twoSided: '양면', middle: '중장패', terminal: '1·9', honor: '자패' },
+    riichiOutcomesTitle: '이번 국의 결과',
   },
   pushFoldInfo: {
     title: '이 화면 보는 법',

@@ -63,6 +63,7 @@ export const pushFold: Translated<typeof source> = {
     furitenCaption: '只能自摸和牌。',
     waitKind: '听牌种类',
     waitKinds: { any: '不限', twoSided: '两面', middle: '中张', terminal: '1、9', honor: '字牌' },
+    riichiOutcomesTitle: '本局的结局',
   },
   pushFoldInfo: {
     title: '怎么看这一页',

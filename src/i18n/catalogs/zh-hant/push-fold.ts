@@ -63,6 +63,7 @@ export const pushFold: Translated<typeof source> = {
     furitenCaption: '只能自摸和牌。',
     waitKind: '聽牌種類',
     waitKinds: { any: '不限', twoSided: '兩面', middle: '中張', terminal: '1、9', honor: '字牌' },
+    riichiOutcomesTitle: '本局的結局',
   },
   pushFoldInfo: {
     title: '怎麼看這一頁',
