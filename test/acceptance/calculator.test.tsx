@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCall } from '@test/support/create-inputs';
+import { createCalls } from '@test/support/create-situation';
 import { getStepperValue, openSheet, pressButton, selectOption, setStepper } from '@test/support/gestures';
-import { renderApp, renderWithInputs } from '@test/support/render-app';
+import { renderApp, renderWithSituation } from '@test/support/render-app';
 
 describe('acceptance checks of the calculator', () => {
   it('1: gives the hypergeometric tsumo rate after 10 discards', async () => {
@@ -24,21 +24,21 @@ describe('acceptance checks of the calculator', () => {
 
     expect(screen.getByLabelText('Ron: 20.1%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Raw total: 50.6%')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Net win rate: 46.9%')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Deal-in / discard: 3.0%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Net: 46.9%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Avg. deal-in: 3.0%')).toBeOnTheScreen();
   });
 
   it('3: lowers net and raises deal-in for a riichi, without another Calculate', async () => {
-    await renderWithInputs({ discardCount: 10 });
+    await renderWithSituation({ discardCount: 10 });
 
     await pressButton('Left: Normal');
 
-    expect(screen.getByLabelText('Net win rate: 45.5%')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Deal-in / discard: 9.8%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Net: 45.5%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Avg. deal-in: 9.8%')).toBeOnTheScreen();
   });
 
   it('4: removes one draw for a skipped turn', async () => {
-    await renderWithInputs({ discardCount: 10 });
+    await renderWithSituation({ discardCount: 10 });
 
     await openSheet('Calls: No calls');
     await pressButton('Opponent pon/kan skipped my turn');
@@ -49,7 +49,7 @@ describe('acceptance checks of the calculator', () => {
   });
 
   it('5: restores the draw when the call is undone', async () => {
-    await renderWithInputs({ discardCount: 10, calls: [createCall('skippedTurn')] });
+    await renderWithSituation({ discardCount: 10, calls: createCalls(['skippedTurn']) });
 
     await openSheet('Calls: +0 / −1');
     await pressButton('Undo: Opponent pon/kan skipped my turn');
@@ -58,14 +58,16 @@ describe('acceptance checks of the calculator', () => {
     expect(screen.getByLabelText('Draws left: 7')).toBeOnTheScreen();
   });
 
-  it('6: shows four zero win rates, the hint and the unchanged deal-in risk without winning tiles', async () => {
-    await renderWithInputs({ discardCount: 10 });
+  it('6: shows five zero win rates, the hint and the unchanged deal-in risk without winning tiles', async () => {
+    await renderWithSituation({ discardCount: 10 });
 
     await setStepper('Winning tiles', 0);
 
-    expect(screen.getAllByLabelText(/^(Net win rate|Tsumo|Ron|Raw total): 0\.0%$/)).toHaveLength(4);
+    expect(screen.getAllByLabelText(/^(Win rate if you push|Tsumo|Ron|Raw total|Net): 0\.0%$/)).toHaveLength(
+      5,
+    );
     expect(screen.getByText('No winning tiles left.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Deal-in / discard: 3.0%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Avg. deal-in: 3.0%')).toBeOnTheScreen();
   });
 
   it.each([
@@ -79,7 +81,7 @@ describe('acceptance checks of the calculator', () => {
     await setStepper('Acceptance tiles', tileCount);
     await pressButton('Calculate');
 
-    expect(screen.getByLabelText(`Tenpai chance: ${expectedChance}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Tenpai chance if the round lasts: ${expectedChance}`)).toBeOnTheScreen();
   });
 
   it.each([
