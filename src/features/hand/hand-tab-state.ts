@@ -89,11 +89,9 @@ export class HandTabState {
   /** The plan on the card; `null` while the search is pending. A 13-tile hand shows a pushing plan. */
   get shownPlan(): AdvisedPlan | null {
     if (this.view === 'incomplete') return null;
-    const { handAdvice: advice, selectedPlan } = this.stores.results;
-    if (advice === null || selectedPlan === null) return null;
-    const pushingPlan = [selectedPlan, ...advice.plans].find(({ action }) => action !== 'fold');
-    const plan = this.view === 'draw' ? (pushingPlan ?? selectedPlan) : selectedPlan;
-    return { situation: this.situation, advice, plan };
+    const { handAdvice: advice, handPushPlan, selectedPlan } = this.stores.results;
+    const plan = this.view === 'draw' ? handPushPlan : selectedPlan;
+    return advice && plan && { situation: this.situation, advice, plan };
   }
 
   /** The list that the keyboard edits; `null` while the round is played. Only a riichi has passed tiles. */
