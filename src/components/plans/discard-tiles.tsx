@@ -157,6 +157,7 @@ const DiscardTile = memo(function DiscardTile(props: DiscardTileProps) {
       accessibilityLabel={accessibilityLabel}
       isDisabled={isDisabled}
       isRepeatable={false}
+      needsOffscreenAlphaCompositing
       style={[styles.column, { width: columnWidth }]}
       onPress={() => onPress(tile)}
     >

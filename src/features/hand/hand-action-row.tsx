@@ -16,10 +16,9 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { HAND_TARGET } from './edit/tile-target';
-import { useSectionGap } from './hand-layout';
+import { useIsNarrow, useSectionGap } from './hand-layout';
 import { useHandTab } from './hand-tab-state';
 
-const PLAY_LABELS = { riichi: 'riichiWith', dama: 'discard', push: 'discard', fold: 'foldWith' } as const;
 const TILE_WIDTH = 24;
 /** Below this width, times the text scale, the main button moves to a row of its own. */
 const MIN_MAIN_BUTTON_WIDTH = 115;
@@ -112,6 +111,7 @@ const PlayPlanButton = observer(function PlayPlanButton() {
   const { t } = useTranslation();
   const { draft } = useStores();
   const tab = useHandTab();
+  const isNarrow = useIsNarrow();
   const { shownPlan, threatWithoutDiscards } = tab;
 
   if (shownPlan === null) {
@@ -141,12 +141,16 @@ const PlayPlanButton = observer(function PlayPlanButton() {
     );
   }
 
-  const label = t(`hand.actions.${tab.isInRiichi ? 'discard' : PLAY_LABELS[action]}`);
+  const declaresRiichi = action === 'riichi' && !tab.isInRiichi;
+  const label =
+    declaresRiichi || action === 'fold'
+      ? t(isNarrow ? `plans.actions.${action}` : `hand.actions.${action}With`)
+      : t('hand.actions.discard');
   return (
     <MainButton
       label={label}
       accessibilityLabel={`${label} ${getTileName(t, tile)}`}
-      onPress={() => draft.playDiscard({ tile, declaresRiichi: action === 'riichi' && !tab.isInRiichi })}
+      onPress={() => draft.playDiscard({ tile, declaresRiichi })}
     >
       <Tile tile={tile} width={TILE_WIDTH} />
     </MainButton>

@@ -18,14 +18,13 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { RADII, SCREEN_PADDING } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
-import { useSectionGap } from './hand-layout';
+import { useIsNarrow, useSectionGap } from './hand-layout';
 import { useHandTab } from './hand-tab-state';
 
 /** The `contentWidth` from which the three buttons fit at the body text size. */
 const MIN_REGULAR_WIDTH = 350;
 const MAX_DORA_TILE_WIDTH = 22;
 const DORA_TILES_WIDTH = 72;
-const MAX_LABELLED_DORA_COUNT = 2;
 
 /** The round, the dora and the discard count, each of which opens its editor, and the menu. */
 export const HandHeader = memo(function HandHeader({ isPinned }: { isPinned?: boolean }) {
@@ -81,6 +80,7 @@ const DoraButton = observer(function DoraButton() {
   const styles = useStyles();
   const tab = useHandTab();
   const doraTiles = useStores().draft.fields.round.doraIndicators.map(getDoraTile);
+  const hasLabel = doraTiles.length <= (useIsNarrow() ? 0 : 1);
   const tileWidth = Math.min(MAX_DORA_TILE_WIDTH, DORA_TILES_WIDTH / doraTiles.length);
   return (
     <Pressable
@@ -89,7 +89,7 @@ const DoraButton = observer(function DoraButton() {
       style={[styles.fact, styles.dora]}
       onPress={() => tab.showSheet('dora')}
     >
-      {doraTiles.length <= MAX_LABELLED_DORA_COUNT && (
+      {hasLabel && (
         <Text size="caption" weight="semibold" color="textMuted" style={styles.doraLabel}>
           {t('tiles.dora')}
         </Text>

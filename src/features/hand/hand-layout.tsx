@@ -6,6 +6,14 @@ import { GAP, RADII, SCREEN_PADDING } from '@/ui/theme/theme';
 
 const COMPACT_GAP = 6;
 
+/** The `contentWidth` of a phone that is 360 points wide. */
+const MIN_FULL_LABEL_WIDTH = 332;
+
+/** Whether the tab must use its short labels. */
+export function useIsNarrow(): boolean {
+  return useWindowLayout().contentWidth < MIN_FULL_LABEL_WIDTH;
+}
+
 export function useSectionGap(): number {
   return useWindowLayout().isCompact ? COMPACT_GAP : GAP;
 }
@@ -25,7 +33,6 @@ export function ScrollSection({ followsEnd, children }: ScrollSectionProps) {
       ref={scrollViewRef}
       testID="hand-scroll-section"
       alwaysBounceVertical={false}
-      showsVerticalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={{ gap }}
       onContentSizeChange={

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStores } from '@/stores/stores-context';
@@ -17,6 +17,8 @@ import { PlayArea } from './play/play-area';
 export function HandScreen() {
   const stores = useStores();
   const [state] = useState(() => new HandTabState(stores));
+  // The cleanup also runs when the tab is hidden, so that a situation loaded meanwhile opens on its result.
+  useEffect(() => () => state.setEditTarget(null), [state]);
   return (
     <HandTabContext value={state}>
       <Screen isTab>

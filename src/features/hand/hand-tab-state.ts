@@ -9,7 +9,12 @@ import { OPPONENT_POSITIONS, type OpponentPosition } from '@/domain/rules/seats'
 import type { WinType } from '@/domain/scoring/hand-score';
 import { scoreHand } from '@/domain/scoring/score-hand';
 import { addHandTile, linkHand } from '@/domain/situation/commands/hand-edits';
-import { countMissingTiles, getHandPhase, isWinningHand } from '@/domain/situation/hand-phase';
+import {
+  calculateHandShanten,
+  countMissingTiles,
+  getHandPhase,
+  isWinningHand,
+} from '@/domain/situation/hand-phase';
 import { listOwnKans } from '@/domain/situation/legal-calls';
 import type { OpponentState } from '@/domain/situation/opponents';
 import { contradictsRiichi } from '@/domain/situation/riichi';
@@ -124,6 +129,11 @@ export class HandTabState {
 
   get isInRiichi(): boolean {
     return this.situation.riichi !== null;
+  }
+
+  /** The hand has 13 tiles and is tenpai. */
+  get isWaiting(): boolean {
+    return this.view === 'draw' && calculateHandShanten(this.situation.hand) === 0;
   }
 
   get canBeInRiichi(): boolean {

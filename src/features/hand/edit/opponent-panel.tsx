@@ -32,14 +32,23 @@ import { OpponentChips } from '../opponent-chips';
 const RIICHI_AREAS: OpponentArea[] = ['discards', 'passedTiles', 'melds'];
 const AREAS: OpponentArea[] = ['discards', 'melds'];
 
-/** One opponent's state, and one area of their tiles. */
+/** One opponent's state, and one area of their tiles. At large text sizes the tiles come first. */
 export function OpponentPanel(target: OpponentTarget) {
-  return (
+  const { t } = useTranslation();
+  const { canPinPanels } = useWindowLayout();
+  const stateControl = <StateControl position={target.owner} />;
+  const tiles = <OpponentTiles key={target.owner} {...target} />;
+  return canPinPanels ? (
     <>
       <OpponentChips />
-      <StateControl position={target.owner} />
-      <OpponentTiles key={target.owner} {...target} />
+      {stateControl}
+      {tiles}
     </>
+  ) : (
+    <Section title={t(`opponents.titles.${target.owner}`)}>
+      {tiles}
+      {stateControl}
+    </Section>
   );
 }
 

@@ -26,8 +26,9 @@ export function TileEditor({ target }: { target: TileTarget }) {
   return (
     <>
       <ScrollSection followsEnd={canPinPanels}>
-        {canPinPanels ? <ResultBanner /> : <AreaControl target={target} />}
+        {canPinPanels && <ResultBanner />}
         <Panel target={target} />
+        {!canPinPanels && <AreaControl target={target} />}
       </ScrollSection>
       {canPinPanels && (
         <PinnedSection>

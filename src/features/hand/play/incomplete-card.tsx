@@ -18,6 +18,7 @@ import { Column, Row } from '@/ui/layout/stack';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { GAP } from '@/ui/theme/theme';
 
+import { useIsNarrow } from '../hand-layout';
 import { useHandTab } from '../hand-tab-state';
 
 const EXAMPLE_NOTATION = `234678m357p23455s; round E2; seat W; turn 9; indicators 4s
@@ -57,6 +58,7 @@ function ExampleButton() {
   const { t } = useTranslation();
   const { draft } = useStores();
   const { contentWidth, isCompact } = useWindowLayout();
+  const isNarrow = useIsNarrow();
   const tileWidth = (contentWidth - 2 * EXAMPLE_PADDING - 1) / MAX_HAND_TILE_COUNT - TILE_GAP;
   return (
     <Card>
@@ -71,9 +73,11 @@ function ExampleButton() {
             <Text weight="bold" color="primary">
               {t('hand.start.example')}
             </Text>
-            <Text size="caption" weight="semibold" color="textMuted">
-              {t('hand.start.exampleCaption')}
-            </Text>
+            {!isNarrow && (
+              <Text size="caption" weight="semibold" color="textMuted">
+                {t('hand.start.exampleCaption')}
+              </Text>
+            )}
           </Column>
           <Icon icon={ChevronRight} size={18} color="primary" />
         </Row>

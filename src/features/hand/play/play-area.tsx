@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
 import { formatPlanLabel } from '@/components/plans/format-plan';
+import { WaitList } from '@/components/plans/wait-list';
 import { useDebouncedAnnouncement } from '@/ui/feedback/announcements';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
@@ -24,18 +25,18 @@ const RESULT_CARDS = { incomplete: IncompleteCard, draw: DrawCard, discard: Disc
 /** The result above the controls of a turn. At large text sizes only the hand's row stays pinned. */
 export const PlayArea = observer(function PlayArea() {
   const { view, hasKeyboard } = useHandTab();
-  const { canPinPanels } = useWindowLayout();
+  const { canPinPanels, isTablet } = useWindowLayout();
   const ResultCard = RESULT_CARDS[view];
   const turnControls =
     view === 'win' ? (
       <WinTypeControl />
     ) : (
       <>
-        <OpponentChips />
         <TurnPrompt view={view} />
         {view === 'discard' && <DiscardPicker />}
       </>
     );
+  const opponentChips = view !== 'win' && <OpponentChips />;
   return (
     <>
       {/* The key resets the scroll offset, so that each step of a turn starts at its result. */}
@@ -44,18 +45,27 @@ export const PlayArea = observer(function PlayArea() {
         <ResultCard />
         {view !== 'incomplete' && <SeatQuestion />}
         {!canPinPanels && turnControls}
+        {!canPinPanels && opponentChips}
         {view !== 'discard' && <ReviewEntry />}
         {/* Last, so that nothing moves when the search adds its rows. */}
         <OtherPlans />
+        {isTablet && view === 'draw' && <InlineWaitList />}
       </ScrollSection>
       <PinnedSection>
         {view === 'win' && <HandStrip />}
+        {canPinPanels && opponentChips}
         {canPinPanels && turnControls}
         {hasKeyboard && <HandStrip />}
       </PinnedSection>
       <ResultAnnouncer />
     </>
   );
+});
+
+/** A tablet has room for the part of the details that lists every wait or accepted tile. */
+const InlineWaitList = observer(function InlineWaitList() {
+  const { shownPlan } = useHandTab();
+  return shownPlan && <WaitList plan={shownPlan.plan} />;
 });
 
 const ResultAnnouncer = observer(function ResultAnnouncer() {

@@ -12,7 +12,8 @@ import { type HandTabState, type PlayView, useHandTab } from '../hand-tab-state'
 function formatDrawPrompt(t: TFunction, tab: HandTabState): string {
   if (tab.isReplacementDraw) return t('hand.prompts.replacementDraw');
   if (!tab.hasDrawsLeft) return t('hints.noDraws');
-  return t(tab.isInRiichi ? 'hand.prompts.riichiDraw' : 'hand.prompts.draw');
+  if (tab.isInRiichi) return t('hand.prompts.riichiDraw');
+  return t(tab.isWaiting ? 'hand.prompts.tenpaiDraw' : 'hand.prompts.draw');
 }
 
 /** Names the next tap. Before a discard, it also offers a possible kan. */

@@ -74,7 +74,7 @@ describe('a discard', () => {
 
     await pressButton('Riichi with 7 pin');
 
-    expect(screen.getByText('In riichi: tap the tile you drew')).toBeOnTheScreen();
+    expect(screen.getByText('In riichi: tap your draw or winning tile')).toBeOnTheScreen();
   });
 
   it('is reverted by Undo', async () => {

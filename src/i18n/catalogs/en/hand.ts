@@ -33,9 +33,10 @@ export const hand = {
     prompts: {
       incomplete: 'My hand',
       draw: 'Tap the tile you drew',
-      riichiDraw: 'In riichi: tap the tile you drew',
       replacementDraw: 'Tap your replacement tile',
       discard: 'Tap your discard',
+      tenpaiDraw: 'Tap your draw or winning tile',
+      riichiDraw: 'In riichi: tap your draw or winning tile',
     },
     actions: {
       edit: 'Edit',

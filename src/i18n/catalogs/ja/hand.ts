@@ -37,9 +37,10 @@ export const hand: Translated<typeof source> = {
     prompts: {
       incomplete: '手牌',
       draw: 'ツモ牌をタップ',
-      riichiDraw: 'リーチ中：ツモ牌をタップ',
       replacementDraw: '嶺上牌をタップ',
       discard: '切る牌をタップ',
+      tenpaiDraw: 'ツモ牌か和了牌をタップ',
+      riichiDraw: 'リーチ中：ツモ牌か和了牌をタップ',
     },
     actions: {
       edit: '編集',

@@ -37,9 +37,10 @@ export const hand: Translated<typeof source> = {
     prompts: {
       incomplete: '내 손패',
       draw: '쯔모한 패를 누르세요',
-      riichiDraw: '리치 중: 쯔모한 패를 누르세요',
       replacementDraw: '영상패를 누르세요',
       discard: '버릴 패를 누르세요',
+      tenpaiDraw: '쯔모패나 화료패를 누르세요',
+      riichiDraw: '리치 중: 쯔모패나 화료패를 누르세요',
     },
     actions: {
       edit: '편집',

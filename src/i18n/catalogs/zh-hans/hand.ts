@@ -36,9 +36,10 @@ export const hand: Translated<typeof source> = {
     prompts: {
       incomplete: '我的手牌',
       draw: '点你摸到的牌',
-      riichiDraw: '立直中：点你摸到的牌',
       replacementDraw: '点你摸到的岭上牌',
       discard: '点你要打的牌',
+      tenpaiDraw: '点你摸到的牌或和的牌',
+      riichiDraw: '立直中：点你摸到的牌或和的牌',
     },
     actions: {
       edit: '编辑',

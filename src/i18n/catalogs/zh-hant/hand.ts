@@ -36,9 +36,10 @@ export const hand: Translated<typeof source> = {
     prompts: {
       incomplete: '我的手牌',
       draw: '點你摸到的牌',
-      riichiDraw: '立直中：點你摸到的牌',
       replacementDraw: '點你摸到的嶺上牌',
       discard: '點你要打的牌',
+      tenpaiDraw: '點你摸到的牌或和的牌',
+      riichiDraw: '立直中：點你摸到的牌或和的牌',
     },
     actions: {
       edit: '編輯',
