@@ -14,8 +14,8 @@ const LAST_DISCARD = 17;
 const AVERAGE_WEIGHT = 5.2;
 const USELESS_DRAWS = [
   [0.3, 0],
-  [0.35, 0.8 * AVERAGE_WEIGHT],
-  [0.35, 2.06 * AVERAGE_WEIGHT],
+  [0.35, 0.8],
+  [0.35, 0.72 / 0.35],
 ];
 const WIN_POINTS = {
   dama: { ron: 2000, tsumo: 2700 },
@@ -28,6 +28,8 @@ const OPPONENT_POINTS = {
   suspected: [4000, 4000, 6200, 6200],
   riichi: [5800, 7600, 8300, 10900],
 };
+
+const isThreat = (state) => state === 'suspected' || state === 'riichi';
 
 function describeOpponents({ opponents, discardCount }, hand, turn) {
   const riichiCount = [...opponents, hand].filter((state) => state === 'riichi').length;
@@ -85,6 +87,7 @@ function runStrategy(table, firstHand, strategy) {
     constants.simpleWallFactor * Math.exp(constants.simpleWallSlope * (table.discardCount - 9));
   const winRate = (wallFactor * table.winningTileCount) / unseenCount;
   const outcomes = { tsumo: 0, ron: 0, dealIn: 0, opponentTsumo: 0, otherRon: 0, exhaustiveDraw: 0 };
+  const hasThreat = table.opponents.some(isThreat);
   let expectedPoints = 0;
 
   function endRound(path, outcome, rate, points) {
@@ -106,8 +109,34 @@ function runStrategy(table, firstHand, strategy) {
     playTurn({ ...path, hand: nextHand, turn: path.turn + 1 });
   }
 
+  /** The deal-in probability of an average tile against each opponent, who ron in order. */
+  function listAverageDealIns(hand, turn) {
+    let passProbability = 1;
+    return describeOpponents(table, hand, turn).map(({ tenpai, ronPoints }, index) => {
+      const probability = (passProbability * tenpai * AVERAGE_WEIGHT) / unseenCount;
+      passProbability -= probability;
+      return { probability, ronPoints, notenFactor: isThreat(table.opponents[index]) ? 1 : 0.5 };
+    });
+  }
+
+  function discardUselessDraw(path, relativeDanger) {
+    const firstDealIns = listAverageDealIns('iishanten', 1);
+    const notenFactor =
+      sumBy(firstDealIns, (dealIn) => dealIn.probability * dealIn.notenFactor) /
+      sumBy(firstDealIns, (dealIn) => dealIn.probability);
+    const exposure = path.probability * relativeDanger * (path.hand === 'iishanten' ? notenFactor : 1);
+    const dealIns = listAverageDealIns(path.hand, path.turn);
+    for (const { probability, ronPoints } of dealIns) {
+      endRound({ ...path, probability: exposure }, 'dealIn', probability, -ronPoints);
+    }
+    const probability = path.probability - exposure * sumBy(dealIns, (dealIn) => dealIn.probability);
+    playTurn({ ...path, probability, turn: path.turn + 1 });
+  }
+
   function fold(path) {
-    const unsafeShare = path.foldedCount < 2 ? 0 : 0.5 ** path.foldedCount;
+    const startedLater = path.turn > path.foldedCount;
+    const unsafeShare =
+      path.foldedCount < 2 ? 0 : 0.5 ** (path.foldedCount + Number(startedLater && !hasThreat));
     const next = { ...path, foldedCount: path.foldedCount + 1 };
     discard({ ...next, probability: path.probability * (1 - unsafeShare) }, 0, 'fold');
     if (unsafeShare > 0)
@@ -123,9 +152,9 @@ function runStrategy(table, firstHand, strategy) {
     const acceptRate = path.hand === 'iishanten' && onAccept ? table.acceptanceTileCount / unseenCount : 0;
     if (acceptRate > 0)
       discard({ ...path, probability: path.probability * acceptRate }, AVERAGE_WEIGHT, onAccept);
-    USELESS_DRAWS.forEach(([share, weight], level) => {
+    USELESS_DRAWS.forEach(([share, relativeDanger], level) => {
       const branch = { ...path, probability: path.probability * (1 - acceptRate) * share };
-      if (level < pushedLevelCount) discard(branch, weight, path.hand);
+      if (level < pushedLevelCount) discardUselessDraw(branch, relativeDanger);
       else fold(branch);
     });
   }

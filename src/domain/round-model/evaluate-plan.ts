@@ -54,20 +54,20 @@ function sumPayoffs(trace: Trace): Pick<PlanResult, 'expectedPoints' | 'placemen
 
 /** The quantity that ranks plans. It needs no forward pass. */
 export function calculatePlanUtility(induction: Induction, { node, risk }: PlanStart): number {
-  const utility = solveNode(induction, node)[0] ?? 0;
+  const utility = solveNode(induction, node).utilities[0] ?? 0;
   return risk ? prependEvent(risk.present, utility) : utility;
 }
 
 /** The outcomes of pushing to the end. */
 export function calculatePushOutcomes(induction: Induction, start: PlanStart): Outcomes {
-  return sumOutcomes((visit) => tracePlan(induction, { ...start, canFold: false }, visit));
+  return sumOutcomes((visit) => tracePlan(induction.withoutFolding ?? induction, start, visit));
 }
 
 export function evaluatePlan(induction: Induction, start: PlanStart): PlanResult {
   const outcomes = calculatePushOutcomes(induction, start);
   // Without scores the utility is in points, so a second forward pass would only repeat it.
   const value = induction.model.inputs.scores
-    ? sumPayoffs((visit) => tracePlan(induction, { ...start, canFold: true }, visit))
+    ? sumPayoffs((visit) => tracePlan(induction, start, visit))
     : { expectedPoints: calculatePlanUtility(induction, start), placement: null };
   return {
     ...value,

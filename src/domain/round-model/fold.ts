@@ -51,7 +51,8 @@ function getDealIn(risk: DiscardRisk, drawnCount: number): RoundEvent | undefine
 export function traceFold(model: RoundModel, start: FoldStart, visit: EventVisitor): void {
   const { turns, finalPhase, notenDraw } = model.withoutRiichi;
   let probability = start.reachProbability;
-  let unsafeShare = 1;
+  // Without a threat, the turns before a later fold add safe tiles and use up none.
+  let unsafeShare = start.drawnCount > 0 && model.threatPositions.length === 0 ? FOLD_RISK_DECAY : 1;
   for (let drawnCount = start.drawnCount; drawnCount <= turns.length; drawnCount += 1) {
     const risk = start.order[drawnCount - start.drawnCount];
     const dealIn = risk && getDealIn(risk, drawnCount);

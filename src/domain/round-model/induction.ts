@@ -1,17 +1,34 @@
+/* The loops over turns are indexed and allocate nothing, because a search runs them for hundreds of nodes. */
 import { calculateFoldUtility, createFoldOrder, type FoldOrder, type FoldTile } from './fold';
-import { type DiscardOption, getCopyProbability, type HandNode } from './hand-graph';
+import { type DiscardOption, type Draw, getCopyProbability, type HandNode } from './hand-graph';
 import { prependEvent } from './round-event';
 import { getTimeline, type RoundModel } from './round-model';
-import type { OpponentPhase, Turn } from './timeline';
+import type { OpponentPhase } from './timeline';
+import { calculateDiscardLoss, calculateFoldGain, calculateNotenDangerFactor } from './useless-draw';
 import { calculateRonProbability } from './win-chances';
+
+/** A draw with, for each turn, its best option and the expected utility of taking that. */
+export type DrawSolution = { probability: number; options: (DiscardOption | null)[]; utilities: number[] };
+
+export type NodeSolution = {
+  /** The expected utility of holding the node before each turn, and last before the final opponent phase. */
+  utilities: number[];
+  /** For each turn, the expected utility of a draw that leaves the hand as it is. */
+  uselessUtilities: number[];
+  draws: DrawSolution[];
+  tsumoProbability: number;
+};
 
 /** The backward induction over the hand graphs of one round model. Nodes are solved on first use. */
 export type Induction = {
   model: RoundModel;
   foldOrder: FoldOrder;
-  /** For each turn, the expected utility of starting to fold with its discard. */
-  foldUtilities: readonly number[];
-  nodeUtilities: Map<HandNode, number[]>;
+  /** For each turn, the expected utility of starting to fold with its discard; `null` rules out folding. */
+  foldUtilities: readonly number[] | null;
+  /** The induction of pushing to the end; `null` if this is that one. */
+  withoutFolding: Induction | null;
+  notenDangerFactor: number;
+  solutions: Map<HandNode, NodeSolution>;
 };
 
 /** `foldTiles` are the distinct tiles of an entered hand. */
@@ -20,68 +37,96 @@ export function createInduction(model: RoundModel, foldTiles?: readonly FoldTile
   const foldUtilities = model.withoutRiichi.turns.map((_turn, turnIndex) =>
     calculateFoldUtility(model, foldOrder, turnIndex + 1),
   );
-  return { model, foldOrder, foldUtilities, nodeUtilities: new Map() };
+  const notenDangerFactor = calculateNotenDangerFactor(model);
+  const withoutFolding: Induction = {
+    model,
+    foldOrder,
+    foldUtilities: null,
+    withoutFolding: null,
+    notenDangerFactor,
+    solutions: new Map(),
+  };
+  return { ...withoutFolding, foldUtilities, withoutFolding, solutions: new Map() };
 }
 
-/** The expected utility of taking `option` after the draw of turn `turnIndex`. */
-export function evaluateOption(induction: Induction, option: DiscardOption, turnIndex: number): number {
-  const dealIn = option.risk.later[turnIndex];
-  const isLastDraw = turnIndex === induction.model.inputs.drawCount - 1;
-  if (dealIn === undefined || (isLastDraw && option.node.isRiichi)) return -Infinity;
-  return prependEvent(dealIn, solveNode(induction, option.node)[turnIndex + 1] ?? 0);
+function solveDraw(induction: Induction, draw: Draw, copyProbability: number): DrawSolution {
+  const { drawCount } = induction.model.inputs;
+  const options = new Array<DiscardOption | null>(drawCount).fill(null);
+  const utilities = new Array<number>(drawCount).fill(-Infinity);
+
+  draw.options.forEach((option) => {
+    const laterUtilities = solveNode(induction, option.node).utilities;
+    // A riichi needs a draw after its declaration.
+    const turnCount = option.node.isRiichi ? drawCount - 1 : drawCount;
+    for (let turnIndex = 0; turnIndex < turnCount; turnIndex += 1) {
+      const dealIn = option.risk.later[turnIndex];
+      if (dealIn === undefined) break;
+      const utility = prependEvent(dealIn, laterUtilities[turnIndex + 1] ?? 0);
+      if (utility <= (utilities[turnIndex] ?? 0)) continue;
+      options[turnIndex] = option;
+      utilities[turnIndex] = utility;
+    }
+  });
+  return { probability: draw.copyCount * copyProbability, options, utilities };
 }
 
-/** The expected utility of a draw that leaves the hand as it is: it is discarded, or the player folds. */
-export function evaluateUselessDraw(turn: Turn, laterUtility: number, foldUtility: number): number {
-  return turn.uselessDiscards.reduce(
-    (total, { probability, dealIn }) =>
-      total + probability * Math.max(prependEvent(dealIn, laterUtility), foldUtility),
-    0,
-  );
+function prependOpponentPhase(
+  phase: OpponentPhase,
+  ronProbability: number,
+  ronUtility: number,
+  laterUtility: number,
+): number {
+  const utility = prependEvent(phase.otherRon, laterUtility);
+  return prependEvent(phase.opponentTsumo, utility + ronProbability * (ronUtility - utility));
 }
 
-function prependOpponentPhase(phase: OpponentPhase, { wins }: HandNode, laterUtility: number): number {
-  let utility = prependEvent(phase.otherRon, laterUtility);
-  if (wins) utility += calculateRonProbability(wins, phase.ronFactor) * (wins.ron.weightedUtility - utility);
-  return prependEvent(phase.opponentTsumo, utility);
-}
+function calculateSolution(induction: Induction, node: HandNode): NodeSolution {
+  const { model, foldUtilities } = induction;
+  const { wins, isRiichi } = node;
+  const { turns, finalPhase, tenpaiDraw, notenDraw } = getTimeline(model, isRiichi);
+  const copyProbability = getCopyProbability(node, model.inputs.unseenTileCount);
+  const draws = node.draws.map((draw) => solveDraw(induction, draw, copyProbability));
+  const tsumoProbability = wins ? wins.tsumoCopyCount * copyProbability : 0;
+  const tsumoUtility = wins?.tsumo.weightedUtility ?? 0;
+  const ronProbability = calculateRonProbability(wins);
+  const ronUtility = wins?.ron.weightedUtility ?? 0;
+  const dangerFactor = wins ? 1 : induction.notenDangerFactor;
 
-function calculateNodeUtilities(induction: Induction, node: HandNode): number[] {
-  const { wins, draws, isRiichi } = node;
-  const { turns, finalPhase, tenpaiDraw, notenDraw } = getTimeline(induction.model, isRiichi);
-  const copyProbability = getCopyProbability(node, induction.model.inputs.unseenTileCount);
-  const utilities = new Array<number>(turns.length + 1).fill(0);
+  const finalRonProbability = calculateRonProbability(wins, finalPhase.ronFactor);
+  const drawUtility = (wins ? tenpaiDraw : notenDraw).weightedUtility;
+  let utility = prependOpponentPhase(finalPhase, finalRonProbability, ronUtility, drawUtility);
+  const utilities = new Array<number>(turns.length + 1).fill(utility);
+  const uselessUtilities = utilities.slice(1);
 
-  let utility = prependOpponentPhase(finalPhase, node, (wins ? tenpaiDraw : notenDraw).weightedUtility);
-  utilities[turns.length] = utility;
   for (let turnIndex = turns.length - 1; turnIndex >= 0; turnIndex -= 1) {
     const turn = turns[turnIndex];
     if (turn === undefined) break;
-    const foldUtility = isRiichi ? -Infinity : (induction.foldUtilities[turnIndex] ?? -Infinity);
-    const uselessUtility = evaluateUselessDraw(turn, utility, foldUtility);
+    const loss = dangerFactor * calculateDiscardLoss(turn.averageDealIn, utility);
+    let uselessUtility = utility - loss;
+    if (foldUtilities) uselessUtility += calculateFoldGain(loss, utility - (foldUtilities[turnIndex] ?? 0));
 
-    // The sum, over the unseen copies, of what drawing each gains over a useless draw.
-    let gainSum = wins ? wins.tsumoCopyCount * (wins.tsumo.weightedUtility - uselessUtility) : 0;
-    for (const { copyCount, options } of draws) {
-      let bestUtility = uselessUtility;
-      for (const option of options) {
-        bestUtility = Math.max(bestUtility, evaluateOption(induction, option, turnIndex));
-      }
-      gainSum += copyCount * (bestUtility - uselessUtility);
+    utility = wins ? uselessUtility + tsumoProbability * (tsumoUtility - uselessUtility) : uselessUtility;
+    for (let drawIndex = 0; drawIndex < draws.length; drawIndex += 1) {
+      const draw = draws[drawIndex];
+      const optionUtility = draw?.utilities[turnIndex] ?? 0;
+      if (draw && optionUtility > uselessUtility)
+        utility += draw.probability * (optionUtility - uselessUtility);
     }
 
-    utility = prependOpponentPhase(turn, node, uselessUtility + copyProbability * gainSum);
+    utility = prependOpponentPhase(turn, ronProbability, ronUtility, utility);
     utilities[turnIndex] = utility;
+    uselessUtilities[turnIndex] = uselessUtility;
   }
-  return utilities;
+  return { utilities, uselessUtilities, draws, tsumoProbability };
 }
 
-/** The expected utility of holding `node` before each turn, and last before the final opponent phase. */
-export function solveNode(induction: Induction, node: HandNode): number[] {
-  let utilities = induction.nodeUtilities.get(node);
-  if (utilities === undefined) {
-    utilities = calculateNodeUtilities(induction, node);
-    induction.nodeUtilities.set(node, utilities);
+export function solveNode(induction: Induction, node: HandNode): NodeSolution {
+  if (node.isRiichi && induction.withoutFolding) return solveNode(induction.withoutFolding, node);
+
+  let solution = induction.solutions.get(node);
+  if (solution === undefined) {
+    solution = calculateSolution(induction, node);
+    induction.solutions.set(node, solution);
   }
-  return utilities;
+  return solution;
 }

@@ -14,12 +14,18 @@ export const RELEASE_BY_STATE = {
   riichi: { forcedRate: 1, normalShare: 0 },
 } as const;
 
-/** Assumed: the danger of a useless draw, relative to an average tile. */
+/** Assumed: the danger of a useless draw, relative to an average tile. The mean is 1. */
 export const USELESS_DRAW_DANGERS = [
   { probability: 0.3, relativeDanger: 0 },
   { probability: 0.35, relativeDanger: 0.8 },
-  { probability: 0.35, relativeDanger: 2.06 },
+  { probability: 0.35, relativeDanger: 0.72 / 0.35 },
 ] as const;
+
+/**
+ * Assumed: the share of that danger that a hand short of tenpai runs against an opponent who is no threat.
+ * Most of that opponent's later tenpai is a riichi, which the player sees before discarding.
+ */
+export const NOTEN_DANGER_FACTOR = 0.5;
 
 /** Assumed: the share of a tile's risk that remains per turn of folding, as safe tiles appear. */
 export const FOLD_RISK_DECAY = 0.5;

@@ -1,7 +1,7 @@
 import { range } from 'remeda';
 
 import type { EndPayoffs } from './end-payoffs';
-import { AVERAGE_DANGER_WEIGHT, USELESS_DRAW_DANGERS } from './model-constants';
+import { AVERAGE_DANGER_WEIGHT } from './model-constants';
 import { estimateTenpaiRate, listTypicalReleaseRates, type RateContext } from './opponent-rates';
 import { createRoundEvent, type RoundEvent } from './round-event';
 import { OPPONENT_POSITIONS, TURN_OFFSETS } from '../rules/seats';
@@ -18,8 +18,8 @@ export type OpponentPhase = {
 export type Turn = OpponentPhase & {
   /** For each opponent, the factor from a tile's deal-in rate given tenpai to its deal-in probability. */
   dealInFactors: number[];
-  /** The discard of a draw that neither wins nor advances the hand, by how dangerous the tile is. */
-  uselessDiscards: { probability: number; dealIn: RoundEvent }[];
+  /** The discard of an average tile, such as a draw that neither wins nor advances the hand. */
+  averageDealIn: RoundEvent;
 };
 
 /** Everything about the rest of the round that does not depend on the hand, given `context.isRiichi`. */
@@ -34,9 +34,6 @@ export type Timeline = {
   tenpaiDraw: RoundEvent;
   notenDraw: RoundEvent;
 };
-
-/** A player in riichi has no choice, so only the mean danger matters. */
-const FORCED_DRAW_DANGERS = [{ probability: 1, relativeDanger: 1 }];
 
 function limitProbability(value: number): number {
   return value < 0 ? 0 : Math.min(value, 1);
@@ -68,7 +65,6 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
   const releaseRates = listTypicalReleaseRates(context);
   const tileRate = getAverageTileRate(context);
   const winRatesByTurn = range(0, drawCount + 2).map((turnCount) => listWinRates(context, turnCount));
-  const drawDangers = context.isRiichi ? FORCED_DRAW_DANGERS : USELESS_DRAW_DANGERS;
 
   /** Only the first `drawingCount` opponents from the right draw and discard. */
   function createOpponentPhase(turnNumber: number, drawingCount: number): OpponentPhase {
@@ -101,11 +97,9 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
   function createTurn(turnNumber: number): Turn {
     const { opponentTsumo, ronFactor, otherRon } = createOpponentPhase(turnNumber, OPPONENT_POSITIONS.length);
     const dealInFactors = listDealInFactors(context, winRatesByTurn[turnNumber] ?? []);
-    const uselessDiscards = drawDangers.map(({ probability, relativeDanger }) => {
-      const rates = dealInFactors.map((factor) => factor * relativeDanger * tileRate);
-      return { probability, dealIn: createRoundEvent('dealIn', payoffs.laterDealIn, rates) };
-    });
-    return { opponentTsumo, ronFactor, otherRon, dealInFactors, uselessDiscards };
+    const averageRates = dealInFactors.map((factor) => factor * tileRate);
+    const averageDealIn = createRoundEvent('dealIn', payoffs.laterDealIn, averageRates);
+    return { opponentTsumo, ronFactor, otherRon, dealInFactors, averageDealIn };
   }
 
   return {

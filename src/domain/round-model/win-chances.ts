@@ -70,6 +70,6 @@ export function createWinChances(
 }
 
 /** The probability of at least one winning discard in a phase, with their number taken as Poisson. */
-export function calculateRonProbability(wins: WinChances, ronFactor: number): number {
-  return 1 - Math.exp(-wins.ronRate * ronFactor);
+export function calculateRonProbability(wins: WinChances | null, ronFactor = 1): number {
+  return wins ? 1 - Math.exp(-wins.ronRate * ronFactor) : 0;
 }

@@ -75,7 +75,7 @@ describe('the plans of typed counts', () => {
   it('never lose points by the option to fold later', () => {
     const property = fc.property(planInputsArbitrary, (inputs) => {
       const { model, start, induction } = createFoldablePlan(inputs);
-      const withoutFolding = { ...createInduction(model), foldUtilities: [] };
+      const { withoutFolding } = createInduction(model);
 
       const gain = calculatePlanUtility(induction, start) - calculatePlanUtility(withoutFolding, start);
 
