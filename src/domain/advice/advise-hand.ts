@@ -4,6 +4,7 @@ import { scoreWinTypes } from './describe-candidate';
 import type { HandAdvice, HandPlan } from './hand-advice';
 import { createFoldPlan, createPushPlans } from './hand-plans';
 import { getPlanUtility } from './plan';
+import { UTILITY_TOLERANCE } from './search/candidate-starts';
 import { listCandidates } from './search/candidates';
 import { createHandSearch, type HandSearch } from './search/hand-search';
 import { selectVerdict } from './select-verdict';
@@ -23,10 +24,12 @@ function describeWin(search: HandSearch): HandAdvice['win'] {
 
 /** Best first. Rounding keeps floating-point error from deciding between plans of equal value. */
 function rankPlans(plans: HandPlan[]): HandPlan[] {
-  return sortBy(plans, [(plan) => Math.round(getPlanUtility(plan) * 1e6), 'desc'], (plan) => plan.shanten, [
-    (plan) => plan.liveTileCount,
-    'desc',
-  ]);
+  return sortBy(
+    plans,
+    [(plan) => Math.round(getPlanUtility(plan) / UTILITY_TOLERANCE), 'desc'],
+    (plan) => plan.shanten,
+    [(plan) => plan.liveTileCount, 'desc'],
+  );
 }
 
 /** Every reasonable way to play the entered hand, best first. Ignores `situation.selectedPlan`. */
@@ -47,15 +50,16 @@ export function adviseHand(situation: Situation, settings: ModelSettings): HandA
 
   const search = createHandSearch(situation, settings);
   const { inputs, threatPositions } = search.model;
-  const pushPlans = rankPlans(
-    listCandidates(search).flatMap((candidate) => createPushPlans(search, candidate)),
-  );
+  const pushPlans = rankPlans(createPushPlans(search, listCandidates(search)));
   const foldPlan = inputs.isInRiichi ? null : createFoldPlan(search);
+  const hasPresentDiscard = getHandPhase(situation) === 'discard';
   const [pushPlan] = pushPlans;
   return {
     shanten: search.shanten,
     plans: foldPlan ? rankPlans([...pushPlans, foldPlan]) : pushPlans,
-    verdict: pushPlan ? selectVerdict({ pushPlan, foldPlan, hasThreat: threatPositions.length > 0 }) : null,
+    verdict: pushPlan
+      ? selectVerdict({ pushPlan, foldPlan, hasThreat: threatPositions.length > 0, hasPresentDiscard })
+      : null,
     tileRisks: listTileRisks(search),
     win: describeWin(search),
     isValueAssumed,

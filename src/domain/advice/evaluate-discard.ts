@@ -17,7 +17,7 @@ export function evaluateDiscard(
   settings: ModelSettings,
 ): HandPlan {
   const search = listLegalDiscards(situation).includes(tile) ? createHandSearch(situation, settings) : null;
-  const plans = search ? createPushPlans(search, createCandidate(search, tile)) : [];
+  const plans = search ? createPushPlans(search, [createCandidate(search, tile)]) : [];
   const plan = plans.find(({ action }) => (action === 'riichi') === declaresRiichi) ?? plans[0];
   if (plan === undefined) throw new RangeError(`discard.tile must be a legal discard, received "${tile}"`);
   return plan;

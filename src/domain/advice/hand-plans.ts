@@ -1,6 +1,6 @@
 import { describeCandidate } from './describe-candidate';
 import type { HandPlan } from './hand-advice';
-import { createCandidateNodes } from './search/candidate-nodes';
+import { searchCandidates } from './search/search-candidates';
 import { type Candidate, createCandidate, listDistinctDiscards } from './search/candidates';
 import type { HandSearch } from './search/hand-search';
 import { listSafeTileIndexes } from '../danger/opponent-facts';
@@ -15,14 +15,12 @@ function getAction({ isRiichi, wins }: HandNode): PlanAction {
   return wins ? 'dama' : 'push';
 }
 
-/** The pushing plans that leave `candidate`: Push, or Dama and Riichi. */
-export function createPushPlans(search: HandSearch, candidate: Candidate): HandPlan[] {
-  const { discardTile, shanten } = candidate;
-  const risk = discardTile && search.getRisk(getTileIndex(discardTile));
-  return createCandidateNodes(search, candidate).map((node) => ({
+/** The pushing plans of `candidates`: for each, Push, or Dama and Riichi. */
+export function createPushPlans(search: HandSearch, candidates: Candidate[]): HandPlan[] {
+  return searchCandidates(search, candidates).map(({ candidate, node, risk }) => ({
     action: getAction(node),
-    discardTile,
-    shanten,
+    discardTile: candidate.discardTile,
+    shanten: candidate.shanten,
     ...evaluatePlan(search.induction, { node, risk }),
     ...describeCandidate(search, candidate, node),
     safeTileCount: null,

@@ -24,16 +24,26 @@ export type HandProduct = HandPart[];
 /** The nearest complete hands of one or more winning forms. Listing them costs more than finding `distance`. */
 export type NearestHands = { distance: number; listProducts: () => HandProduct[] };
 
+/** Most lists are empty, and then the other one is reused. */
+function joinTiles(first: number[], second: number[]): number[] {
+  if (first.length === 0) return second;
+  return second.length === 0 ? first : first.concat(second);
+}
+
 /** Every complete hand of `product`. */
 export function expandProduct(product: HandProduct): CompleteHand[] {
-  return product.reduce((completeHands, part) =>
-    completeHands.flatMap((completeHand) =>
-      part.map(({ missingTiles, unusedTiles }) => ({
-        missingTiles: completeHand.missingTiles.concat(missingTiles),
-        unusedTiles: completeHand.unusedTiles.concat(unusedTiles),
-      })),
-    ),
-  );
+  return product.reduce((firstPart, secondPart) => {
+    const combinedPart: HandPart = [];
+    firstPart.forEach((first) => {
+      secondPart.forEach((second) => {
+        combinedPart.push({
+          missingTiles: joinTiles(first.missingTiles, second.missingTiles),
+          unusedTiles: joinTiles(first.unusedTiles, second.unusedTiles),
+        });
+      });
+    });
+    return combinedPart;
+  });
 }
 
 /**

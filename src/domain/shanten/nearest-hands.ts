@@ -1,4 +1,4 @@
-import { findRegularHands, type SuitSearchCache } from './regular-hands';
+import { findRegularHands, type SearchHints } from './regular-hands';
 import { findSevenPairsHands } from './seven-pairs-hands';
 import type { NearestHands, TileCounts } from './complete-hand';
 import { findThirteenOrphansHands } from './thirteen-orphans-hands';
@@ -10,11 +10,11 @@ const SETS_PER_HAND = 4;
 export function findNearestHands(
   concealedCounts: TileCounts,
   meldCounts: TileCounts,
-  cache: SuitSearchCache = new Map(),
+  hints: SearchHints = {},
 ): NearestHands {
   const tileCount = concealedCounts.reduce((sum, count) => sum + count, 0);
   const setCount = Math.floor(tileCount / TILES_PER_SET);
-  const regularHands = findRegularHands(concealedCounts, meldCounts, setCount, cache);
+  const regularHands = findRegularHands(concealedCounts, meldCounts, setCount, hints);
   if (setCount < SETS_PER_HAND) return regularHands;
 
   const forms = [

@@ -1,6 +1,7 @@
-import { SUIT_BLOCKS, type SuitBlocks } from './blocks';
+import { SUIT_BLOCKS, type SuitBlocks, TILES_PER_PAIR } from './blocks';
 import { SuitSearch } from './suit-search';
 import type { NearestHands, TileCounts } from './complete-hand';
+import { TILES_PER_SET } from '../tiles/hand';
 import { COPIES_PER_KIND, TILE_KINDS } from '../tiles/tile';
 
 /** The sets and the pair that a complete hand has in one suit. */
@@ -8,6 +9,9 @@ type Allocation = { search: SuitSearch; setCount: number; pairCount: 0 | 1 };
 
 /** The searches of earlier hands with the same melds, which similar hands reuse for their unchanged suits. */
 export type SuitSearchCache = Map<number, SuitSearch>;
+
+/** Optional knowledge that speeds up a search. The hand's true distance must not exceed `maxDistance`. */
+export type SearchHints = { cache?: SuitSearchCache; maxDistance?: number };
 
 function getSuitSearch(
   suit: SuitBlocks,
@@ -30,17 +34,18 @@ export function findRegularHands(
   concealedCounts: TileCounts,
   meldCounts: TileCounts,
   totalSetCount: number,
-  cache: SuitSearchCache,
+  { cache = new Map(), maxDistance = Infinity }: SearchHints,
 ): NearestHands {
   const searches = SUIT_BLOCKS.map((suit) => getSuitSearch(suit, concealedCounts, meldCounts, cache));
   const division: Allocation[] = [];
   let bestDivisions: Allocation[][] = [];
-  let minDistance = Infinity;
+  let minDistance = maxDistance;
 
   function allocateBlocks(
     suitIndex: number,
     remainingSetCount: number,
     remainingPairCount: number,
+    remainingTileCount: number,
     distance: number,
   ): void {
     const search = searches[suitIndex];
@@ -51,24 +56,38 @@ export function findRegularHands(
       return;
     }
 
+    const laterTileCount = remainingTileCount - search.tileCount;
     const isLastSuit = suitIndex === searches.length - 1;
     for (let pairs = isLastSuit ? remainingPairCount : 0; pairs <= remainingPairCount; pairs += 1) {
       const pairCount = pairs === 0 ? 0 : 1;
       for (let setCount = isLastSuit ? remainingSetCount : 0; setCount <= remainingSetCount; setCount += 1) {
+        // The later suits must draw at least the tiles by which their blocks outnumber their held tiles.
+        const laterBlockSize =
+          TILES_PER_SET * (remainingSetCount - setCount) + TILES_PER_PAIR * (remainingPairCount - pairCount);
+        const minLaterDistance = laterBlockSize > laterTileCount ? laterBlockSize - laterTileCount : 0;
+        if (distance + minLaterDistance > minDistance) continue;
         const nextDistance = distance + search.findDistance(setCount, pairCount);
         if (nextDistance > minDistance) break;
+        if (nextDistance + minLaterDistance > minDistance) continue;
         division[suitIndex] = { search, setCount, pairCount };
         allocateBlocks(
           suitIndex + 1,
           remainingSetCount - setCount,
           remainingPairCount - pairCount,
+          laterTileCount,
           nextDistance,
         );
       }
     }
   }
 
-  allocateBlocks(0, totalSetCount, 1, 0);
+  allocateBlocks(
+    0,
+    totalSetCount,
+    1,
+    searches.reduce((total, search) => total + search.tileCount, 0),
+    0,
+  );
   return {
     distance: minDistance,
     listProducts: () =>

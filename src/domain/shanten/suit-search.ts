@@ -11,7 +11,8 @@ export class SuitSearch {
   private readonly surplusCounts: number[];
   /** The copies of each of the suit's kinds outside the hand and its melds. */
   private readonly drawableCounts: number[];
-  private readonly tileCount: number = 0;
+  /** The held tiles of the suit. */
+  readonly tileCount: number = 0;
   /** Results so far, indexed by `pairCount`, then `setCount`. */
   private readonly distances: [number[], number[]] = [[], []];
   private readonly nearestHands: [CompleteHand[][], CompleteHand[][]] = [[], []];

@@ -1,96 +1,126 @@
+import { getCallRate, VALUE_HONOR_PON_RATE } from './call-rates';
+import { listKinds, narrowByDiscard, narrowByDraw, type NearestHand } from './complete-hands';
 import { getOrCreate } from './get-or-create';
 import { type HandSearch, isOpenState } from './hand-search';
-import { applyDiscard, applyDraw, applyPon, type HandState, removeCopy } from './hand-state';
+import { applyDiscard, applyDraw, applyPon, type HandState } from './hand-state';
+import { rankDiscards, weighMissingTiles, type WeightedTile } from './hand-weights';
+import { sampleDraws, type WeightedDraw } from './sample-draws';
+import { type GraphLimits, MIN_DISCARD_WEIGHT_RATIO } from './search-limits';
 import { createTenpaiNodes } from './tenpai-nodes';
 import type { DiscardOption, Draw, HandNode } from '../../round-model/hand-graph';
-import { OPEN_HAND_DRAW_FACTOR } from '../../round-model/model-constants';
-import type { CompleteHand } from '../../shanten/complete-hand';
+import { listAcceptedTiles } from '../../shanten/accepted-tiles';
 
-/** Assumed: how many copies of a value honor the opponents discard for each one that the player draws. */
-const PON_CHANCES_PER_DRAW = 2;
+/** A hand graph under construction. Hands that several paths reach share their nodes. */
+export type Graph = {
+  search: HandSearch;
+  limits: GraphLimits;
+  nodesByState: Map<number, HandNode[]>;
+  /** The graph aims only at complete hands with a yaku, so a tenpai may have waits beyond them. */
+  isDetour: boolean;
+};
 
-/** The distinct kinds in the `side` list of any of `completeHands`. */
-export function listKinds(completeHands: readonly CompleteHand[], side: keyof CompleteHand): number[] {
-  const tileIndexes: number[] = [];
-  completeHands.forEach((completeHand) => {
-    completeHand[side].forEach((tileIndex) => {
-      if (!tileIndexes.includes(tileIndex)) tileIndexes.push(tileIndex);
-    });
-  });
-  return tileIndexes;
+/** A hand with its nearest complete hands. */
+export type AnalyzedHand = { state: HandState; hands: readonly NearestHand[] };
+
+/** Fitted to published win rates. It stands for the improvements and calls that the graph leaves out. */
+const ONE_SHANTEN_DRAW_FACTOR = 1.2;
+
+export function createNotenNode(draws: readonly Draw[]): HandNode {
+  return { isRiichi: false, wins: null, draws };
 }
 
-/** The nearest complete hands after the accepted draw `tileIndex`. */
-export function narrowByDraw(completeHands: readonly CompleteHand[], tileIndex: number): CompleteHand[] {
-  return completeHands
-    .filter(({ missingTiles }) => missingTiles.includes(tileIndex))
-    .map(({ missingTiles, unusedTiles }) => ({
-      missingTiles: removeCopy(missingTiles, tileIndex),
-      unusedTiles,
-    }));
+/** The heaviest of `discards`, and those close to it unless no complete hand needs the heaviest. */
+function selectDiscards(
+  { limits }: Graph,
+  { hands }: AnalyzedHand,
+  discards: WeightedTile[],
+): WeightedTile[] {
+  const best = discards[0];
+  if (best === undefined) return [];
+  if (
+    limits.maxDiscardCount === 1 ||
+    hands.every(({ unusedTiles }) => unusedTiles.includes(best.tileIndex))
+  ) {
+    return [best];
+  }
+  return discards
+    .slice(0, limits.maxDiscardCount)
+    .filter(({ weight }) => weight >= MIN_DISCARD_WEIGHT_RATIO * best.weight);
 }
 
-/** The nearest complete hands after discarding `tileIndex`, which must keep shanten. */
-export function narrowByDiscard(completeHands: readonly CompleteHand[], tileIndex: number): CompleteHand[] {
-  return completeHands
-    .filter(({ unusedTiles }) => unusedTiles.includes(tileIndex))
-    .map(({ missingTiles, unusedTiles }) => ({
-      missingTiles,
-      unusedTiles: removeCopy(unusedTiles, tileIndex),
-    }));
-}
-
-/** The options of the 14-tile `state`, whose nearest complete hands are `completeHands`. */
+/** The options of a 14-tile hand. `discards` are those to consider, heaviest first. */
 export function listDiscardOptions(
-  search: HandSearch,
-  state: HandState,
-  completeHands: readonly CompleteHand[],
-  discardIndexes = listKinds(completeHands, 'unusedTiles'),
+  graph: Graph,
+  hand: AnalyzedHand,
+  discards = rankDiscards(graph.search, hand.state, hand.hands),
 ): DiscardOption[] {
-  return discardIndexes.flatMap((tileIndex) => {
-    const nextState = applyDiscard(state, tileIndex);
-    const nodes = getOrCreate(search.nodesByState, nextState.handHash + nextState.discardHash, () =>
-      createNodes(search, nextState, narrowByDiscard(completeHands, tileIndex)),
+  const options: DiscardOption[] = [];
+  selectDiscards(graph, hand, discards).forEach(({ tileIndex }) => {
+    const state = applyDiscard(hand.state, tileIndex);
+    const nodes = getOrCreate(graph.nodesByState, state.handHash + state.discardHash, () =>
+      createNodes(graph, { state, hands: narrowByDiscard(hand.hands, tileIndex) }),
     );
-    const risk = search.getRisk(tileIndex);
-    return nodes.map((node) => ({ node, risk }));
+    const risk = graph.search.getRisk(tileIndex);
+    nodes.forEach((node) => options.push({ node, risk }));
   });
+  return options;
 }
 
-/** The draws, and the pons of value honors, that lower the shanten of a hand short of tenpai. */
-export function listAcceptedDraws(
-  search: HandSearch,
-  state: HandState,
-  completeHands: readonly CompleteHand[],
-): Draw[] {
-  const callFactor = isOpenState(search, state) ? OPEN_HAND_DRAW_FACTOR : 1;
+/** A complete hand leaves one tile of a 13-tile hand unused for each shanten. */
+function getShanten({ hands }: AnalyzedHand): number {
+  return hands[0]?.unusedTiles.length ?? 0;
+}
+
+/** The draws and calls that lower the shanten of a 13-tile hand short of tenpai. */
+export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount: number): Draw[] {
+  const { search } = graph;
+  const { state, hands } = hand;
+  const isOpen = isOpenState(search, state);
+  const isOneShanten = getShanten(hand) === 1;
+  const copyFactor = search.liveShare * (isOneShanten ? ONE_SHANTEN_DRAW_FACTOR : 1);
   const draws: Draw[] = [];
-  listKinds(completeHands, 'missingTiles').forEach((tileIndex) => {
-    const copyCount = (state.liveCounts[tileIndex] ?? 0) * search.liveShare;
-    if (copyCount === 0) return;
-    const nextHands = narrowByDraw(completeHands, tileIndex);
-    const canPon = state.concealedCounts[tileIndex] === 2 && search.valueHonorIndexes.includes(tileIndex);
-    draws.push({
-      copyCount: canPon ? copyCount : copyCount * callFactor,
-      options: listDiscardOptions(search, applyDraw(state, tileIndex), nextHands),
-    });
-    if (!canPon) return;
-    draws.push({
-      copyCount: copyCount * PON_CHANCES_PER_DRAW,
-      options: listDiscardOptions(search, applyPon(state, tileIndex), nextHands),
+  function addDraw(tileIndex: number, copyCount: number, nextState: HandState): void {
+    const options = listDiscardOptions(graph, { state: nextState, hands: narrowByDraw(hands, tileIndex) });
+    draws.push({ copyCount, options });
+  }
+
+  const ordinaryDraws: WeightedDraw[] = [];
+  let callCopyCount = 0;
+  weighMissingTiles(search, state, hands).forEach(({ tileIndex, weight }) => {
+    const liveCount = state.liveCounts[tileIndex] ?? 0;
+    if (liveCount === 0) return;
+    const copyCount = liveCount * copyFactor;
+    // The pon of a value honor is a yaku, so even a closed hand follows it as an edge of its own.
+    if (state.concealedCounts[tileIndex] === 2 && search.valueHonorIndexes.includes(tileIndex)) {
+      addDraw(tileIndex, copyCount, applyDraw(state, tileIndex));
+      addDraw(tileIndex, copyCount * VALUE_HONOR_PON_RATE, applyPon(state, tileIndex));
+      return;
+    }
+    const callCount = copyCount * getCallRate(state, tileIndex);
+    callCopyCount += callCount;
+    ordinaryDraws.push({
+      tileIndex,
+      weight: weight / liveCount,
+      copyCount: isOpen ? copyCount + callCount : copyCount,
     });
   });
+  sampleDraws(search, ordinaryDraws, maxDrawCount).forEach(({ tileIndex, copyCount }) =>
+    addDraw(tileIndex, copyCount, applyDraw(state, tileIndex)),
+  );
+
+  // Late in the round, a closed hand may give up its yaku to be tenpai at the exhaustive draw.
+  if (!isOpen && isOneShanten) draws.push({ copyCount: callCopyCount, options: [search.formalTenpai] });
   return draws;
 }
 
-function createNodes(
-  search: HandSearch,
-  state: HandState,
-  completeHands: readonly CompleteHand[],
-): HandNode[] {
-  if (completeHands[0]?.missingTiles.length === 1) {
-    const waitIndexes = listKinds(completeHands, 'missingTiles');
-    return createTenpaiNodes(search, { state, waitIndexes, liveShare: search.liveShare });
-  }
-  return [{ isRiichi: false, wins: null, draws: listAcceptedDraws(search, state, completeHands) }];
+function createNodes(graph: Graph, hand: AnalyzedHand): HandNode[] {
+  const { search, limits, isDetour } = graph;
+  if (getShanten(hand) > 0)
+    return [createNotenNode(listAcceptedDraws(graph, hand, limits.maxLaterDrawCount))];
+
+  const { state, hands } = hand;
+  const waitIndexes = isDetour
+    ? listAcceptedTiles(search.findNearestHands(state.concealedCounts, 1).listProducts())
+    : listKinds(hands, 'missingTiles');
+  return createTenpaiNodes(search, { state, waitIndexes, isCandidate: false });
 }

@@ -19,19 +19,31 @@ export type Candidate = {
   liveTileCount: number;
 };
 
-/** A discard that raises shanten above this is valued only on request. */
-const MAX_SHANTEN_AFTER_GOING_BACK = 2;
+type AnalyzedDiscard = Pick<Candidate, 'discardTile' | 'state' | 'shanten'> & {
+  listProducts: () => HandProduct[];
+};
 
-export function createCandidate(search: HandSearch, discardTile: Tile | null): Candidate {
+/** A discard that raises shanten above this is valued only on request. An open hand may need a yaku. */
+const MAX_SHANTEN_AFTER_GOING_BACK = { closed: 2, open: 3 };
+
+function analyzeDiscard(search: HandSearch, discardTile: Tile | null): AnalyzedDiscard {
   const state =
     discardTile === null
       ? search.root
-      : applyDiscard(search.root, getTileIndex(discardTile), { isRed: isRedFive(discardTile) });
-  const { distance, listProducts } = search.findNearestHands(state.concealedCounts);
+      : applyDiscard(search.root, getTileIndex(discardTile), isRedFive(discardTile) ? 'red' : 'plain');
+  const { distance, listProducts } = search.findNearestHands(state.concealedCounts, search.shanten + 2);
+  return { discardTile, state, shanten: distance - 1, listProducts };
+}
+
+function addAcceptance({ discardTile, state, shanten, listProducts }: AnalyzedDiscard): Candidate {
   const products = listProducts();
   const acceptedIndexes = listAcceptedTiles(products);
   const liveTileCount = sumBy(acceptedIndexes, (tileIndex) => state.liveCounts[tileIndex] ?? 0);
-  return { discardTile, state, shanten: distance - 1, products, acceptedIndexes, liveTileCount };
+  return { discardTile, state, shanten, products, acceptedIndexes, liveTileCount };
+}
+
+export function createCandidate(search: HandSearch, discardTile: Tile | null): Candidate {
+  return addAcceptance(analyzeDiscard(search, discardTile));
 }
 
 /** The legal discards in tile order, without a red five whose plain copy is among them. */
@@ -40,12 +52,13 @@ export function listDistinctDiscards({ situation }: HandSearch): Tile[] {
   return tiles.filter((tile) => !isRedFive(tile) || !tiles.includes(getTileKind(getTileIndex(tile))));
 }
 
-/** A 13-tile hand itself, or the discards that keep shanten and those that go back to at most two-shanten. */
+/** A 13-tile hand itself, or the discards that keep shanten and those that do not go back too far. */
 export function listCandidates(search: HandSearch): Candidate[] {
   if (getHandPhase(search.situation) === 'draw') return [createCandidate(search, null)];
 
-  const candidates = listDistinctDiscards(search).map((tile) => createCandidate(search, tile));
-  const minShanten = Math.min(...candidates.map(({ shanten }) => shanten));
-  const maxShanten = search.model.inputs.isInRiichi ? 0 : Math.max(minShanten, MAX_SHANTEN_AFTER_GOING_BACK);
-  return candidates.filter(({ shanten }) => shanten <= maxShanten);
+  const discards = listDistinctDiscards(search).map((tile) => analyzeDiscard(search, tile));
+  const minShanten = Math.min(...discards.map(({ shanten }) => shanten));
+  const goingBackShanten = MAX_SHANTEN_AFTER_GOING_BACK[search.isOpen ? 'open' : 'closed'];
+  const maxShanten = search.model.inputs.isInRiichi ? 0 : Math.max(minShanten, goingBackShanten);
+  return discards.filter(({ shanten }) => shanten <= maxShanten).map(addAcceptance);
 }

@@ -2,8 +2,12 @@ import { unique } from 'remeda';
 
 import { createRiskLookup, type KindRisk } from './discard-risks';
 import { createRootState, type HandState } from './hand-state';
+import { listTieBreakRanks } from './tie-break-ranks';
 import { WinValuer } from './win-valuer';
-import type { HandNode } from '../../round-model/hand-graph';
+import { createWeightRisk } from '../../round-model/discard-risk';
+import { AVERAGE_DANGER_WEIGHT } from '../../round-model/model-constants';
+import { createWinChances } from '../../round-model/win-chances';
+import type { DiscardOption, HandNode } from '../../round-model/hand-graph';
 import { createInduction, type Induction } from '../../round-model/induction';
 import { deriveRoundInputs } from '../../round-model/round-inputs';
 import { createRoundModel, type RoundModel } from '../../round-model/round-model';
@@ -11,7 +15,7 @@ import type { GameRules } from '../../rules/game-rules';
 import { countDoraByKind } from '../../scoring/dora';
 import { DRAGON_INDEXES, getWindTileIndex } from '../../scoring/tile-classes';
 import type { ModelSettings } from '../../settings/settings';
-import type { NearestHands, TileCounts } from '../../shanten/complete-hand';
+import type { HandPart, NearestHands, TileCounts } from '../../shanten/complete-hand';
 import { findNearestHands } from '../../shanten/nearest-hands';
 import type { SuitSearchCache } from '../../shanten/regular-hands';
 import { linkHand } from '../../situation/commands/hand-edits';
@@ -30,15 +34,21 @@ export type HandSearch = {
   /** Of the entered hand; −1 if it is complete. */
   shanten: number;
   isOpen: boolean;
+  meldCounts: TileCounts;
   doraCounts: TileCounts;
   /** The dragons, the round wind and the seat wind. A double wind is listed twice. */
   valueHonorIndexes: number[];
-  /** The share of the copies that are not entered which can still be drawn. */
+  /** Of the tiles that are not entered, the share that is unseen: of all kinds, and of useful ones. */
+  unseenShare: number;
   liveShare: number;
   winValuer: WinValuer;
+  /** A tenpai that cannot win, reached by discarding an average tile. */
+  formalTenpai: DiscardOption;
   getRisk: (tileIndex: number) => KindRisk;
-  findNearestHands: (concealedCounts: TileCounts) => NearestHands;
-  nodesByState: Map<number, HandNode[]>;
+  findNearestHands: (concealedCounts: TileCounts, maxDistance: number) => NearestHands;
+  tieBreakRanks: number[];
+  tenpaiNodes: Map<string, HandNode>;
+  partWeights: Map<HandPart, number>;
 };
 
 /** Assumed from simulated live counts: useful tiles are rarer among discards than among all tiles. */
@@ -57,7 +67,8 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
     copyCount: root.concealedCounts[tileIndex] ?? 0,
   }));
   const meldCounts = countCopies(...hand.melds.map((meld) => meld.tiles));
-  const suitSearches: SuitSearchCache = new Map();
+  const unseenShare = Math.min(1, model.inputs.unseenTileCount / countUnenteredTiles(situation));
+  const cache: SuitSearchCache = new Map();
 
   return {
     situation,
@@ -65,18 +76,26 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
     model,
     induction: createInduction(model, foldTiles),
     root,
-    shanten: findNearestHands(root.concealedCounts, meldCounts, suitSearches).distance - 1,
+    shanten: findNearestHands(root.concealedCounts, meldCounts, { cache }).distance - 1,
     isOpen: hasOpenHand(situation),
+    meldCounts,
     doraCounts: countDoraByKind(round.doraIndicators),
     valueHonorIndexes: DRAGON_INDEXES.concat(
       (seat ? [round.wind, seat] : [round.wind]).map(getWindTileIndex),
     ),
-    liveShare:
-      Math.min(1, model.inputs.unseenTileCount / countUnenteredTiles(situation)) ** LIVE_SHARE_EXPONENT,
+    unseenShare,
+    liveShare: unseenShare ** LIVE_SHARE_EXPONENT,
     winValuer: new WinValuer(situation, rules, model, root),
+    formalTenpai: {
+      node: { isRiichi: false, wins: createWinChances(model, [], { isRiichi: false }), draws: [] },
+      risk: createWeightRisk(model, AVERAGE_DANGER_WEIGHT),
+    },
     getRisk,
-    findNearestHands: (concealedCounts) => findNearestHands(concealedCounts, meldCounts, suitSearches),
-    nodesByState: new Map(),
+    findNearestHands: (concealedCounts, maxDistance) =>
+      findNearestHands(concealedCounts, meldCounts, { cache, maxDistance }),
+    tieBreakRanks: listTieBreakRanks(root),
+    tenpaiNodes: new Map(),
+    partWeights: new Map(),
   };
 }
 

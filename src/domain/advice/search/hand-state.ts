@@ -1,4 +1,4 @@
-import type { TileCounts } from '../../shanten/complete-hand';
+import type { CompleteHand, TileCounts } from '../../shanten/complete-hand';
 import type { Situation } from '../../situation/situation';
 import { countVisibleCopies } from '../../situation/visible-tiles';
 import { COPIES_PER_KIND, countCopies, getTileIndex, isRedFive, TILE_KINDS } from '../../tiles/tile';
@@ -14,7 +14,7 @@ export type HandState = {
   redFiveIndexes: readonly number[];
   /** The kinds of the pons called on the path. */
   ponIndexes: readonly number[];
-  /** Equal for states of one search that have the same concealed tiles, red fives and pons. */
+  /** Equal for states of one search that have the same concealed tiles and pons. */
   handHash: number;
   /** Equal for states of one search that have the same discards. */
   discardHash: number;
@@ -29,9 +29,9 @@ function createHashTerms(seed: number): number[] {
 }
 
 const HELD_TERMS = createHashTerms(100);
-const RED_FIVE_TERMS = createHashTerms(200);
-const PON_TERMS = createHashTerms(300);
-const DISCARD_TERMS = createHashTerms(400);
+const PON_TERMS = createHashTerms(200);
+const DISCARD_TERMS = createHashTerms(300);
+const RED_DISCARD_TERMS = createHashTerms(400);
 
 export function addCopies(counts: TileCounts, tileIndex: number, copyCount: number): TileCounts {
   const result = counts.slice();
@@ -78,19 +78,41 @@ export function applyPon(state: HandState, tileIndex: number): HandState {
   };
 }
 
-/** Discards a plain copy if the hand has one, unless `isRed`. */
-export function applyDiscard(state: HandState, tileIndex: number, { isRed = false } = {}): HandState {
+/** Of a kind held both red and plain, discards the `preferredCopy`. */
+export function applyDiscard(
+  state: HandState,
+  tileIndex: number,
+  preferredCopy: 'plain' | 'red' = 'plain',
+): HandState {
   const { concealedCounts, redFiveIndexes } = state;
   const losesRedFive =
     redFiveIndexes.includes(tileIndex) &&
-    (isRed || redFiveIndexes.filter((index) => index === tileIndex).length === concealedCounts[tileIndex]);
+    (preferredCopy === 'red' ||
+      redFiveIndexes.filter((index) => index === tileIndex).length === concealedCounts[tileIndex]);
   return {
     ...state,
     concealedCounts: addCopies(concealedCounts, tileIndex, -1),
-    discardedIndexes: state.discardedIndexes.concat(tileIndex),
+    discardedIndexes: [...state.discardedIndexes, tileIndex],
     redFiveIndexes: losesRedFive ? removeCopy(redFiveIndexes, tileIndex) : redFiveIndexes,
-    handHash:
-      state.handHash - (HELD_TERMS[tileIndex] ?? 0) - (losesRedFive ? (RED_FIVE_TERMS[tileIndex] ?? 0) : 0),
-    discardHash: state.discardHash + (DISCARD_TERMS[tileIndex] ?? 0),
+    handHash: state.handHash - (HELD_TERMS[tileIndex] ?? 0),
+    discardHash: state.discardHash + ((losesRedFive ? RED_DISCARD_TERMS : DISCARD_TERMS)[tileIndex] ?? 0),
   };
+}
+
+/** The `handHash` that `state` has on reaching `completeHand`. */
+export function hashCompleteHand(state: HandState, { missingTiles, unusedTiles }: CompleteHand): number {
+  let hash = state.handHash;
+  for (let index = 0; index < missingTiles.length; index += 1)
+    hash += HELD_TERMS[missingTiles[index] ?? 0] ?? 0;
+  for (let index = 0; index < unusedTiles.length; index += 1)
+    hash -= HELD_TERMS[unusedTiles[index] ?? 0] ?? 0;
+  return hash;
+}
+
+/** The `concealedCounts` that `state` has on reaching `completeHand`. */
+export function countCompleteHand(state: HandState, { missingTiles, unusedTiles }: CompleteHand): TileCounts {
+  const counts = state.concealedCounts.slice();
+  for (const tileIndex of missingTiles) counts[tileIndex] = (counts[tileIndex] ?? 0) + 1;
+  for (const tileIndex of unusedTiles) counts[tileIndex] = (counts[tileIndex] ?? 0) - 1;
+  return counts;
 }

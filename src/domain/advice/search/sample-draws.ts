@@ -1,0 +1,34 @@
+import type { HandSearch } from './hand-search';
+import { sortByWeight, type WeightedTile } from './hand-weights';
+
+/** `weight` is that of the hand after the draw. */
+export type WeightedDraw = WeightedTile & { copyCount: number };
+
+/** What a draw gains grows about as the square root of its weight. */
+function estimateGain({ weight }: WeightedDraw): number {
+  return Math.sqrt(1 + weight);
+}
+
+/**
+ * At most `maxCount` draws that stand for all of `draws`, by systematic sampling in order of weight. Their
+ * copy counts are raised so that the total estimated gain stays the same.
+ */
+export function sampleDraws<Draw extends WeightedDraw>(
+  search: HandSearch,
+  draws: Draw[],
+  maxCount: number,
+): Draw[] {
+  if (draws.length <= maxCount) return draws;
+  const interval = draws.reduce((total, draw) => total + draw.copyCount * estimateGain(draw), 0) / maxCount;
+
+  const samples: Draw[] = [];
+  let cumulativeGain = 0;
+  let sampleCount = 0;
+  sortByWeight(search, draws).forEach((draw) => {
+    cumulativeGain += draw.copyCount * estimateGain(draw);
+    const hitCount = Math.round(Math.fround(cumulativeGain / interval)) - sampleCount;
+    sampleCount += hitCount;
+    if (hitCount > 0) samples.push({ ...draw, copyCount: (hitCount * interval) / estimateGain(draw) });
+  });
+  return samples;
+}

@@ -1,0 +1,124 @@
+/*
+ * Every candidate is first valued by its accepted draws. Only the contenders then get improving draws or,
+ * if they go back in shanten, a wider graph.
+ */
+import { mapValues, partition } from 'remeda';
+
+import { createNotenNode, type Graph, listAcceptedDraws } from './build-graph';
+import { type CandidateStart, createStart, selectContenders } from './candidate-starts';
+import type { Candidate } from './candidates';
+import { createDistantNode } from './distant-hand';
+import type { HandSearch } from './hand-search';
+import { listScoredHands } from './hand-weights';
+import { estimateImprovementFactor, listImprovingDraws } from './improving-draws';
+import { CONTENDER_LIMITS, GRAPH_LIMITS, MAX_SEARCHED_SHANTEN } from './search-limits';
+import { createTenpaiNodes } from './tenpai-nodes';
+import { findYakuDetour } from './yaku-detours';
+import type { Draw, HandNode } from '../../round-model/hand-graph';
+
+type Graphs = Record<keyof typeof GRAPH_LIMITS, Graph>;
+
+/** The widest graph that a hand of `shanten` can afford. */
+function selectGraph(graphs: Graphs, shanten: number): Graph {
+  if (shanten <= 1) return graphs.full;
+  return shanten === 2 ? graphs.wide : graphs.narrow;
+}
+
+function listFirstDraws(graph: Graph, { state, products }: Pick<Candidate, 'state' | 'products'>): Draw[] {
+  const hands = listScoredHands(graph.search, state, products);
+  return listAcceptedDraws(graph, { state, hands }, graph.limits.maxFirstDrawCount);
+}
+
+function createNodes(graph: Graph, candidate: Candidate): HandNode[] {
+  const { state, shanten, acceptedIndexes } = candidate;
+  if (shanten === 0)
+    return createTenpaiNodes(graph.search, { state, waitIndexes: acceptedIndexes, isCandidate: true });
+  if (shanten > MAX_SEARCHED_SHANTEN) return [createDistantNode(graph.search, candidate)];
+  return [createNotenNode(listFirstDraws(graph, candidate))];
+}
+
+function createStarts(graph: Graph, candidate: Candidate): CandidateStart[] {
+  return createNodes(graph, candidate).map((node) => createStart(graph.search, candidate, node));
+}
+
+function addImprovingDraws(
+  search: HandSearch,
+  graphs: Graphs,
+  { candidate, node }: CandidateStart,
+): CandidateStart {
+  if (candidate.shanten <= 1) {
+    const improvingDraws = listImprovingDraws(selectGraph(graphs, candidate.shanten + 1), candidate);
+    return createStart(search, candidate, { ...node, draws: node.draws.concat(improvingDraws) });
+  }
+  const factor = estimateImprovementFactor(search, candidate);
+  const draws = node.draws.map(({ copyCount, options }) => ({ copyCount: copyCount * factor, options }));
+  return createStart(search, candidate, { ...node, draws });
+}
+
+/** `start`, or the same hand aimed at a more distant yaku if it needs one and that is worth more. */
+function considerYakuDetour(search: HandSearch, graphs: Graphs, start: CandidateStart): CandidateStart {
+  const { candidate, node } = start;
+  const detour = findYakuDetour(search, candidate);
+  if (detour === null) return start;
+
+  const graph = detour.shanten < MAX_SEARCHED_SHANTEN ? graphs.wide : graphs.screening;
+  // The same hand has other complete hands on a detour, so the two graphs cannot share nodes.
+  const detourGraph = { ...graph, nodesByState: new Map(), isDetour: true };
+  const draws = listFirstDraws(detourGraph, { state: candidate.state, products: detour.products });
+  const detourStart = createStart(search, candidate, { ...node, draws });
+  return detourStart.utility > start.utility ? detourStart : start;
+}
+
+function searchKeepingCandidates(
+  search: HandSearch,
+  graphs: Graphs,
+  candidates: Candidate[],
+): CandidateStart[] {
+  const starts = candidates.flatMap((candidate) =>
+    createStarts(selectGraph(graphs, candidate.shanten), candidate),
+  );
+  const changeableStarts = starts.filter(
+    ({ candidate, node }) => !node.isRiichi && candidate.shanten <= MAX_SEARCHED_SHANTEN,
+  );
+  const limits =
+    [CONTENDER_LIMITS.tenpai, CONTENDER_LIMITS.oneShanten][Math.max(0, search.shanten)] ??
+    CONTENDER_LIMITS.distant;
+  const contenders = selectContenders(search, changeableStarts, starts, limits);
+  return starts.map((start) =>
+    contenders.includes(start) ? addImprovingDraws(search, graphs, start) : start,
+  );
+}
+
+function searchGoingBackCandidates(
+  search: HandSearch,
+  graphs: Graphs,
+  candidates: Candidate[],
+  rivals: CandidateStart[],
+): CandidateStart[] {
+  const starts = candidates.flatMap((candidate) =>
+    createStarts(candidate.shanten === 1 ? graphs.full : graphs.screening, candidate),
+  );
+  const contenders = selectContenders(search, starts, rivals, CONTENDER_LIMITS.goingBack);
+  return starts.flatMap((start) =>
+    contenders.includes(start)
+      ? createStarts(selectGraph(graphs, start.candidate.shanten), start.candidate)
+      : [start],
+  );
+}
+
+/** The root of each candidate's hand graph; at tenpai, one for dama and one for riichi. */
+export function searchCandidates(search: HandSearch, candidates: Candidate[]): CandidateStart[] {
+  const graphs = mapValues(GRAPH_LIMITS, (limits): Graph => ({
+    search,
+    limits,
+    nodesByState: new Map(),
+    isDetour: false,
+  }));
+  const [keepingCandidates, goingBackCandidates] = partition(
+    candidates,
+    ({ shanten }) => shanten <= Math.max(0, search.shanten),
+  );
+  const keepingStarts = searchKeepingCandidates(search, graphs, keepingCandidates);
+  const goingBackStarts = searchGoingBackCandidates(search, graphs, goingBackCandidates, keepingStarts);
+  return keepingStarts.concat(goingBackStarts).map((start) => considerYakuDetour(search, graphs, start));
+}

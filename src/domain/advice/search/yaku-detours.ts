@@ -1,0 +1,79 @@
+/* An open hand needs a yaku. If its nearest complete hands have none, it must aim at more distant ones. */
+import { sum, unique } from 'remeda';
+
+import type { Candidate } from './candidates';
+import type { HandSearch } from './hand-search';
+import type { HandState } from './hand-state';
+import { MAX_SEARCHED_SHANTEN } from './search-limits';
+import { isHonor, isSimple } from '../../scoring/tile-classes';
+import {
+  createCompleteHand,
+  expandProduct,
+  type HandProduct,
+  type NearestHands,
+} from '../../shanten/complete-hand';
+import { findRegularHands } from '../../shanten/regular-hands';
+import { TILES_PER_SET } from '../../tiles/hand';
+import { COPIES_PER_KIND, RANKS_PER_SUIT, TILE_KINDS } from '../../tiles/tile';
+
+type KindFilter = (tileIndex: number) => boolean;
+
+const FLUSH_FILTERS: KindFilter[] = [0, 1, 2].map(
+  (suitIndex) => (tileIndex) => isHonor(tileIndex) || Math.floor(tileIndex / RANKS_PER_SUIT) === suitIndex,
+);
+
+/** The nearest complete hands that use only kinds that pass `isAllowed`, plus a triplet of `tripletIndex`. */
+function findRestrictedHands(
+  { meldCounts }: HandSearch,
+  { concealedCounts }: HandState,
+  isAllowed: KindFilter,
+  tripletIndex: number | null = null,
+): NearestHands {
+  const otherSurplusCounts = concealedCounts.map((count, tileIndex) => {
+    if (tileIndex === tripletIndex) return count - TILES_PER_SET;
+    return isAllowed(tileIndex) ? 0 : count;
+  });
+  const otherPart = createCompleteHand(otherSurplusCounts, 0, TILE_KINDS.length);
+  // A kind whose copies all count as melded cannot be drawn.
+  const { distance, listProducts } = findRegularHands(
+    concealedCounts.map((count, tileIndex) => (isAllowed(tileIndex) ? count : 0)),
+    meldCounts.map((count, tileIndex) => (isAllowed(tileIndex) ? count : COPIES_PER_KIND)),
+    Math.floor(sum(concealedCounts) / TILES_PER_SET) - (tripletIndex === null ? 0 : 1),
+    {},
+  );
+  return {
+    distance: distance + otherPart.missingTiles.length,
+    listProducts: () => listProducts().map((product) => [...product, [otherPart]]),
+  };
+}
+
+/** The nearest complete hands with tanyao, a flush or a value honor, if `candidate` needs and can reach one. */
+export function findYakuDetour(
+  search: HandSearch,
+  candidate: Candidate,
+): { shanten: number; products: HandProduct[] } | null {
+  const { state, shanten, products } = candidate;
+  if (!search.isOpen || search.situation.impliedMeldCount > 0 || shanten >= MAX_SEARCHED_SHANTEN) return null;
+  if (products.flatMap(expandProduct).some((hand) => search.winValuer.getYakuHan(state, hand) > 0))
+    return null;
+
+  const filters = (search.rules.allowsOpenTanyao ? [isSimple, ...FLUSH_FILTERS] : FLUSH_FILTERS).filter(
+    (isAllowed) => search.meldCounts.every((count, tileIndex) => count === 0 || isAllowed(tileIndex)),
+  );
+  const tripletIndexes = unique(search.valueHonorIndexes).filter((tileIndex) => {
+    const heldCount = state.concealedCounts[tileIndex] ?? 0;
+    return heldCount > 0 && heldCount + (state.liveCounts[tileIndex] ?? 0) >= TILES_PER_SET;
+  });
+  const detours = [
+    ...filters.map((isAllowed) => findRestrictedHands(search, state, isAllowed)),
+    ...tripletIndexes.map((tripletIndex) =>
+      findRestrictedHands(search, state, (tileIndex) => tileIndex !== tripletIndex, tripletIndex),
+    ),
+  ];
+  const distance = Math.min(...detours.map((detour) => detour.distance));
+  if (distance - 1 > MAX_SEARCHED_SHANTEN) return null;
+  return {
+    shanten: distance - 1,
+    products: detours.flatMap((detour) => (detour.distance === distance ? detour.listProducts() : [])),
+  };
+}
