@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect, useReducer } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,8 +24,19 @@ export function Screen({ isTab, children }: ScreenProps) {
   return (
     <View style={[styles.screen, padding]}>
       <View style={styles.column}>{children}</View>
+      <EffectFlusher />
     </View>
   );
+}
+
+/**
+ * When a hidden screen is shown again, its observers resubscribe in passive effects, which React would run after
+ * a frame with the old values. An update in a layout effect makes React run them before that frame.
+ */
+function EffectFlusher() {
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useLayoutEffect(() => forceRender(), []);
+  return null;
 }
 
 /** The scrolling part of a screen. */
