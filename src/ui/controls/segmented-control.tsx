@@ -127,7 +127,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   segment: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 4 },
   label: { minWidth: 24 },
-  growing: { flexGrow: 1, paddingHorizontal: 10 },
+  growing: { flexGrow: 1, paddingHorizontal: 6 },
   contentSized: { paddingHorizontal: 13 },
   indicator: {
     position: 'absolute',

@@ -10,8 +10,6 @@ type ColumnProps = ViewProps & {
 
 type RowProps = ColumnProps & {
   justify?: ViewStyle['justifyContent'];
-  /** The same as `justify="space-between"`. */
-  isSpread?: boolean;
   /** Moves children that do not fit to the next line. */
   canWrap?: boolean;
 };
@@ -20,12 +18,12 @@ export function Column({ gap = GAP, isFlexible, style, ...props }: ColumnProps) 
   return <View style={[{ gap }, isFlexible && styles.flexible, style]} {...props} />;
 }
 
-export function Row({ gap = GAP, isFlexible, isSpread, justify, canWrap, style, ...props }: RowProps) {
+export function Row({ gap = GAP, isFlexible, justify, canWrap, style, ...props }: RowProps) {
   return (
     <View
       style={[
         styles.row,
-        { gap, justifyContent: isSpread ? 'space-between' : justify },
+        { gap, justifyContent: justify },
         isFlexible && styles.flexible,
         canWrap && styles.wrap,
         style,
