@@ -19,7 +19,7 @@ describe('fold threshold', () => {
     await openTab('Calculator');
     await pressButton('Trend');
 
-    expect(screen.getByRole('header', { name: 'Below 21% from discard 16' })).toBeOnTheScreen();
+    expect(screen.getByText('Net is below 21% from discard 16')).toBeOnTheScreen();
   });
 
   it('is kept across a restart', async () => {
@@ -51,7 +51,7 @@ describe('coefficient table', () => {
     await typeText('Deal-in (%)', '１０，０');
     await openTab('Calculator');
 
-    expect(screen.getByLabelText('Deal-in / discard: 27.1%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Avg. deal-in: 27.1%')).toBeOnTheScreen();
   });
 
   it('applies a typed value to the Saved list at once', async () => {
@@ -65,7 +65,7 @@ describe('coefficient table', () => {
     await typeText('Hazard (%)', '0');
     await openTab('Saved');
 
-    expect(screen.getByLabelText(/^Test A, Net 50.6%/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Test A, .*Net 50.6%/)).toBeOnTheScreen();
   });
 
   it('steps by 0.1', async () => {

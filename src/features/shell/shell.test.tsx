@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { findZeroReason } from '@/domain/odds/find-zero-reason';
+import { calculateOdds } from '@/domain/odds/calculate-odds';
+import { parseTable } from '@test/support/create-situation';
 import { getStepperValue, pressButton } from '@test/support/gestures';
-import { createHand } from '@test/support/hand-notation';
-import { renderApp } from '@test/support/render-app';
-import {
-  createDraftRecord,
-  createEditorDraftRecord,
-  createSituationRecord,
-} from '@test/support/stored-records';
+import { renderApp, renderWithSituation } from '@test/support/render-app';
+import { createDraftRecord, createSituationRecord } from '@test/support/stored-records';
 
-jest.mock('@/domain/odds/find-zero-reason', () => ({ findZeroReason: jest.fn() }));
+jest.mock('@/domain/odds/calculate-odds', () => ({
+  ...jest.requireActual('@/domain/odds/calculate-odds'),
+  calculateOdds: jest.fn(),
+}));
 
 beforeEach(() => {
-  jest.mocked(findZeroReason).mockReturnValue(null);
+  jest
+    .mocked(calculateOdds)
+    .mockImplementation(jest.requireActual('@/domain/odds/calculate-odds').calculateOdds);
 });
 
 describe('routing', () => {
@@ -30,25 +31,44 @@ describe('routing', () => {
   });
 });
 
+describe('the toast after a reset', () => {
+  beforeEach(async () => {
+    await renderWithSituation({ discardCount: 9 });
+    await pressButton('Reset');
+  });
+
+  it('restores the situation on Undo', async () => {
+    await pressButton('Undo');
+
+    expect(getStepperValue('My discards')).toBe(9);
+  });
+
+  it('is hidden by the next edit', async () => {
+    await pressButton('Increase My discards');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
+
 describe('resetting after a draft made the calculator throw', () => {
   let storage;
 
   beforeEach(async () => {
     // React logs each error that a boundary catches.
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    jest.mocked(findZeroReason).mockImplementation(() => {
-      throw new Error('Render failed');
+    const calculateActualOdds = jest.mocked(calculateOdds).getMockImplementation();
+    jest.mocked(calculateOdds).mockImplementation(() => {
+      throw new Error('Calculation failed');
     });
-    const records = {
-      draft: createDraftRecord({ winningTileCount: 0 }),
-      situations: [createSituationRecord()],
-    };
+    const records = { draft: createDraftRecord({ discardCount: 9 }), situations: [createSituationRecord()] };
     ({ storage } = await renderApp({ records }));
+    jest.mocked(calculateOdds).mockImplementation(calculateActualOdds);
+
     await pressButton('Reset the calculator');
   });
 
-  it('returns to the calculator with the default inputs', () => {
-    expect(getStepperValue('Winning tiles')).toBe(4);
+  it('returns to the calculator with the default situation', () => {
+    expect(getStepperValue('My discards')).toBe(0);
   });
 
   it('leaves the saved situations untouched', () => {
@@ -57,14 +77,14 @@ describe('resetting after a draft made the calculator throw', () => {
 });
 
 describe('accessibility', () => {
-  it.each(['/', '/saved', '/settings', '/push-fold', '/hand', '/save', '/about'])(
+  it.each(['/', '/hand', '/saved', '/settings', '/push-fold', '/round'])(
     'gives every control of %s a role, label and state',
     async (path) => {
-      const draft = createEditorDraftRecord(createHand('234m406p3456777s1z'));
+      const draft = createDraftRecord(parseTable('234m406p3456777s1z'));
       await renderApp({ path, records: { draft, situations: [createSituationRecord()] } });
 
       const propTypes = screen.container
-        .queryAll((node) => 'onClick' in node.props)
+        .queryAll(({ props }) => 'onClick' in props || 'onButtonPress' in props)
         .map(({ props }) =>
           [props.accessibilityRole, props.accessibilityLabel, props.accessibilityState.disabled]
             .map((value) => typeof value)
