@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { SCENES } from './scenes';
 import { doubleTap, dragFromCenter, tapControl } from './support/actions';
 import { DEVICES, openApp, openScene } from './support/open-app';
+import { parseTable } from '../test/support/create-situation';
 import { createSituationRecords } from '../test/support/stored-records';
 
 const LONG_LIST = {
@@ -44,4 +45,14 @@ test('a long note leaves Delete on screen in the row menu', async ({ page }) => 
   await openScene(page, SCENES['saved-menu-longest'], { device: DEVICES.narrow });
 
   await expect(page.getByRole('button', { name: 'Delete' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a hand gets its rates once it is scrolled into view', async ({ page }) => {
+  const situations = createSituationRecords(40, parseTable('234678m35p23455s; turn 8'));
+  await openApp(page, { path: '/saved', records: { situations } });
+
+  await page.getByText('Situation 38').hover();
+  await page.mouse.wheel(0, 600);
+
+  await expect(page.getByRole('button', { name: /^Situation 33, Win rate \d/ })).toBeInViewport();
 });

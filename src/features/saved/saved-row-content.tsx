@@ -1,10 +1,11 @@
+import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { joinFacts } from '@/components/plans/format-plan';
-import { formatVerdict, VerdictBadge } from '@/components/verdict-badge';
+import { formatVerdict } from '@/components/verdict-badge';
 import { isHandSituation, type SavedSituation } from '@/domain/situation/saved-situation';
 import { useLanguage } from '@/i18n/create-i18n';
 import { formatDate } from '@/i18n/format';
@@ -17,10 +18,15 @@ import { createStylesHook } from '@/ui/theme/themed-styles';
 import { formatMode } from './describe-situation';
 import { HandPicture } from './hand-picture';
 import { ResultLine } from './result-line';
-import { summarizeResults } from './summarize-results';
+import { createPlaceholderSummary, summarizeResults } from './summarize-results';
 
-type SavedRowContentProps = {
+export type SavedRowProps = {
   savedSituation: SavedSituation;
+  /** Observable. If it is given, the row's hand is not searched until it has the row's id. */
+  viewedIds?: { has: (id: string) => boolean };
+};
+
+type SavedRowContentProps = SavedRowProps & {
   onOpen: () => void;
   onEdit: () => void;
   onDelete: () => void;
@@ -29,6 +35,7 @@ type SavedRowContentProps = {
 /** The card of a Saved row. The results of a hand fill in when its search has run. */
 export const SavedRowContent = observer(function SavedRowContent({
   savedSituation,
+  viewedIds,
   onOpen,
   onEdit,
   onDelete,
@@ -36,8 +43,16 @@ export const SavedRowContent = observer(function SavedRowContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const { name, note, situation, history, createdAt } = savedSituation;
-  const { stats, verdict } = summarizeResults(t, situation, useResults(situation));
+  const { id, name, note, situation, history, createdAt } = savedSituation;
+  const results = useResults(situation);
+  const summary = useMemo(() => {
+    const isDeferred = () => situation.source === 'hand' && viewedIds?.has(id) === false;
+    return computed(
+      () => (isDeferred() ? createPlaceholderSummary(t) : summarizeResults(t, situation, results)),
+      { equals: compareStructural },
+    );
+  }, [t, id, situation, results, viewedIds]);
+  const { stats, verdict } = summary.get();
 
   const modeName = useMemo(() => formatMode(t, situation), [t, situation]);
   const subtitle = joinFacts([

@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { isHandSituation, type SavedSituation } from '@/domain/situation/saved-situation';
+import { isHandSituation } from '@/domain/situation/saved-situation';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
-import { IconButton } from '@/ui/controls/icon-button';
 import { Pressable } from '@/ui/controls/pressable';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { ConfirmationSheet } from '@/ui/sheet/confirmation-sheet';
@@ -20,12 +19,12 @@ import { SheetButton } from '@/ui/sheet/sheet-button';
 import { GAP, RADII } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
-import { SavedRowContent } from './saved-row-content';
+import { SavedRowContent, type SavedRowProps } from './saved-row-content';
 
 /** At 100% text size, including the gap to the card. */
 const DELETE_ACTION_WIDTH = 88;
 
-export const SavedRow = memo(function SavedRow({ savedSituation }: { savedSituation: SavedSituation }) {
+export const SavedRow = memo(function SavedRow({ savedSituation, viewedIds }: SavedRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { textScale } = useWindowLayout();
@@ -58,6 +57,7 @@ export const SavedRow = memo(function SavedRow({ savedSituation }: { savedSituat
       <ReanimatedSwipeable
         ref={swipeableRef}
         overshootRight={false}
+        rightThreshold={DELETE_ACTION_WIDTH / 2}
         containerStyle={styles.swipeable}
         childrenContainerStyle={styles.foreground}
         renderRightActions={() => (
@@ -71,18 +71,18 @@ export const SavedRow = memo(function SavedRow({ savedSituation }: { savedSituat
       >
         <SavedRowContent
           savedSituation={savedSituation}
+          viewedIds={viewedIds}
           onOpen={openSituation}
           onEdit={editSituation}
           onDelete={requestDeletion}
         />
-        <View style={styles.menuButton}>
-          <IconButton
-            icon={EllipsisVertical}
-            label={`${t('saved.menu')}: ${name}`}
-            color="textMuted"
-            onPress={() => setOpenSheet('menu')}
-          />
-        </View>
+        <Pressable
+          accessibilityLabel={`${t('saved.menu')}: ${name}`}
+          style={styles.menuButton}
+          onPress={() => setOpenSheet('menu')}
+        >
+          <Icon icon={EllipsisVertical} size={22} color="textMuted" />
+        </Pressable>
       </ReanimatedSwipeable>
       {openSheet === 'menu' && (
         <Sheet title={name} closeAction="cancel" onDismiss={() => setOpenSheet(null)}>
@@ -125,7 +125,7 @@ const useStyles = createStylesHook((colors) => ({
   swipeable: { overflow: 'visible' },
   // A pressed card is translucent, and would otherwise show the action behind it.
   foreground: { borderRadius: RADII.card, backgroundColor: colors.background },
-  menuButton: { position: 'absolute', top: GAP, right: 0 },
+  menuButton: { position: 'absolute', top: GAP, right: 0, alignItems: 'center', justifyContent: 'center' },
   note: { marginVertical: GAP, paddingHorizontal: 2 },
   deleteAction: {
     flex: 1,

@@ -9,7 +9,9 @@ import type { ResultsStore } from '@/stores/results-store';
 
 export type ResultSummary = { stats: { label: string; value: string }[]; verdict: Verdict | null };
 
-const MISSING_VALUE = '–';
+export function createPlaceholderSummary(t: TFunction): ResultSummary {
+  return { stats: [{ label: t('result.winRate'), value: '–' }], verdict: null };
+}
 
 /** The win rate, the specification's rate and the verdict, where they apply. Call it inside an observer. */
 export function summarizeResults(t: TFunction, situation: Situation, results: ResultsStore): ResultSummary {
@@ -17,9 +19,7 @@ export function summarizeResults(t: TFunction, situation: Situation, results: Re
   if (!isFromHand && isHandSituation(situation)) return { stats: [], verdict: null };
 
   const { modelInputs, odds } = results;
-  if (modelInputs === null || odds === null || results.hasConflict) {
-    return { stats: [{ label: t('result.winRate'), value: MISSING_VALUE }], verdict: null };
-  }
+  if (modelInputs === null || odds === null || results.hasConflict) return createPlaceholderSummary(t);
 
   const win = isFromHand && results.handAdvice?.win;
   if (win)
