@@ -66,6 +66,9 @@ type ResultStatLabelProps = {
 
 type ResultStatProps = ResultStatLabelProps & { value: string; valueColor?: ColorName; align?: 'right' };
 
+/** Below this content width, five percentages of the `body` size leave no gaps between them. */
+const MIN_WIDTH_FOR_BODY_VALUES = 320;
+
 export const ResultStat = memo(function ResultStat({
   value,
   valueColor = 'resultText',
@@ -73,14 +76,19 @@ export const ResultStat = memo(function ResultStat({
   ...labelProps
 }: ResultStatProps) {
   const styles = useStyles();
+  const { contentWidth, isStacked } = useWindowLayout();
   return (
     <View
       accessible
       accessibilityLabel={`${labelProps.label}: ${value}`}
-      style={align && styles.rightAligned}
+      style={[align && styles.rightAligned, isStacked && !align && styles.halfWidth]}
     >
       <ResultStatLabel {...labelProps} />
-      <Text weight="bold" color={valueColor}>
+      <Text
+        size={contentWidth < MIN_WIDTH_FOR_BODY_VALUES ? 'label' : 'body'}
+        weight="bold"
+        color={valueColor}
+      >
         {value}
       </Text>
     </View>
@@ -111,7 +119,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: 14,
     paddingBottom: 12,
   },
-  compactBody: { gap: 4, paddingHorizontal: 14, paddingTop: 10, paddingBottom: 6 },
+  compactBody: { gap: 4, paddingHorizontal: 14, paddingTop: 9, paddingBottom: 6 },
   footer: {
     minHeight: 52,
     flexDirection: 'row',
@@ -130,6 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: 4,
     rowGap: 2,
   },
+  halfWidth: { minWidth: '48%' },
   rightAligned: { alignItems: 'flex-end' },
   legend: { width: 7, height: 7, borderRadius: RADII.pill },
 }));

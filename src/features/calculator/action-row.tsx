@@ -11,11 +11,13 @@ import { useStores } from '@/stores/stores-context';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 export const ActionRow = observer(function ActionRow({ onCalculate }: { onCalculate: () => void }) {
   const { t } = useTranslation();
   const { calculator, draft, results } = useStores();
+  const { isCompact } = useWindowLayout();
   return (
     <Row canWrap style={styles.row}>
       <IconButton
@@ -38,7 +40,11 @@ export const ActionRow = observer(function ActionRow({ onCalculate }: { onCalcul
         isDisabled={!calculator.hasTrend}
         onPress={() => router.navigate('/trend')}
       />
-      <Button label={t('calculator.calculate')} style={styles.calculate} onPress={onCalculate} />
+      <Button
+        label={t('calculator.calculate')}
+        style={[styles.calculate, isCompact && styles.compactCalculate]}
+        onPress={onCalculate}
+      />
     </Row>
   );
 });
@@ -46,4 +52,5 @@ export const ActionRow = observer(function ActionRow({ onCalculate }: { onCalcul
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-around', paddingHorizontal: SCREEN_PADDING },
   calculate: { flexGrow: 1 },
+  compactCalculate: { minHeight: 48 },
 });

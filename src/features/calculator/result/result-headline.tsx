@@ -16,7 +16,9 @@ import { formatResultTitle, formatResultValue } from './format-result';
 export const ResultHeadline = observer(function ResultHeadline() {
   const { t } = useTranslation();
   const stores = useStores();
-  const { isCompact, isStacked } = useWindowLayout();
+  const { canPinPanels, isCompact, isStacked } = useWindowLayout();
+  // A card that scrolls has room for the full size.
+  const isSmall = isCompact && canPinPanels;
   const title = formatResultTitle(t, stores);
 
   return (
@@ -32,9 +34,9 @@ export const ResultHeadline = observer(function ResultHeadline() {
       </Row>
       <Row justify="space-between">
         <Row gap={2} style={styles.baseline}>
-          <ResultValue title={title} />
+          <ResultValue title={title} isSmall={isSmall} />
           {stores.calculator.resultKind !== 'win' && (
-            <Text aria-hidden size={isCompact ? 'subtitle' : 'numeral'} weight="bold" color="resultText">
+            <Text aria-hidden size={isSmall ? 'subtitle' : 'numeral'} weight="bold" color="resultText">
               %
             </Text>
           )}
@@ -47,13 +49,12 @@ export const ResultHeadline = observer(function ResultHeadline() {
   );
 });
 
-const ResultValue = observer(function ResultValue({ title }: { title: string }) {
-  const { isCompact } = useWindowLayout();
+const ResultValue = observer(function ResultValue({ title, isSmall }: { title: string; isSmall: boolean }) {
   const value = formatResultValue(useStores());
   return (
     <Text
       accessibilityLabel={`${title}: ${value ? value.digits + value.unit : PLACEHOLDER}`}
-      size={isCompact ? 'title' : 'display'}
+      size={isSmall ? 'title' : 'display'}
       weight="bold"
       color={value ? 'resultText' : 'resultNeutral'}
     >
@@ -78,10 +79,12 @@ const DrawCount = observer(function DrawCount() {
   );
 });
 
-/** The name of the saved situation, and the facts that limit the hand's wins. */
+/** The name of the saved situation, and the facts that limit or qualify the result. */
 const SituationTags = observer(function SituationTags({ isFlexible }: { isFlexible?: boolean }) {
   const { t } = useTranslation();
   const { calculator, draft, savedSituations } = useStores();
+  // In a compact window, the warning beside the Unseen tiles stepper is outside the viewport.
+  const { isCompact } = useWindowLayout();
   const savedSituation = savedSituations.findSituation(draft.savedSituationId);
   const isValueAssumed = calculator.handLink === 'linked' && draft.fields.impliedMeldCount > 0;
 
@@ -99,6 +102,9 @@ const SituationTags = observer(function SituationTags({ isFlexible }: { isFlexib
         {calculator.tags.map((tag) => (
           <Tag key={tag} label={t(`plans.tags.${tag}`)} tone="resultDanger" />
         ))}
+        {isCompact && calculator.suggestedUnseenTileCount !== null && (
+          <Tag label={t('result.checkUnseen')} tone="resultAccent" />
+        )}
         {isValueAssumed && (
           <Tag label={t('plans.assumedHan', { han: draft.fields.assumptions.han })} tone="resultMuted" />
         )}

@@ -66,6 +66,7 @@ export const calculator = {
     openHand: 'The Hand tab has the details.',
     pending: 'Calculating from your hand…',
     handValue: 'Value',
+    checkUnseen: 'Check unseen tiles',
   },
   hints: {
     noDraws: 'No draws remaining.',

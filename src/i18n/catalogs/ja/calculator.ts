@@ -69,6 +69,7 @@ export const calculator: Translated<typeof source> = {
     openHand: '詳細は手牌タブにあります。',
     pending: '手牌から計算中…',
     handValue: '翻・符',
+    checkUnseen: '見えない牌を確認',
   },
   hints: {
     noDraws: 'ツモが残っていません。',

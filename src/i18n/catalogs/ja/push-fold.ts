@@ -41,7 +41,7 @@ export const pushFold: Translated<typeof source> = {
     advice: {
       safeDiscard: 'リーチせずに切り、次巡に判断',
       noThreat: 'テンパイ気配なし。手を進めましょう',
-      inRiichi: 'リーチ棒は支払い済み。選択はありません',
+      inRiichi: '選択なし。リーチ棒は支払い済み',
     },
     anyPushHan: '何翻でも押し有利',
     handStatuses: { closed: '門前', open: '副露', riichi: 'リーチ中' },

@@ -69,6 +69,7 @@ export const calculator: Translated<typeof source> = {
     openHand: '자세한 내용은 손패 탭에 있습니다.',
     pending: '손패로 계산 중…',
     handValue: '판·부',
+    checkUnseen: '안 보이는 패 확인',
   },
   hints: {
     noDraws: '남은 쯔모가 없습니다.',

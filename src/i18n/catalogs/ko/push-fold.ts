@@ -41,7 +41,7 @@ export const pushFold: Translated<typeof source> = {
     advice: {
       safeDiscard: '리치 없이 버리고 다음 순에 판단하세요',
       noThreat: '텐파이 기색이 없으니 손패를 진행하세요',
-      inRiichi: '리치봉은 이미 냈고 선택할 것이 없습니다',
+      inRiichi: '선택 없음. 리치봉은 이미 냄',
     },
     anyPushHan: '몇 판이어도 밀 만합니다',
     handStatuses: { closed: '멘젠', open: '후로', riichi: '리치 중' },

@@ -69,6 +69,7 @@ export const calculator: Translated<typeof source> = {
     openHand: '详情见手牌页。',
     pending: '正在根据手牌计算…',
     handValue: '番符',
+    checkUnseen: '请核对未见牌',
   },
   hints: {
     noDraws: '没有摸牌机会了。',

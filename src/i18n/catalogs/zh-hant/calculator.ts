@@ -69,6 +69,7 @@ export const calculator: Translated<typeof source> = {
     openHand: '詳情見手牌頁。',
     pending: '正在根據手牌計算…',
     handValue: '番符',
+    checkUnseen: '請核對未見牌',
   },
   hints: {
     noDraws: '沒有摸牌機會了。',
