@@ -77,6 +77,7 @@ export const ResultStat = memo(function ResultStat({
 }: ResultStatProps) {
   const styles = useStyles();
   const { contentWidth, isStacked } = useWindowLayout();
+  const valueSize = contentWidth < MIN_WIDTH_FOR_BODY_VALUES ? 'label' : 'body';
   return (
     <View
       accessible
@@ -84,11 +85,7 @@ export const ResultStat = memo(function ResultStat({
       style={[align && styles.rightAligned, isStacked && !align && styles.halfWidth]}
     >
       <ResultStatLabel {...labelProps} />
-      <Text
-        size={contentWidth < MIN_WIDTH_FOR_BODY_VALUES ? 'label' : 'body'}
-        weight="bold"
-        color={valueColor}
-      >
+      <Text size={valueSize} style={styles[`${valueSize}Value`]} weight="bold" color={valueColor}>
         {value}
       </Text>
     </View>
@@ -138,6 +135,9 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: 4,
     rowGap: 2,
   },
+  // The widths of `00.0%`, so that a placeholder does not move the other figures.
+  labelValue: { minWidth: 39 },
+  bodyValue: { minWidth: 45 },
   halfWidth: { minWidth: '48%' },
   rightAligned: { alignItems: 'flex-end' },
   legend: { width: 7, height: 7, borderRadius: RADII.pill },

@@ -48,8 +48,6 @@ export class CalculatorStore {
   ) {
     makeAutoObservable(this, {
       tileCountRange: computedStruct,
-      validTileCountRange: computedStruct,
-      validUnseenTileCountRange: computedStruct,
       discardCountRange: computedStruct,
       callSummary: computedStruct,
       discardRisks: computedStruct,
@@ -101,6 +99,10 @@ export class CalculatorStore {
 
   get unseenTileCount(): number {
     return countUnseenTiles(this.draft.situation);
+  }
+
+  get isUnseenTileCountAuto(): boolean {
+    return this.draft.fields.unseenOverride === null;
   }
 
   /** The unseen tile counts that can hold `tileCount` tiles. */

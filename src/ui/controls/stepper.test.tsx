@@ -107,8 +107,8 @@ describe('the number grid', () => {
     expect(getStepperValue('Count')).toBe(45);
   });
 
-  it('offers only the numbers of gridRange', async () => {
-    await renderUi(<StatefulStepper gridRange={{ min: 2, max: 4 }} />);
+  it('offers only the numbers of getGridRange', async () => {
+    await renderUi(<StatefulStepper getGridRange={() => ({ min: 2, max: 4 })} />);
 
     await openSheet('Count', 'adjustable');
 

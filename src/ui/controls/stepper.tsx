@@ -18,8 +18,8 @@ type StepperProps = {
   /** `null` while the value is being calculated; the stepper then ignores input. */
   value: number | null;
   range: IntegerRange;
-  /** The values that the grid offers, if `onChange` rejects part of `range`. */
-  gridRange?: IntegerRange;
+  /** The values that the grid offers, if `onChange` rejects part of `range`. Called only while it is open. */
+  getGridRange?: () => IntegerRange;
   unit?: string;
   /** Shows the value as derived rather than entered. */
   isMuted?: boolean;
@@ -31,15 +31,7 @@ const BUTTON_WIDTH_RATIO = 0.15;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** An integer input. Tapping the value opens a grid of numbers. */
-export function Stepper({
-  label,
-  value,
-  range,
-  gridRange = range,
-  unit = '',
-  isMuted,
-  onChange,
-}: StepperProps) {
+export function Stepper({ label, value, range, getGridRange, unit = '', isMuted, onChange }: StepperProps) {
   const { t } = useTranslation();
   const { contentWidth, isStacked } = useWindowLayout();
   const [isGridOpen, setIsGridOpen] = useState(false);
@@ -97,7 +89,7 @@ export function Stepper({
         <NumberGridSheet
           title={label}
           value={value}
-          range={gridRange}
+          range={getGridRange?.() ?? range}
           onSelect={onChange}
           onDismiss={() => setIsGridOpen(false)}
         />
@@ -112,13 +104,20 @@ export function StepperRow({
   children,
   ...props
 }: StepperProps & { caption?: string; children?: ReactNode }) {
+  return (
+    <StepperRowLayout label={children ?? <LabelWithCaption label={props.label} caption={caption} />}>
+      <Stepper {...props} />
+    </StepperRowLayout>
+  );
+}
+
+/** The layout of `StepperRow`, for a stepper in `children` that re-renders without its `label`. */
+export function StepperRowLayout({ label, children }: { label: ReactNode; children: ReactNode }) {
   const { isStacked } = useWindowLayout();
   return (
     <View style={isStacked ? styles.column : styles.row}>
-      <View style={!isStacked && styles.flexible}>
-        {children ?? <LabelWithCaption label={props.label} caption={caption} />}
-      </View>
-      <Stepper {...props} />
+      <View style={!isStacked && styles.flexible}>{label}</View>
+      {children}
     </View>
   );
 }

@@ -1,5 +1,6 @@
+import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -37,6 +38,7 @@ type DiscardGridProps = {
 
 /** Discards 1–18, laid out like a pile: one surface to tap or drag across. Only the stepper goes higher. */
 export function DiscardGrid({ columnCount }: DiscardGridProps) {
+  const styles = useStyles();
   const playHaptic = useHaptic();
   const { isCompact } = useWindowLayout();
   const { draft } = useStores();
@@ -62,35 +64,25 @@ export function DiscardGrid({ columnCount }: DiscardGridProps) {
         collapsable={false}
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
-        <CellRows columnCount={columnCount} />
+        {chunk(CELL_NUMBERS, columnCount).map((cellNumbers) => (
+          <View key={cellNumbers[0]} style={styles.row}>
+            {cellNumbers.map((cellNumber) => (
+              <Cell key={cellNumber} cellNumber={cellNumber} />
+            ))}
+          </View>
+        ))}
       </View>
     </GestureDetector>
   );
 }
 
-const CellRows = observer(function CellRows({ columnCount }: DiscardGridProps) {
-  const styles = useStyles();
-  const { calculator, draft } = useStores();
-  return chunk(CELL_NUMBERS, columnCount).map((cellNumbers) => (
-    <View key={cellNumbers[0]} style={styles.row}>
-      {cellNumbers.map((cellNumber) => (
-        <Cell
-          key={cellNumber}
-          cellNumber={cellNumber}
-          state={getCellState(cellNumber, draft.fields.discardCount)}
-          isDisabled={cellNumber < calculator.discardCountRange.min}
-        />
-      ))}
-    </View>
-  ));
-});
-
-type CellProps = { cellNumber: number; state: CellState; isDisabled: boolean };
-
-const Cell = memo(function Cell({ cellNumber, state, isDisabled }: CellProps) {
+const Cell = observer(function Cell({ cellNumber }: { cellNumber: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { draft } = useStores();
+  const { calculator, draft } = useStores();
+  // Through `computed`, a change of the discard count re-renders only the cells whose state changes.
+  const state = computed(() => getCellState(cellNumber, draft.fields.discardCount)).get();
+  const isDisabled = computed(() => cellNumber < calculator.discardCountRange.min).get();
   return (
     <Pressable
       accessibilityLabel={t('counts.discards', { count: cellNumber })}

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { setDiscardCount } from '@/domain/situation/commands/calculator';
 import { useStores } from '@/stores/stores-context';
+import { LabelWithCaption } from '@/ui/content/label-with-caption';
 import { Text } from '@/ui/content/text';
-import { Stepper, StepperRow } from '@/ui/controls/stepper';
+import { Stepper, StepperRowLayout } from '@/ui/controls/stepper';
 import { Card, Divider } from '@/ui/layout/card';
 import { Column, Row } from '@/ui/layout/stack';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
@@ -48,7 +49,13 @@ function DiscardCountRow() {
   if (isStacked || contentWidth < MIN_WIDTH_FOR_SIDE_GRID) {
     return (
       <>
-        <DiscardStepper hasLabel />
+        <StepperRowLayout
+          label={
+            <LabelWithCaption label={t('calculator.discards')} caption={t('calculator.discardsCaption')} />
+          }
+        >
+          <DiscardStepper />
+        </StepperRowLayout>
         <DiscardGrid columnCount={isStacked ? 6 : 9} />
       </>
     );
@@ -71,19 +78,16 @@ function DiscardCountRow() {
   );
 }
 
-const DiscardStepper = observer(function DiscardStepper({ hasLabel }: { hasLabel?: boolean }) {
+const DiscardStepper = observer(function DiscardStepper() {
   const { t } = useTranslation();
   const { calculator, draft } = useStores();
-  const props = {
-    label: t('calculator.discards'),
-    value: draft.fields.discardCount,
-    range: calculator.discardCountRange,
-    onChange: (discardCount: number) => draft.applyCommand(setDiscardCount, discardCount),
-  };
-  return hasLabel ? (
-    <StepperRow {...props} caption={t('calculator.discardsCaption')} />
-  ) : (
-    <Stepper {...props} />
+  return (
+    <Stepper
+      label={t('calculator.discards')}
+      value={draft.fields.discardCount}
+      range={calculator.discardCountRange}
+      onChange={(discardCount) => draft.applyCommand(setDiscardCount, discardCount)}
+    />
   );
 });
 

@@ -38,7 +38,7 @@ export const TileCountRow = observer(function TileCountRow() {
       label={label}
       value={tileCount}
       range={calculator.tileCountRange}
-      gridRange={calculator.validTileCountRange}
+      getGridRange={() => calculator.validTileCountRange}
       onChange={changeCount}
     >
       {rejectionMessage === null ? (

@@ -13,53 +13,62 @@ import { Icon } from '@/ui/content/icon';
 import { Tag } from '@/ui/content/tag';
 import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
-import { StepperRow } from '@/ui/controls/stepper';
+import { Stepper, StepperRowLayout } from '@/ui/controls/stepper';
 import { Row } from '@/ui/layout/stack';
 
 import { RejectionMessage, useRejection } from './rejection-message';
 
 export const UnseenCountRow = observer(function UnseenCountRow() {
   const { t } = useTranslation();
-  const { calculator, draft } = useStores();
   const [rejectionMessage, setRejectionMessage] = useRejection();
   const label = t('calculator.unseenTiles');
-  const isAuto = draft.fields.unseenOverride === null;
+  return (
+    <StepperRowLayout
+      label={
+        rejectionMessage === null ? (
+          <UnseenCountLabel label={label} />
+        ) : (
+          <RejectionMessage label={label} message={rejectionMessage} />
+        )
+      }
+    >
+      <UnseenCountStepper label={label} onReject={setRejectionMessage} />
+    </StepperRowLayout>
+  );
+});
+
+type UnseenCountStepperProps = { label: string; onReject: (message: string) => void };
+
+const UnseenCountStepper = observer(function UnseenCountStepper({
+  label,
+  onReject,
+}: UnseenCountStepperProps) {
+  const { t } = useTranslation();
+  const { calculator } = useStores();
 
   function changeCount(unseenTileCount: number) {
     if (calculator.changeUnseenTileCount(unseenTileCount)) return;
-    setRejectionMessage(
+    onReject(
       t('calculator.unseenTileCountRejected', { tileCount: calculator.validUnseenTileCountRange.min }),
     );
   }
 
   return (
-    <StepperRow
+    <Stepper
       label={label}
       value={calculator.unseenTileCount}
       range={INPUT_RANGES.unseenOverride}
-      gridRange={calculator.validUnseenTileCountRange}
-      isMuted={isAuto}
+      getGridRange={() => calculator.validUnseenTileCountRange}
+      isMuted={calculator.isUnseenTileCountAuto}
       onChange={changeCount}
-    >
-      {rejectionMessage === null ? (
-        <UnseenCountLabel label={label} isAuto={isAuto} />
-      ) : (
-        <RejectionMessage label={label} message={rejectionMessage} />
-      )}
-    </StepperRow>
+    />
   );
 });
 
-const UnseenCountLabel = observer(function UnseenCountLabel({
-  label,
-  isAuto,
-}: {
-  label: string;
-  isAuto: boolean;
-}) {
+const UnseenCountLabel = observer(function UnseenCountLabel({ label }: { label: string }) {
   const { t } = useTranslation();
   const { calculator, draft } = useStores();
-  if (isAuto) {
+  if (calculator.isUnseenTileCountAuto) {
     return (
       <Row canWrap style={styles.labelRow}>
         <Text weight="semibold">{label}</Text>
