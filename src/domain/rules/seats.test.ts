@@ -1,4 +1,4 @@
-import { OPPONENT_POSITIONS, isDealerSeat, isOpponentDealer, WINDS } from './seats';
+import { getSeatWind, OPPONENT_POSITIONS, isDealerSeat, isOpponentDealer, WINDS } from './seats';
 
 describe('isDealerSeat', () => {
   it('is true only for East', () => {
@@ -14,5 +14,15 @@ describe('isOpponentDealer', () => {
     ['north', ['right']],
   ])('locates the dealer from %s at %j', (seat, expected) => {
     expect(OPPONENT_POSITIONS.filter((position) => isOpponentDealer(seat, position))).toEqual(expected);
+  });
+});
+
+describe('getSeatWind', () => {
+  it.each([
+    ['east', ['north', 'west', 'south']],
+    ['west', ['south', 'east', 'north']],
+    [null, [null, null, null]],
+  ])('gives left, across and right of %s the winds %j', (seat, expected) => {
+    expect(OPPONENT_POSITIONS.map((position) => getSeatWind(seat, position))).toEqual(expected);
   });
 });

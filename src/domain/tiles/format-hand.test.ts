@@ -11,7 +11,7 @@ it.each([
   expect(formatHand(createHand(text))).toBe(expected);
 });
 
-it('leaves out discards and seen tiles', () => {
+it('omits discards and seen tiles', () => {
   expect(formatHand(createHand('1m', { discarded: '2m', seen: '3m' }))).toBe('1m');
 });
 

@@ -18,7 +18,7 @@ it('gives the plain five as the kind at its index', () => {
   expect(getTileKind(13)).toBe('5p');
 });
 
-it.each([-1, 34, 1.5])('refuses the index %d', (tileIndex) => {
+it.each([-1, 34, 1.5])('rejects the index %d', (tileIndex) => {
   expect(() => getTileKind(tileIndex)).toThrow(RangeError);
 });
 

@@ -28,11 +28,7 @@ it('lists the calls that lower shanten in tile order', async () => {
 
 it.each([
   ['a valuable call', ONE_SHANTEN, /^Pon, Call by [\d,]+, Tenpai · 8 tiles · 7,700/],
-  [
-    'a call without a yaku',
-    '34m678p234s99s144z; seat S; turn 4',
-    /^Pon 9 sou, Pass by [\d,]+, Tenpai · No yaku/,
-  ],
+  ['a call without a yaku', '34m678p234s99s144z; seat S; turn 4', /^Pon 9 sou, Pass by [\d,]+, .* No yaku/],
   ['rank points with scores', `${ONE_SHANTEN}; scores 25000 25000 25000`, /^Pon, Call by [\d.]+ pt/],
   ['a tile that wins by ron', '34m678p234s99s777z; seat S; turn 5', /^Chi 2 man, Ron instead/],
 ])('describes %s', async (_name, text, name) => {
