@@ -8,7 +8,7 @@ import { makeCall } from './commands/turns';
 import {
   findCallRestriction,
   findUnseenRedFive,
-  isAdvancingCall,
+  calculateShantenAfterCall,
   listLegalCalls,
   listOwnKans,
 } from './legal-calls';
@@ -100,10 +100,10 @@ it.each([
 });
 
 it.each([
-  [{ kind: 'chi', calledTile: '2m', handTiles: ['3m', '4m'] }, true],
-  [{ kind: 'chi', calledTile: '7s', handTiles: ['8s', '9s'] }, false],
-])('reports whether %j lowers shanten: %s', (call, expected) => {
-  expect(isAdvancingCall(parseTable('34m67p789s115z').hand, call)).toBe(expected);
+  [{ kind: 'chi', calledTile: '2m', handTiles: ['3m', '4m'] }, 0],
+  [{ kind: 'chi', calledTile: '7s', handTiles: ['8s', '9s'] }, 1],
+])('takes a one-shanten hand through %j to shanten %i', (call, expected) => {
+  expect(calculateShantenAfterCall(parseTable('34m67p789s115z').hand, call)).toBe(expected);
 });
 
 it.each([

@@ -113,9 +113,9 @@ export function listLegalCalls(situation: Situation): LegalCall[] {
     .filter(({ positions }) => positions.length > 0);
 }
 
-/** Whether `call` lowers the shanten of the 13-tile `hand`. */
-export function isAdvancingCall(hand: Hand, call: Call): boolean {
-  return calculateHandShanten(applyCall(hand, call)) < calculateHandShanten(hand);
+/** The shanten of the 13-tile `hand` after `call` and its most efficient discard. */
+export function calculateShantenAfterCall(hand: Hand, call: Call): number {
+  return calculateHandShanten(applyCall(hand, call));
 }
 
 /** The red five that the discard of `call` may be, if `calledTile` is a five whose red copy is unseen. */
@@ -129,7 +129,7 @@ export function listCallTiles({ calledTile, handTiles }: Call): Tile[] {
 }
 
 /** `hand` after `call`, before its discard or replacement draw. */
-export function applyCall(hand: Hand, call: Call, calledFrom: OpponentPosition = 'left'): Hand {
+export function applyCall(hand: Hand, call: Call, calledFrom?: OpponentPosition): Hand {
   const meld = { kind: call.kind, tiles: listCallTiles(call), calledFrom };
   return { ...removeConcealedTiles(hand, call.handTiles), melds: [...hand.melds, meld] };
 }

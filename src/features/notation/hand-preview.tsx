@@ -20,7 +20,7 @@ export function HandPreview({ hand: { concealedTiles, melds }, scope }: HandPrev
   const { contentWidth } = useWindowLayout();
   const tileCount = concealedTiles.length + sumBy(melds, ({ tiles }) => tiles.length);
   const slotCount = Math.max(tileCount, MAX_HAND_TILE_COUNT);
-  const tileWidth = Math.floor((contentWidth - MELD_GAP * melds.length) / slotCount) - TILE_GAP;
+  const tileWidth = (contentWidth - MELD_GAP * melds.length) / slotCount - TILE_GAP;
   const height = Math.ceil((contentWidth / MAX_HAND_TILE_COUNT) * TILE_HEIGHT_RATIO);
   return (
     <Column gap={4}>

@@ -66,6 +66,7 @@ export const CallListSheet = observer(function CallListSheet({
       title={t('callOrPass.title')}
       titleAccessory={<PassValue />}
       closeLabel={t('callOrPass.pass')}
+      PinnedControls={CallPrompt}
       onDismiss={onDismiss}
     >
       <CallList situation={situation} calls={calls} onSelect={onSelectCall} />
@@ -82,6 +83,15 @@ const PassValue = observer(function PassValue() {
     </Text>
   );
 });
+
+function CallPrompt() {
+  const { t } = useTranslation();
+  return (
+    <Text size="label" color="textMuted" align="center">
+      {t('callOrPass.prompt')}
+    </Text>
+  );
+}
 
 function KanList({ kans, onSelect }: { kans: OwnKan[]; onSelect: (kan: OwnKan) => void }) {
   const { t } = useTranslation();

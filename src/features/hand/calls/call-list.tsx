@@ -6,7 +6,8 @@ import { groupBy } from 'remeda';
 
 import { joinFacts } from '@/components/plans/format-plan';
 import { evaluateCall } from '@/domain/advice/advise-calls';
-import { isAdvancingCall, type LegalCall, listCallTiles } from '@/domain/situation/legal-calls';
+import { calculateHandShanten } from '@/domain/situation/hand-phase';
+import { calculateShantenAfterCall, type LegalCall, listCallTiles } from '@/domain/situation/legal-calls';
 import type { Situation } from '@/domain/situation/situation';
 import type { Hand } from '@/domain/tiles/hand';
 import { findRedFive } from '@/domain/tiles/tile';
@@ -29,7 +30,7 @@ const SECTIONS = ['advancing', 'other', 'kan'] as const;
 /** The section needs no search, so a row stays where it is when its result arrives. */
 function getSection(hand: Hand, call: LegalCall): (typeof SECTIONS)[number] {
   if (call.kind === 'openKan') return 'kan';
-  return isAdvancingCall(hand, call) ? 'advancing' : 'other';
+  return calculateShantenAfterCall(hand, call) < calculateHandShanten(hand) ? 'advancing' : 'other';
 }
 
 /** Whether `call` uses a plain five although the hand holds the red one. */
@@ -81,9 +82,6 @@ export function CallList({ situation, calls, onSelect }: CallListProps) {
           </Card>
         </Fragment>
       ))}
-      <Text size="label" color="textMuted" style={styles.caption}>
-        {t('callOrPass.prompt')}
-      </Text>
     </>
   );
 }
@@ -104,7 +102,9 @@ const RankedCallRow = observer(function RankedCallRow({ situation, call, onPress
   }
 
   const facts = joinFacts([
-    callPlan ? formatCallFacts(t, callPlan) : t('plans.pending'),
+    callPlan
+      ? formatCallFacts(t, callPlan, calculateShantenAfterCall(situation.hand, call))
+      : t('plans.pending'),
     keepsRedFive(situation.hand, call) && t('callOrPass.keepsRedFive'),
   ]);
   return (

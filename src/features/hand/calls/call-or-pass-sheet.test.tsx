@@ -26,6 +26,14 @@ it('lists the calls that lower shanten in tile order', async () => {
   ]);
 });
 
+it('lists every row before its result arrives', async () => {
+  const { stores } = await renderWithSituation(parseTable(ONE_SHANTEN), '/hand');
+  jest.spyOn(stores.evaluations, 'getResult').mockReturnValue(undefined);
+  await openSheet('Chi, pon or kan');
+
+  expect(within(screen.getByTestId('advancing-calls')).getAllByText('Calculating')).toHaveLength(4);
+});
+
 it.each([
   ['a valuable call', ONE_SHANTEN, /^Pon, Call by [\d,]+, Tenpai · 8 tiles · 7,700/],
   ['a call without a yaku', '34m678p234s99s144z; seat S; turn 4', /^Pon 9 sou, Pass by [\d,]+, .* No yaku/],

@@ -19,13 +19,16 @@ export function formatCallTitle(t: TFunction, { kind, calledTile }: Call): strin
 }
 
 /** "Tenpai · 4 tiles · 3,900". A tag such as "No yaku" replaces the counts. */
-export function formatCallFacts(t: TFunction, plan: HandPlan): string {
+export function formatCallFacts(t: TFunction, plan: HandPlan, minShanten: number): string {
+  const { shanten } = plan;
+  const shantenText =
+    shanten > minShanten ? t('plans.backToShanten', { shanten }) : formatShanten(t, shanten);
   const tagLabels = listTagLabels(t, plan);
   const facts =
     tagLabels.length > 0
       ? tagLabels
       : [t('counts.tiles', { count: plan.liveTileCount }), formatWaitPoints(plan)];
-  return joinFacts([formatShanten(t, plan.shanten), ...facts]);
+  return joinFacts([shantenText, ...facts]);
 }
 
 /** Whether the 13-tile hand of `advice` wins by ron on `tile` as it stands. */
