@@ -109,7 +109,7 @@ const StickStepper = observer(function StickStepper() {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 3, padding: 4, paddingLeft: SCREEN_PADDING },
+  card: { gap: 2, padding: 4, paddingLeft: SCREEN_PADDING },
   labelButton: { justifyContent: 'center' },
   labelRow: { rowGap: 0, columnGap: 6 },
 });

@@ -75,7 +75,7 @@ export function ScoreCells({
 const useStyles = createStylesHook((colors) => ({
   cell: {
     flexGrow: 1,
-    minHeight: 52,
+    minHeight: 48,
     justifyContent: 'center',
     paddingVertical: 4,
     borderWidth: 1,
