@@ -1,6 +1,7 @@
 import type { ParseResult } from './parse-error';
 import { parseSituation } from './parse-situation';
 import { hasOtherTiles, replaceHand } from '../situation/commands/hand-edits';
+import { DEFAULT_HAND_ASSUMPTIONS } from '../situation/hand-assumptions';
 import type { Situation } from '../situation/situation';
 import { findInputError } from '../situation/validate-situation';
 
@@ -12,7 +13,8 @@ export function importNotation(current: Situation, text: string): ParseResult<Im
   const result = parseSituation(text);
   if (!result.ok) return result;
   if (result.hasFields) {
-    const situation = { ...result.situation, counts: current.counts, assumptions: current.assumptions };
+    const assumptions = { ...current.assumptions, discardClass: DEFAULT_HAND_ASSUMPTIONS.discardClass };
+    const situation = { ...result.situation, counts: current.counts, assumptions };
     return { ok: true, situation, scope: 'table', hasOtherTiles: false };
   }
 

@@ -1,12 +1,12 @@
-import { type Character, joinSymbols } from './characters';
+import { type Character, joinCharacters, joinSymbols } from './characters';
 
 /** One meld after `#`: it ends with its suit or at a separator. */
 const LISTED_MELD = /[^ ]+?(?:[mpsz]|(?= |$))/g;
 
 /** A suit-first meld with a direction mark, such as `m4-56`, `z555=` or `p555+0`. */
 const MARKED_MELD = /\b[mpsz](?=[\d=+-]{4,5}(?: |$))\d+[=+-]\d*/g;
-/** Suit-first text whose later groups are all melds. There, four of a kind without a mark are a closed kan. */
-const SUIT_FIRST_MELD_LIST = /^( *[mpsz][\dmpsz]+)(?: +[mpsz](?:\d+[=+-]\d*|(\d)\2{3}|[05]{4}))+ *$/;
+/** Suit-first text with only melds after a comma. There, four of a kind without a mark are a closed kan. */
+const SUIT_FIRST_MELD_LIST = /^( *[mpsz][\dmpsz]+)(?: +[mpsz](?:\d+[=+-]\d*|([1-46-9])\2{3}|[05]{4}))+ *$/;
 const DIRECTION_MARK = /[=+-]/;
 
 /** Encloses each match of `pattern` in meld brackets, without its direction mark. */
@@ -59,7 +59,8 @@ export function bracketMelds(characters: Character[]): Character[] {
     ];
   }
 
-  const concealedLength = SUIT_FIRST_MELD_LIST.exec(text)?.[1]?.length;
+  const hasComma = /[,，]/.test(joinCharacters(characters));
+  const concealedLength = hasComma ? SUIT_FIRST_MELD_LIST.exec(text)?.[1]?.length : undefined;
   if (concealedLength === undefined) return bracketMatches(characters, MARKED_MELD, hasNoDirectionMark);
   return [
     ...characters.slice(0, concealedLength),

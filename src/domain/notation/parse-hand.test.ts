@@ -9,6 +9,7 @@ describe('concealed tiles', () => {
     ['a drawn tile', '3578899m234789p+6m', '3578899m234789p6m'],
     ['a drawn tile with the suit first', 'm123p456 + m7', '123m456p7m'],
     ['suit-first groups between commas', 'm123,p456,z1111', '123m456p1111z'],
+    ['four of a kind after a space', 'm1234567899 z1111', '1234567899m1111z'],
     ['a single tile', '1z', '1z'],
     ['14 tiles', '123456789m12344p', '123456789m12344p'],
     ['upper case, spaces, commas and line ends', ' 234m 406P,\r\n\t77Z\n', '234m406p77z'],
@@ -139,6 +140,10 @@ describe('errors', () => {
     ['tenhou.net/2/?q=12m !', '!', 21],
   ])('rejects %s at %s, code point %i', (text, character, position) => {
     expect(parseHand(text).error).toEqual({ code: 'unexpectedCharacter', character, position });
+  });
+
+  it('rejects 300 suit-first kans before an unknown character', () => {
+    expect(parseHand(`m1${',m5555'.repeat(300)}x`).error.code).toBe('unexpectedCharacter');
   });
 
   it.each([2001, 5_000_000])('rejects %i characters', (length) => {
