@@ -2,11 +2,11 @@ import { sortBy } from 'remeda';
 
 import { scoreWinTypes } from './describe-candidate';
 import type { HandAdvice, HandPlan } from './hand-advice';
-import { createFoldPlan, createPushPlans } from './hand-plans';
+import { createFoldPlan, createPushPlan } from './hand-plans';
 import { getPlanUtility } from './plan';
 import { UTILITY_TOLERANCE } from './search/candidate-starts';
-import { listCandidates } from './search/candidates';
 import { createHandSearch, type HandSearch } from './search/hand-search';
+import { searchCandidates } from './search/search-candidates';
 import { selectVerdict } from './select-verdict';
 import { listTileRisks } from './tile-risks';
 import { isThreat } from '../danger/opponent-tenpai';
@@ -50,7 +50,7 @@ export function adviseHand(situation: Situation, settings: ModelSettings): HandA
 
   const search = createHandSearch(situation, settings);
   const { inputs, threatPositions } = search.model;
-  const pushPlans = rankPlans(createPushPlans(search, listCandidates(search)));
+  const pushPlans = rankPlans(searchCandidates(search).map((start) => createPushPlan(search, start)));
   const foldPlan = inputs.isInRiichi ? null : createFoldPlan(search);
   const hasPresentDiscard = getHandPhase(situation) === 'discard';
   const [pushPlan] = pushPlans;

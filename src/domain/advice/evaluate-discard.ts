@@ -1,7 +1,8 @@
 import type { HandPlan } from './hand-advice';
-import { createPushPlans } from './hand-plans';
+import { createPushPlan } from './hand-plans';
 import { createCandidate } from './search/candidates';
 import { createHandSearch } from './search/hand-search';
+import { searchCandidates } from './search/search-candidates';
 import type { ModelSettings } from '../settings/settings';
 import { listLegalDiscards } from '../situation/legal-discards';
 import type { Situation } from '../situation/situation';
@@ -16,9 +17,12 @@ export function evaluateDiscard(
   { tile, declaresRiichi }: Discard,
   settings: ModelSettings,
 ): HandPlan {
-  const search = listLegalDiscards(situation).includes(tile) ? createHandSearch(situation, settings) : null;
-  const plans = search ? createPushPlans(search, [createCandidate(search, tile)]) : [];
-  const plan = plans.find(({ action }) => (action === 'riichi') === declaresRiichi) ?? plans[0];
-  if (plan === undefined) throw new RangeError(`discard.tile must be a legal discard, received "${tile}"`);
-  return plan;
+  if (!listLegalDiscards(situation).includes(tile)) {
+    throw new RangeError(`discard.tile must be a legal discard, received "${tile}"`);
+  }
+  const search = createHandSearch(situation, settings);
+  const start = searchCandidates(search, [createCandidate(search, tile)]).reduce((selected, other) =>
+    other.node.isRiichi === declaresRiichi ? other : selected,
+  );
+  return createPushPlan(search, start);
 }

@@ -1,7 +1,7 @@
 import { describeCandidate } from './describe-candidate';
 import type { HandPlan } from './hand-advice';
-import { searchCandidates } from './search/search-candidates';
-import { type Candidate, createCandidate, listDistinctDiscards } from './search/candidates';
+import type { CandidateStart } from './search/candidate-starts';
+import { createCandidate, listDistinctDiscards } from './search/candidates';
 import type { HandSearch } from './search/hand-search';
 import { listSafeTileIndexes } from '../danger/opponent-facts';
 import { evaluateFold, evaluatePlan } from '../round-model/evaluate-plan';
@@ -15,16 +15,15 @@ function getAction({ isRiichi, wins }: HandNode): PlanAction {
   return wins ? 'dama' : 'push';
 }
 
-/** The pushing plans of `candidates`: for each, Push, or Dama and Riichi. */
-export function createPushPlans(search: HandSearch, candidates: Candidate[]): HandPlan[] {
-  return searchCandidates(search, candidates).map(({ candidate, node, risk }) => ({
+export function createPushPlan(search: HandSearch, { candidate, node, risk }: CandidateStart): HandPlan {
+  return {
     action: getAction(node),
     discardTile: candidate.discardTile,
     shanten: candidate.shanten,
     ...evaluatePlan(search.induction, { node, risk }),
     ...describeCandidate(search, candidate, node),
     safeTileCount: null,
-  }));
+  };
 }
 
 /** The first discard of a fold, or `null` while a threat has no entered discards to judge it by. */

@@ -15,6 +15,8 @@ export type NodeSolution = {
   utilities: number[];
   /** For each turn, the expected utility of a draw that leaves the hand as it is. */
   uselessUtilities: number[];
+  /** The expected utility once the first turn's opponents have played. */
+  nextDrawUtility: number;
   draws: DrawSolution[];
   tsumoProbability: number;
 };
@@ -93,10 +95,11 @@ function calculateSolution(induction: Induction, node: HandNode): NodeSolution {
   const dangerFactor = wins ? 1 : induction.notenDangerFactor;
 
   const finalRonProbability = calculateRonProbability(wins, finalPhase.ronFactor);
-  const drawUtility = (wins ? tenpaiDraw : notenDraw).weightedUtility;
-  let utility = prependOpponentPhase(finalPhase, finalRonProbability, ronUtility, drawUtility);
+  const finalUtility = (wins ? tenpaiDraw : notenDraw).weightedUtility;
+  let utility = prependOpponentPhase(finalPhase, finalRonProbability, ronUtility, finalUtility);
   const utilities = new Array<number>(turns.length + 1).fill(utility);
   const uselessUtilities = utilities.slice(1);
+  let nextDrawUtility = finalUtility;
 
   for (let turnIndex = turns.length - 1; turnIndex >= 0; turnIndex -= 1) {
     const turn = turns[turnIndex];
@@ -113,11 +116,12 @@ function calculateSolution(induction: Induction, node: HandNode): NodeSolution {
         utility += draw.probability * (optionUtility - uselessUtility);
     }
 
+    nextDrawUtility = utility;
     utility = prependOpponentPhase(turn, ronProbability, ronUtility, utility);
     utilities[turnIndex] = utility;
     uselessUtilities[turnIndex] = uselessUtility;
   }
-  return { utilities, uselessUtilities, draws, tsumoProbability };
+  return { utilities, uselessUtilities, nextDrawUtility, draws, tsumoProbability };
 }
 
 export function solveNode(induction: Induction, node: HandNode): NodeSolution {

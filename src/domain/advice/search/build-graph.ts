@@ -3,7 +3,7 @@ import { listKinds, narrowByDiscard, narrowByDraw, type NearestHand } from './co
 import { getOrCreate } from './get-or-create';
 import { type HandSearch, isOpenState } from './hand-search';
 import { applyDiscard, applyDraw, applyPon, type HandState } from './hand-state';
-import { rankDiscards, weighMissingTiles, type WeightedTile } from './hand-weights';
+import { estimateGain, rankDiscards, weighMissingTiles, type WeightedTile } from './hand-weights';
 import { sampleDraws, type WeightedDraw } from './sample-draws';
 import { type GraphLimits, MIN_DISCARD_WEIGHT_RATIO } from './search-limits';
 import { createTenpaiNodes } from './tenpai-nodes';
@@ -100,7 +100,7 @@ export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount
     callCopyCount += callCount;
     ordinaryDraws.push({
       tileIndex,
-      weight: weight / liveCount,
+      weight: estimateGain(weight / liveCount),
       copyCount: isOpen ? copyCount + callCount : copyCount,
     });
   });

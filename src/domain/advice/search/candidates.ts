@@ -35,7 +35,7 @@ function analyzeDiscard(search: HandSearch, discardTile: Tile | null): AnalyzedD
   return { discardTile, state, shanten: distance - 1, listProducts };
 }
 
-function addAcceptance({ discardTile, state, shanten, listProducts }: AnalyzedDiscard): Candidate {
+export function addAcceptance({ discardTile, state, shanten, listProducts }: AnalyzedDiscard): Candidate {
   const products = listProducts();
   const acceptedIndexes = listAcceptedTiles(products);
   const liveTileCount = sumBy(acceptedIndexes, (tileIndex) => state.liveCounts[tileIndex] ?? 0);

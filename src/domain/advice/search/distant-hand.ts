@@ -11,8 +11,8 @@ import { createWinValue } from '../../round-model/win-value';
 import type { WinType } from '../../scoring/hand-score';
 import { countCopies } from '../../tiles/tile';
 
-/** Assumed: the live accepted tiles at tenpai, one-shanten and so on, on the way from a distant hand. */
-const TYPICAL_ACCEPTANCES = [6, 18, 32, 48, 62, 74];
+/** The live accepted tiles at tenpai, one-shanten and so on, chosen to agree with searched hands. */
+const TYPICAL_ACCEPTANCES = [5.5, 16, 26, 40, 56, 70];
 
 /** Assumed: the han of a typical ron without dora and value honors, a riichi and its bonuses included. */
 const TYPICAL_HAN = { closed: 2.3, open: 1 };

@@ -26,6 +26,11 @@ const WAIT_FACTORS = TILE_KINDS.map(
   (_tile, tileIndex) => WAIT_CLASS_FACTORS[getWaitTileClass(tileIndex)] ?? 1,
 );
 
+/** What a hand is worth grows about as the square root of its weight. The result is positive. */
+export function estimateGain(weight: number): number {
+  return Math.sqrt(1 + weight);
+}
+
 /** Every complete hand of `products`, scored for its `yakuFactor`. */
 export function listScoredHands(
   search: HandSearch,

@@ -5,9 +5,9 @@ import { type Graph, listDiscardOptions } from './build-graph';
 import type { Candidate } from './candidates';
 import type { HandSearch } from './hand-search';
 import { applyDraw, type HandState } from './hand-state';
-import { listScoredHands, rankDiscards, weighBestBlocks } from './hand-weights';
+import { estimateGain, listScoredHands, rankDiscards, weighBestBlocks } from './hand-weights';
 import { sampleDraws } from './sample-draws';
-import { MAX_IMPROVING_DRAW_COUNT, MIN_IMPROVEMENT_RATIO } from './search-limits';
+import { MIN_IMPROVEMENT_RATIO } from './search-limits';
 import type { Draw } from '../../round-model/hand-graph';
 import { getRank, isHonor } from '../../scoring/tile-classes';
 import type { HandProduct } from '../../shanten/complete-hand';
@@ -51,7 +51,7 @@ function listUnacceptedDraws(search: HandSearch, candidate: Candidate): Unaccept
 }
 
 /** The improving draws of a tenpai or one-shanten candidate, each with the graph of the improved hand. */
-export function listImprovingDraws(graph: Graph, candidate: Candidate): Draw[] {
+export function listImprovingDraws(graph: Graph, candidate: Candidate, maxDrawCount: number): Draw[] {
   const { search } = graph;
   const copyFactor = search.liveShare * (candidate.shanten === 0 ? 1 : ONE_SHANTEN_IMPROVEMENT_FACTOR);
   const draws = listUnacceptedDraws(search, candidate).flatMap(
@@ -61,11 +61,12 @@ export function listImprovingDraws(graph: Graph, candidate: Candidate): Draw[] {
       // Discarding the drawn tile restores the present hand.
       const presentWeight = allDiscards.find((discard) => discard.tileIndex === tileIndex)?.weight ?? 0;
       const discards = allDiscards.filter(({ weight }) => weight > MIN_IMPROVEMENT_RATIO * presentWeight);
-      const weight = discards[0]?.weight;
-      return weight ? [{ tileIndex, copyCount: liveCount * copyFactor, weight, state, hands, discards }] : [];
+      if (discards[0] === undefined) return [];
+      const gain = estimateGain(discards[0].weight) - estimateGain(presentWeight);
+      return [{ tileIndex, copyCount: liveCount * copyFactor, weight: gain, state, hands, discards }];
     },
   );
-  return sampleDraws(search, draws, MAX_IMPROVING_DRAW_COUNT).map((draw) => ({
+  return sampleDraws(search, draws, maxDrawCount).map((draw) => ({
     copyCount: draw.copyCount,
     options: listDiscardOptions(graph, draw, draw.discards),
   }));

@@ -1,13 +1,8 @@
 import type { HandSearch } from './hand-search';
 import { sortByWeight, type WeightedTile } from './hand-weights';
 
-/** `weight` is that of the hand after the draw. */
+/** `weight` is the estimated gain of drawing one copy, and must be positive. */
 export type WeightedDraw = WeightedTile & { copyCount: number };
-
-/** What a draw gains grows about as the square root of its weight. */
-function estimateGain({ weight }: WeightedDraw): number {
-  return Math.sqrt(1 + weight);
-}
 
 /**
  * At most `maxCount` draws that stand for all of `draws`, by systematic sampling in order of weight. Their
@@ -19,16 +14,16 @@ export function sampleDraws<Draw extends WeightedDraw>(
   maxCount: number,
 ): Draw[] {
   if (draws.length <= maxCount) return draws;
-  const interval = draws.reduce((total, draw) => total + draw.copyCount * estimateGain(draw), 0) / maxCount;
+  const interval = draws.reduce((total, draw) => total + draw.copyCount * draw.weight, 0) / maxCount;
 
   const samples: Draw[] = [];
   let cumulativeGain = 0;
   let sampleCount = 0;
   sortByWeight(search, draws).forEach((draw) => {
-    cumulativeGain += draw.copyCount * estimateGain(draw);
+    cumulativeGain += draw.copyCount * draw.weight;
     const hitCount = Math.round(Math.fround(cumulativeGain / interval)) - sampleCount;
     sampleCount += hitCount;
-    if (hitCount > 0) samples.push({ ...draw, copyCount: (hitCount * interval) / estimateGain(draw) });
+    if (hitCount > 0) samples.push({ ...draw, copyCount: (hitCount * interval) / draw.weight });
   });
   return samples;
 }

@@ -6,14 +6,19 @@ import { mapValues, partition } from 'remeda';
 
 import { createNotenNode, type Graph, listAcceptedDraws } from './build-graph';
 import { type CandidateStart, createStart, selectContenders } from './candidate-starts';
-import type { Candidate } from './candidates';
+import { type Candidate, listCandidates } from './candidates';
 import { createDistantNode } from './distant-hand';
 import type { HandSearch } from './hand-search';
 import { listScoredHands } from './hand-weights';
 import { estimateImprovementFactor, listImprovingDraws } from './improving-draws';
-import { CONTENDER_LIMITS, GRAPH_LIMITS, MAX_SEARCHED_SHANTEN } from './search-limits';
+import {
+  CONTENDER_LIMITS,
+  GRAPH_LIMITS,
+  MAX_IMPROVING_DRAW_COUNT,
+  MAX_SEARCHED_SHANTEN,
+} from './search-limits';
 import { createTenpaiNodes } from './tenpai-nodes';
-import { findYakuDetour } from './yaku-detours';
+import { findYakuDetour, needsYaku } from './yaku-detours';
 import type { Draw, HandNode } from '../../round-model/hand-graph';
 
 type Graphs = Record<keyof typeof GRAPH_LIMITS, Graph>;
@@ -24,7 +29,7 @@ function selectGraph(graphs: Graphs, shanten: number): Graph {
   return shanten === 2 ? graphs.wide : graphs.narrow;
 }
 
-function listFirstDraws(graph: Graph, { state, products }: Pick<Candidate, 'state' | 'products'>): Draw[] {
+function listFirstDraws(graph: Graph, { state, products }: Candidate): Draw[] {
   const hands = listScoredHands(graph.search, state, products);
   return listAcceptedDraws(graph, { state, hands }, graph.limits.maxFirstDrawCount);
 }
@@ -33,7 +38,11 @@ function createNodes(graph: Graph, candidate: Candidate): HandNode[] {
   const { state, shanten, acceptedIndexes } = candidate;
   if (shanten === 0)
     return createTenpaiNodes(graph.search, { state, waitIndexes: acceptedIndexes, isCandidate: true });
-  if (shanten > MAX_SEARCHED_SHANTEN) return [createDistantNode(graph.search, candidate)];
+  if (shanten > MAX_SEARCHED_SHANTEN) {
+    return [
+      needsYaku(graph.search, candidate) ? createNotenNode([]) : createDistantNode(graph.search, candidate),
+    ];
+  }
   return [createNotenNode(listFirstDraws(graph, candidate))];
 }
 
@@ -45,9 +54,13 @@ function addImprovingDraws(
   search: HandSearch,
   graphs: Graphs,
   { candidate, node }: CandidateStart,
+  contenderCount: number,
 ): CandidateStart {
   if (candidate.shanten <= 1) {
-    const improvingDraws = listImprovingDraws(selectGraph(graphs, candidate.shanten + 1), candidate);
+    const improvingDraws =
+      candidate.shanten === 0
+        ? listImprovingDraws(graphs.full, candidate, Infinity)
+        : listImprovingDraws(graphs.wide, candidate, Math.ceil(MAX_IMPROVING_DRAW_COUNT / contenderCount));
     return createStart(search, candidate, { ...node, draws: node.draws.concat(improvingDraws) });
   }
   const factor = estimateImprovementFactor(search, candidate);
@@ -58,13 +71,19 @@ function addImprovingDraws(
 /** `start`, or the same hand aimed at a more distant yaku if it needs one and that is worth more. */
 function considerYakuDetour(search: HandSearch, graphs: Graphs, start: CandidateStart): CandidateStart {
   const { candidate, node } = start;
-  const detour = findYakuDetour(search, candidate);
+  const detour = needsYaku(search, candidate) ? findYakuDetour(search, candidate) : null;
   if (detour === null) return start;
 
-  const graph = detour.shanten < MAX_SEARCHED_SHANTEN ? graphs.wide : graphs.screening;
   // The same hand has other complete hands on a detour, so the two graphs cannot share nodes.
-  const detourGraph = { ...graph, nodesByState: new Map(), isDetour: true };
-  const draws = listFirstDraws(detourGraph, { state: candidate.state, products: detour.products });
+  const graph = {
+    ...graphs[detour.shanten <= 2 ? 'wide' : 'screening'],
+    nodesByState: new Map(),
+    isDetour: true,
+  };
+  const draws =
+    detour.shanten > MAX_SEARCHED_SHANTEN
+      ? createDistantNode(search, detour).draws
+      : listFirstDraws(graph, detour);
   const detourStart = createStart(search, candidate, { ...node, draws });
   return detourStart.utility > start.utility ? detourStart : start;
 }
@@ -85,7 +104,7 @@ function searchKeepingCandidates(
     CONTENDER_LIMITS.distant;
   const contenders = selectContenders(search, changeableStarts, starts, limits);
   return starts.map((start) =>
-    contenders.includes(start) ? addImprovingDraws(search, graphs, start) : start,
+    contenders.includes(start) ? addImprovingDraws(search, graphs, start, contenders.length) : start,
   );
 }
 
@@ -107,7 +126,7 @@ function searchGoingBackCandidates(
 }
 
 /** The root of each candidate's hand graph; at tenpai, one for dama and one for riichi. */
-export function searchCandidates(search: HandSearch, candidates: Candidate[]): CandidateStart[] {
+export function searchCandidates(search: HandSearch, candidates = listCandidates(search)): CandidateStart[] {
   const graphs = mapValues(GRAPH_LIMITS, (limits): Graph => ({
     search,
     limits,

@@ -23,7 +23,9 @@ export const MIN_DISCARD_WEIGHT_RATIO = 0.58;
 
 /** A draw improves a hand if it multiplies the hand's weight by more than this. */
 export const MIN_IMPROVEMENT_RATIO = 1.09;
-export const MAX_IMPROVING_DRAW_COUNT = 16;
+
+/** The improving draws followed at one-shanten, which the contenders share equally. */
+export const MAX_IMPROVING_DRAW_COUNT = 24;
 
 /** A candidate within this many points of the best is never too far behind. */
 export const MIN_CONTENDER_MARGIN_POINTS = 50;

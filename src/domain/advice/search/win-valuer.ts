@@ -25,6 +25,7 @@ export type WaitValues = Record<TenpaiAction, WinValues>;
 type ScoredHand = {
   concealedCounts: TileCounts;
   decomposedHand: DecomposedHand;
+  yakuHan: number;
   bonusHan: BonusHan | null;
   /** By winning tile and the number of red fives kept. */
   waitValues: Map<number, WaitValues> | null;
@@ -36,6 +37,14 @@ type Win = { han: number; fu: number; yakumanCount: number; winType: WinType };
 function createPon(tileIndex: number): Meld {
   const tile = getTileKind(tileIndex);
   return { kind: 'pon', tiles: [tile, tile, tile] };
+}
+
+/** The yaku of the groups, and pinfu if only the wait could rule it out. */
+function estimateYakuHan({ arrangements, context }: DecomposedHand): number {
+  return arrangements.reduce((maxHan, { arrangement, groupYaku, groupFu }) => {
+    const hasPinfuGroups = arrangement.form === 'regular' && groupFu === 0 && !context.isOpen;
+    return Math.max(maxHan, groupYaku.han + (hasPinfuGroups ? 1 : 0));
+  }, 0);
 }
 
 /** Values the wins of one search. Many paths reach the same complete hand, so each step is cached. */
@@ -63,14 +72,11 @@ export class WinValuer {
     }
   }
 
-  /** The most han, without riichi and dora, that a ron gives `completeHand`. */
+  /** The han of `completeHand` without riichi and dora, whichever tile wins. */
   getYakuHan(state: HandState, completeHand: CompleteHand): number {
-    if (this.assumedValues) return this.situation.assumptions.han;
-    const hand = this.getScoredHand(state, completeHand);
-    return completeHand.missingTiles.reduce(
-      (maxHan, tileIndex) => Math.max(maxHan, evaluateWin(hand.decomposedHand, tileIndex, 'ron').han),
-      0,
-    );
+    return this.assumedValues
+      ? this.situation.assumptions.han
+      : this.getScoredHand(state, completeHand).yakuHan;
   }
 
   /** `winningTileIndex` must be live and complete the hand of `state`. The values ignore furiten. */
@@ -103,7 +109,13 @@ export class WinValuer {
     return getOrCreate(this.scoredHands, hashCompleteHand(state, completeHand), () => {
       const concealedCounts = countCompleteHand(state, completeHand);
       const decomposedHand = decomposeHand(concealedCounts, this.getScoringContext(state));
-      return { concealedCounts, decomposedHand, bonusHan: null, waitValues: null };
+      return {
+        concealedCounts,
+        decomposedHand,
+        yakuHan: estimateYakuHan(decomposedHand),
+        bonusHan: null,
+        waitValues: null,
+      };
     });
   }
 

@@ -1,7 +1,7 @@
 /* An open hand needs a yaku. If its nearest complete hands have none, it must aim at more distant ones. */
 import { sum, unique } from 'remeda';
 
-import type { Candidate } from './candidates';
+import { addAcceptance, type Candidate } from './candidates';
 import type { HandSearch } from './hand-search';
 import type { HandState } from './hand-state';
 import { MAX_SEARCHED_SHANTEN } from './search-limits';
@@ -47,22 +47,27 @@ function findRestrictedHands(
   };
 }
 
-/** The nearest complete hands with tanyao, a flush or a value honor, if `candidate` needs and can reach one. */
-export function findYakuDetour(
-  search: HandSearch,
-  candidate: Candidate,
-): { shanten: number; products: HandProduct[] } | null {
-  const { state, shanten, products } = candidate;
-  if (!search.isOpen || search.situation.impliedMeldCount > 0 || shanten >= MAX_SEARCHED_SHANTEN) return null;
-  if (products.flatMap(expandProduct).some((hand) => search.winValuer.getYakuHan(state, hand) > 0))
-    return null;
+/** Whether `candidate` is open and has no yaku in its nearest complete hands, or none certain if distant. */
+export function needsYaku(search: HandSearch, { state, shanten, products }: Candidate): boolean {
+  const { isOpen, situation, valueHonorIndexes, meldCounts, winValuer } = search;
+  const holdsTriplet = (tileIndex: number) =>
+    (state.concealedCounts[tileIndex] ?? 0) + (meldCounts[tileIndex] ?? 0) >= TILES_PER_SET;
+  if (!isOpen || situation.impliedMeldCount > 0 || valueHonorIndexes.some(holdsTriplet)) return false;
+  return (
+    shanten > MAX_SEARCHED_SHANTEN ||
+    products.flatMap(expandProduct).every((hand) => winValuer.getYakuHan(state, hand) === 0)
+  );
+}
 
+/** `candidate` as measured against the complete hands with tanyao, a flush or a value honor, if it has any. */
+export function findYakuDetour(search: HandSearch, { discardTile, state }: Candidate): Candidate | null {
   const filters = (search.rules.allowsOpenTanyao ? [isSimple, ...FLUSH_FILTERS] : FLUSH_FILTERS).filter(
     (isAllowed) => search.meldCounts.every((count, tileIndex) => count === 0 || isAllowed(tileIndex)),
   );
+  const canFormSet = sum(state.concealedCounts) > TILES_PER_SET;
   const tripletIndexes = unique(search.valueHonorIndexes).filter((tileIndex) => {
     const heldCount = state.concealedCounts[tileIndex] ?? 0;
-    return heldCount > 0 && heldCount + (state.liveCounts[tileIndex] ?? 0) >= TILES_PER_SET;
+    return canFormSet && heldCount > 0 && heldCount + (state.liveCounts[tileIndex] ?? 0) >= TILES_PER_SET;
   });
   const detours = [
     ...filters.map((isAllowed) => findRestrictedHands(search, state, isAllowed)),
@@ -71,9 +76,8 @@ export function findYakuDetour(
     ),
   ];
   const distance = Math.min(...detours.map((detour) => detour.distance));
-  if (distance - 1 > MAX_SEARCHED_SHANTEN) return null;
-  return {
-    shanten: distance - 1,
-    products: detours.flatMap((detour) => (detour.distance === distance ? detour.listProducts() : [])),
-  };
+  if (distance === Infinity) return null;
+  const listProducts = () =>
+    detours.flatMap((detour) => (detour.distance === distance ? detour.listProducts() : []));
+  return addAcceptance({ discardTile, state, shanten: distance - 1, listProducts });
 }
