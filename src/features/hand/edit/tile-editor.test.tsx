@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
-import { openSheet, pressButton, selectOption } from '@test/support/gestures';
+import { openSheet, openTab, pressButton, selectOption } from '@test/support/gestures';
 import { renderHandTab, RIICHI_DECISION } from '@test/support/hand-tab';
 
 describe('Edit', () => {
@@ -13,6 +14,27 @@ describe('Edit', () => {
 
     expect(getHandNotation()).toBe('234678m57p23455s2z');
     expect(draft.situation).toMatchObject({ discardCount: 9, hand: { discardedTiles: [] } });
+  });
+
+  it('ends when the tab is left', async () => {
+    await renderHandTab(RIICHI_DECISION);
+    await pressButton('Edit');
+
+    await openTab('Settings');
+    await openTab('Hand');
+
+    expect(screen.getByText('Tap your discard')).toBeOnTheScreen();
+  });
+
+  it('ends on the Android Back button', async () => {
+    await renderHandTab(RIICHI_DECISION);
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Edit');
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(() => handleBackPress());
+
+    expect(screen.getByText('Tap your discard')).toBeOnTheScreen();
   });
 
   it('updates the result with each tile', async () => {

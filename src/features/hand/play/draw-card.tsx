@@ -94,7 +94,7 @@ function DrawSummary({ advisedPlan, hasPlacement, onPress }: DrawSummaryProps) {
   const styles = useStyles();
   const { isCompact, textScale } = useWindowLayout();
   const texts = advisedPlan && describePlan(t, advisedPlan);
-  const tileWidth = isCompact ? 23 : 28;
+  const tileWidth = isCompact ? 24 : 28;
   return (
     <Pressable
       testID="hand-summary"
