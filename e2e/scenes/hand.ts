@@ -84,7 +84,7 @@ export const HAND_SCENES: Scenes = {
   }),
   'hand-discard-count': createHandScene(RIICHI_DECISION, {
     runSteps: (page, t) => tapControl(page, `${t('calculator.discards')}: 9`),
-    locateState: (page) => page.getByRole('radio', { name: '18' }),
+    locateState: (page) => page.getByRole('button', { name: '18', exact: true }),
   }),
   'hand-dora': createHandScene(RIICHI_DECISION, {
     runSteps: (page, t) => tapControl(page, `${t('tiles.dora')}: `),

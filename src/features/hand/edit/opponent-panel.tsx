@@ -19,6 +19,7 @@ import { formatPoints } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';
 import { SegmentedControl } from '@/ui/controls/segmented-control';
+import { Section } from '@/ui/layout/section';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
 import { AreaCard, useAreaTileWidth } from './area-card';
