@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import DANGER_CASES from '@test/fixtures/danger-cases.json';
 import { situationArbitrary } from '@test/support/command-arbitraries';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sum } from 'remeda';
 
 import PLACEMENT_CASES from '@test/fixtures/placement-cases.json';

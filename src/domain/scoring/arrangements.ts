@@ -35,6 +35,7 @@ function splitIntoSets(
   sequencesOnlyIndex?: number,
 ): Sets | null {
   const sets = createSets();
+  // The unfinished sequences, by the number of tiles that they lack.
   let lackingOneCount = 0;
   let lackingTwoCount = 0;
 
@@ -68,8 +69,9 @@ function createRegularArrangement(pairIndex: number, sets: Sets): Arrangement {
 
 function createIrregularArrangement(form: Arrangement['form'], pairedKinds: number[]): Arrangement {
   const arrangement = { form, suitPairs: 0, honorPairs: 0, sets: createSets() };
-  for (const kind of pairedKinds)
+  for (const kind of pairedKinds) {
     arrangement[isHonor(kind) ? 'honorPairs' : 'suitPairs'] |= getSingletonSet(kind);
+  }
   return arrangement;
 }
 
@@ -95,8 +97,9 @@ export function listArrangements(tiles: ConcealedTiles): Arrangement[] {
     });
   });
 
-  if (pairedKinds.length === SEVEN_PAIRS_KIND_COUNT)
+  if (pairedKinds.length === SEVEN_PAIRS_KIND_COUNT) {
     arrangements.push(createIrregularArrangement('sevenPairs', pairedKinds));
+  }
   if (kinds.length === THIRTEEN_ORPHANS_KIND_COUNT && !kinds.some(isSimple)) {
     arrangements.push(createIrregularArrangement('thirteenOrphans', pairedKinds));
   }

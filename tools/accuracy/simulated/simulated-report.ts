@@ -55,7 +55,7 @@ function measureRow({ meldCount, shanten, situations, publishedRate }: ShantenRo
 export function formatShantenReport(): string {
   const allRows = sampleHands({ seed: SEED, roundCount: SHANTEN_ROUND_COUNT, maxHandCount: HAND_COUNTS.max });
   const rows = allRows.filter(({ situations }) => situations.length >= HAND_COUNTS.min).map(measureRow);
-  const groups = {
+  const groups: Record<string, typeof rows> = {
     ...groupBy(rows, ({ handKind }) => handKind),
     ...groupBy(rows, ({ handKind, shanten }) => `${handKind}, ${shanten}-shanten`),
   };
