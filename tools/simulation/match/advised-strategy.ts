@@ -2,7 +2,6 @@ import { firstBy } from 'remeda';
 
 import { evaluateCall } from '@/domain/advice/advise-calls';
 import { adviseHand } from '@/domain/advice/advise-hand';
-import { getMarginPoints } from '@/domain/advice/compare-plans';
 import type { HandPlan } from '@/domain/advice/hand-advice';
 import { TURN_OFFSETS } from '@/domain/rules/seats';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
@@ -26,8 +25,6 @@ function chooseAdvisedCall(table: Table, player: Player, offer: CallOffer): Call
   const wallOverride = Math.min(table.liveWall.length + TURN_OFFSETS[offer.position], LIVE_WALL_SIZE);
   const observed = observeTable(table, player);
   const situation = { ...observed, round: { ...observed.round, wallOverride } };
-  const [passPlan] = adviseHand(situation, DEFAULT_SETTINGS).plans;
-  if (passPlan === undefined) throw new Error('adviseHand returned no plan for a 13-tile hand');
 
   const ratedCalls = listLegalCalls(situation)
     .filter(
@@ -36,7 +33,7 @@ function chooseAdvisedCall(table: Table, player: Player, offer: CallOffer): Call
     )
     .map((call) => {
       const plan = evaluateCall(situation, { ...call, positions: [offer.position] }, DEFAULT_SETTINGS);
-      return { ...call, marginPoints: getMarginPoints(plan, passPlan) };
+      return { ...call, marginPoints: plan.marginPoints };
     });
   const bestCall = firstBy(ratedCalls, [({ marginPoints }) => marginPoints, 'desc']);
   if (bestCall === undefined || bestCall.marginPoints <= 0) return null;
