@@ -34,23 +34,25 @@ function countMostCopies({ hand, opponents, round }) {
   return Math.max(...tiles.map((tile) => tiles.filter((otherTile) => otherTile === tile).length));
 }
 
+function lacksLegalDiscard(situation) {
+  return countHandSize(situation) === 14 && listLegalDiscards(situation).length === 0;
+}
+
+function isCountBelowPile({ isHandDetached, discardCount, hand }) {
+  return !isHandDetached && discardCount < hand.discardedTiles.length;
+}
+
+function isOpenRiichi({ source, riichi, hand }) {
+  return source === 'hand' && riichi !== null && hand.melds.some(({ kind }) => kind !== 'closedKan');
+}
+
 it.each([
   ['an invalid situation', (situation) => findSituationError(situation) !== null],
   ['a fifth copy of a tile', (situation) => countMostCopies(situation) > 4],
   ['more than 14 tiles', (situation) => countHandSize(situation) > 14],
-  [
-    '14 tiles without a legal discard',
-    (situation) => countHandSize(situation) === 14 && listLegalDiscards(situation).length === 0,
-  ],
-  [
-    'a discard count below an attached pile',
-    ({ isHandDetached, discardCount, hand }) => !isHandDetached && discardCount < hand.discardedTiles.length,
-  ],
-  [
-    'a linked riichi with a called meld',
-    ({ source, riichi, hand }) =>
-      source === 'hand' && riichi && hand.melds.some(({ kind }) => kind !== 'closedKan'),
-  ],
+  ['14 tiles without a legal discard', lacksLegalDiscard],
+  ['a discard count below an attached pile', isCountBelowPile],
+  ['a linked riichi with a called meld', isOpenRiichi],
 ])('no command sequence leaves %s', (_name, isViolation) => {
   expect(situations.find(isViolation)).toBeUndefined();
 });

@@ -6,7 +6,6 @@ import { TileRow } from '@/components/tile-row';
 import { OPPONENT_POSITIONS, type OpponentPosition } from '@/domain/rules/seats';
 import { type Call, type LegalCall, listCallTiles } from '@/domain/situation/legal-calls';
 import type { Tile } from '@/domain/tiles/tile';
-
 import { SwitchRow } from '@/ui/controls/switch-row';
 import { Card, Divider } from '@/ui/layout/card';
 import { Grid } from '@/ui/layout/grid';
