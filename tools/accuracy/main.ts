@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { createCrossValidatedPredictor, fitConstants, PARTITION_COUNT } from './fit-constants';
 import { formatOutcomeReport } from './outcome-report';
 import { createPredictor, predictFoldCost, predictOutcomes } from './predict-outcomes';
+import { formatDangerReport, formatShantenReport } from './simulated/simulated-report';
 
 function printSection(title: string, body: string): void {
   console.log(`## ${title}\n\n${body}\n`);
@@ -11,6 +12,8 @@ function printSection(title: string, body: string): void {
 
 function printAccuracy(): void {
   printSection('Round model', formatOutcomeReport({ predictOutcomes, predictFoldCost }));
+  printSection('Tile danger', formatDangerReport());
+  printSection('Win rates short of tenpai', formatShantenReport());
 }
 
 function printFit(): void {
