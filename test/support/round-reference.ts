@@ -52,7 +52,7 @@ function describeOpponents({ opponents, discardCount }, hand, turn) {
     const getRelease = (normal) => ({ folded: 0.08, normal, suspected: (1 + normal) / 2, riichi: 1 })[state];
     const [ronPoints, tsumoPoints] = OPPONENT_POINTS[state].slice(index === DEALER_INDEX ? 2 : 0);
     return {
-      tenpai: getTenpai(normalTenpai * select(1, 1, constants.defenseTenpaiFactor)),
+      tenpai: getTenpai(normalTenpai * select(1, 1, 0.1)),
       finalTenpai: getTenpai(select(constants.finalTenpai, constants.finalTenpaiUnderRiichi)),
       playerRelease: getRelease(playerRelease),
       otherRelease: getRelease(otherRelease),

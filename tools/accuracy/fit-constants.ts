@@ -24,10 +24,7 @@ const RATE_WEIGHTS: OutcomeRates = {
 const RATE_PER_FOLD_POINT = 0.0001;
 
 /** The loss is quadratic below this error and linear above, so that rows with few games do not dominate. */
-const LOSS_TRANSITION_ERROR = 0.01;
-
-/** A Normal opponent is never taken to have folded for certain. */
-const MIN_DEFENSE_TENPAI_FACTOR = 0.1;
+const LOSS_TRANSITION_ERROR = 0.005;
 
 export const PARTITION_COUNT = 5;
 const DISCARD_COUNTS = unique([...OUTCOME_ROWS, ...FOLD_COST_ROWS].map((row) => row.discardCount)).sort(
@@ -67,9 +64,6 @@ export function fitConstants(isIncluded: RowFilter): FittedConstants {
     },
     {
       initialValues: CONSTANT_NAMES.map((name) => FITTED_CONSTANTS[name]),
-      minValues: CONSTANT_NAMES.map((name) =>
-        name === 'defenseTenpaiFactor' ? MIN_DEFENSE_TENPAI_FACTOR : -1,
-      ),
       gradientDifference: 1e-6,
       maxIterations: 12,
     },

@@ -19,6 +19,9 @@ export type RateContext = {
 const TENPAI_DELAY_DISCARD_COUNT = 3;
 const EARLY_DISCARD_WEIGHT = 0.25;
 
+/** Assumed. A fit drives this factor toward 0, which would make every tile safe against a Normal opponent. */
+const DEFENSE_TENPAI_FACTOR = 0.1;
+
 /** Under two or more riichi, most Normal opponents give up their hands. */
 export function isTableDefending({ riichiCount }: RateContext): boolean {
   return riichiCount >= 2;
@@ -45,8 +48,7 @@ export function estimateTenpaiRate(
       );
       const presentRate = opponent.openHandTenpaiRate ?? constants.tenpaiPerDiscard * countedDiscards;
       const growth = riichiCount > 0 ? constants.tenpaiGrowthUnderRiichi : constants.tenpaiGrowth;
-      const defenseFactor =
-        isTableDefending(context) && !opponent.isThreat ? constants.defenseTenpaiFactor : 1;
+      const defenseFactor = isTableDefending(context) && !opponent.isThreat ? DEFENSE_TENPAI_FACTOR : 1;
       return Math.min(1, presentRate + growth * turnCount) * defenseFactor;
     }
   }

@@ -24,7 +24,7 @@ export const about = {
     formulas: {
       title: 'The formulas, with your numbers',
       intro:
-        'These steps use what is in the calculator now. C(a,\u00A0b) is the number of ways to choose b tiles from a.',
+        'These steps use what is in the calculator now. C(a,\u00A0b) is the number of ways to choose b tiles from\u00A0a.',
       steps: {
         share: {
           title: 'Your share of the wall (B)',
@@ -166,7 +166,7 @@ export const about = {
         },
         {
           title: 'The formulas',
-          text: 'In 14 situations, each shuffled and played out a million times, every rate on the card matched within sampling error.',
+          text: 'In 14 situations, each shuffled and played out a million times, every formula matched within sampling error.',
         },
       ],
     },
