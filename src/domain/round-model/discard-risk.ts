@@ -1,4 +1,5 @@
 import { describeRon } from './end-payoffs';
+import { AVERAGE_DANGER_WEIGHT } from './model-constants';
 import type { Payoff } from './payoff';
 import { createRoundEvent, type RoundEvent } from './round-event';
 import { getTimeline, type RoundModel } from './round-model';
@@ -15,19 +16,9 @@ export type DiscardRisk = {
 /** `rate` holds given that the opponent is tenpai. `laterPoints` defaults to `points`. */
 export type DealInThreat = { rate: number; points: number; laterPoints?: number };
 
-type DealInPayoffs = { presentDealIn: Payoff[]; laterDealIn: Payoff[] };
-
 function createDealIn(payoffs: Payoff[], rates: number[], dealInFactors: number[]): RoundEvent {
   const probabilities = rates.map((rate, opponentIndex) => rate * (dealInFactors[opponentIndex] ?? 0));
   return createRoundEvent('dealIn', payoffs, probabilities);
-}
-
-function createRisk(model: RoundModel, rates: number[], payoffs: DealInPayoffs): DiscardRisk {
-  const { presentDealInFactors, turns } = getTimeline(model, model.inputs.isInRiichi);
-  return {
-    present: createDealIn(payoffs.presentDealIn, rates, presentDealInFactors),
-    later: turns.map(({ dealInFactors }) => createDealIn(payoffs.laterDealIn, rates, dealInFactors)),
-  };
 }
 
 /** w / T: the deal-in rate of a tile of `dangerWeight` against a tenpai opponent. */
@@ -35,37 +26,46 @@ export function getWeightRate(model: RoundModel, dangerWeight: number): number {
   return dangerWeight / model.inputs.tableUnseenTileCount;
 }
 
-function listWeightRates(model: RoundModel, dangerWeight: number): number[] {
-  return OPPONENT_POSITIONS.map(() => getWeightRate(model, dangerWeight));
-}
-
-/** The risk of a tile that has `dangerWeight` against every opponent and costs their mean win. */
-export function createWeightRisk(model: RoundModel, dangerWeight: number): DiscardRisk {
-  return createRisk(model, listWeightRates(model, dangerWeight), model.withoutRiichi.payoffs);
-}
-
-/** The `present.probability` of `createWeightRisk`, without the cost of the later turns. */
-export function calculatePresentWeightRisk(model: RoundModel, dangerWeight: number): number {
+/** The present discard of a tile that has `dangerWeight` against every opponent and costs their mean win. */
+export function createPresentDealIn(model: RoundModel, dangerWeight: number): RoundEvent {
   const { presentDealInFactors, payoffs } = getTimeline(model, model.inputs.isInRiichi);
-  return createDealIn(payoffs.presentDealIn, listWeightRates(model, dangerWeight), presentDealInFactors)
-    .probability;
+  const rates = OPPONENT_POSITIONS.map(() => getWeightRate(model, dangerWeight));
+  return createDealIn(payoffs.presentDealIn, rates, presentDealInFactors);
+}
+
+/** The risk of such a tile in every turn. */
+export function createWeightRisk(model: RoundModel, dangerWeight: number): DiscardRisk {
+  const { turns, payoffs } = getTimeline(model, model.inputs.isInRiichi);
+  const rates = OPPONENT_POSITIONS.map(() => getWeightRate(model, dangerWeight));
+  return {
+    present: createPresentDealIn(model, dangerWeight),
+    later: turns.map(({ dealInFactors }) => createDealIn(payoffs.laterDealIn, rates, dealInFactors)),
+  };
+}
+
+export function createAverageRisk(model: RoundModel): DiscardRisk {
+  const { turns } = getTimeline(model, model.inputs.isInRiichi);
+  return {
+    present: createPresentDealIn(model, AVERAGE_DANGER_WEIGHT),
+    later: turns.map((turn) => turn.averageDealIn),
+  };
 }
 
 export function createDiscardRisk(
   model: RoundModel,
   threats: Record<OpponentPosition, DealInThreat>,
 ): DiscardRisk {
+  const { presentDealInFactors, turns } = getTimeline(model, model.inputs.isInRiichi);
   // A riichi whose tile deals in does not stand, so it costs no stick.
   const valueDealIns = (getPoints: (threat: DealInThreat) => number) =>
     OPPONENT_POSITIONS.map((position) =>
       model.valueEnd(() => describeRon(position, 'player', getPoints(threats[position])), false),
     );
-  return createRisk(
-    model,
-    OPPONENT_POSITIONS.map((position) => threats[position].rate),
-    {
-      presentDealIn: valueDealIns(({ points }) => points),
-      laterDealIn: valueDealIns(({ points, laterPoints }) => laterPoints ?? points),
-    },
-  );
+  const rates = OPPONENT_POSITIONS.map((position) => threats[position].rate);
+  const presentPayoffs = valueDealIns(({ points }) => points);
+  const laterPayoffs = valueDealIns(({ points, laterPoints }) => laterPoints ?? points);
+  return {
+    present: createDealIn(presentPayoffs, rates, presentDealInFactors),
+    later: turns.map(({ dealInFactors }) => createDealIn(laterPayoffs, rates, dealInFactors)),
+  };
 }

@@ -1,4 +1,4 @@
-import { traceFold } from './fold';
+import { calculateFoldUtility, traceFold } from './fold';
 import { tracePlan } from './forward-pass';
 import type { PlanStart } from './hand-graph';
 import { type Induction, solveNode } from './induction';
@@ -83,8 +83,11 @@ export function evaluateFold(
 ): PlanResult {
   const order = hasPresentDiscard ? foldOrder : [null, ...foldOrder];
   const trace: Trace = (visit) => traceFold(model, { order, drawnCount: 0, reachProbability: 1 }, visit);
+  const value = model.inputs.scores
+    ? sumPayoffs(trace)
+    : { expectedPoints: calculateFoldUtility(model, order, 0), placement: null };
   return {
-    ...sumPayoffs(trace),
+    ...value,
     winProbability: 0,
     outcomes: sumOutcomes(trace),
     discardRisk: order[0]?.present.probability ?? 0,

@@ -1,5 +1,5 @@
-import { createWeightRisk, type DiscardRisk } from './discard-risk';
-import { ASSUMED_SAFE_TILE_COUNT, AVERAGE_DANGER_WEIGHT, FOLD_RISK_DECAY } from './model-constants';
+import { createAverageRisk, type DiscardRisk } from './discard-risk';
+import { ASSUMED_SAFE_TILE_COUNT, FOLD_RISK_DECAY } from './model-constants';
 import { type EventVisitor, passEvent, type RoundEvent } from './round-event';
 import type { RoundModel } from './round-model';
 
@@ -32,7 +32,7 @@ function orderFoldTiles(tiles: readonly FoldTile[]): FoldOrder {
 export function createFoldOrder(model: RoundModel, tiles?: readonly FoldTile[]): FoldOrder {
   const knownDiscards = tiles ? orderFoldTiles(tiles) : listSafeDiscards(ASSUMED_SAFE_TILE_COUNT);
   const unknownCount = Math.max(0, model.inputs.drawCount + 1 - knownDiscards.length);
-  const averageRisk = createWeightRisk(model, AVERAGE_DANGER_WEIGHT);
+  const averageRisk = createAverageRisk(model);
   return [...knownDiscards, ...new Array<DiscardRisk>(unknownCount).fill(averageRisk)];
 }
 

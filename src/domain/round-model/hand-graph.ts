@@ -17,7 +17,7 @@ export type HandNode = {
 };
 
 /** The start of a plan. `risk` is `null` for a 13-tile hand, which has no present discard. */
-export type PlanStart = { node: HandNode; risk: DiscardRisk | null };
+export type PlanStart = { node: HandNode; risk: Pick<DiscardRisk, 'present'> | null };
 
 /** The probability of drawing one given copy: 1 / N, or less if the node's copies add up to more than N. */
 export function getCopyProbability({ wins, draws }: HandNode, unseenTileCount: number): number {

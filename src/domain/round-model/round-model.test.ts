@@ -1,6 +1,6 @@
 import { createModel, LEFT_RIICHI } from '@test/support/model-inputs';
 
-import { createDiscardRisk, createWeightRisk } from './discard-risk';
+import { createDiscardRisk, createPresentDealIn } from './discard-risk';
 import { createFoldOrder } from './fold';
 import { getWaitTileClass } from './wait-rates';
 import { createWinValue } from './win-value';
@@ -71,7 +71,7 @@ describe('createDiscardRisk', () => {
 describe('createFoldOrder', () => {
   it('discards from the lowest loss up, with further copies safe', () => {
     const model = createModel({ discardCount: 14, opponents: LEFT_RIICHI });
-    const [low, medium, high] = [1, 4, 9].map((weight) => createWeightRisk(model, weight));
+    const [low, medium, high] = [1, 4, 9].map((weight) => ({ present: createPresentDealIn(model, weight) }));
     const tiles = [
       { risk: high, copyCount: 1 },
       { risk: low, copyCount: 2 },

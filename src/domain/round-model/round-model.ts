@@ -2,6 +2,7 @@ import { mapValues } from 'remeda';
 
 import { createEndPayoffs } from './end-payoffs';
 import { FITTED_CONSTANTS } from './fitted-constants';
+import type { Payoff } from './payoff';
 import type { RoundInputs } from './round-inputs';
 import { createTimeline, type Timeline } from './timeline';
 import { createValuation, type Valuation } from './valuation';
@@ -14,6 +15,8 @@ import { MIN_AUTO_UNSEEN_TILE_COUNT, TILES_REVEALED_PER_TURN } from '../situatio
 export type RoundModel = {
   inputs: RoundInputs;
   valueEnd: Valuation;
+  /** The cache of `createWinValue`. Many hands pay the same, and with scores a valuation is costly. */
+  winPayoffs: Map<string, Payoff>;
   threatPositions: OpponentPosition[];
   withoutRiichi: Timeline;
   withRiichi: Timeline;
@@ -39,6 +42,7 @@ export function createRoundModel(
   return {
     inputs,
     valueEnd,
+    winPayoffs: new Map(),
     threatPositions: inputs.opponents.filter(({ isThreat }) => isThreat).map(({ position }) => position),
     withoutRiichi: buildTimeline({ isRiichi: false }),
     withRiichi: buildTimeline({ isRiichi: true }),

@@ -1,10 +1,10 @@
-import { range } from 'remeda';
+import { range, sum } from 'remeda';
 
 import type { EndPayoffs } from './end-payoffs';
 import { AVERAGE_DANGER_WEIGHT } from './model-constants';
 import { estimateTenpaiRate, listTypicalReleaseRates, type RateContext } from './opponent-rates';
 import { createRoundEvent, type RoundEvent } from './round-event';
-import { OPPONENT_POSITIONS, TURN_OFFSETS } from '../rules/seats';
+import { TURN_OFFSETS } from '../rules/seats';
 
 /** The opponents' draws and discards between two of the player's. The player's ron lies between the events. */
 export type OpponentPhase = {
@@ -60,42 +60,45 @@ function listDealInFactors(context: RateContext, winRates: number[]): number[] {
   );
 }
 
+/** The opponents who draw and discard in a phase: the first `drawingCount` from the right. */
+function describeActiveOpponents(context: RateContext, drawingCount: number) {
+  const { opponents } = context.inputs;
+  const drawCounts = opponents.map(({ position }) => (TURN_OFFSETS[position] <= drawingCount ? 1 : 0));
+  const releaseRates = listTypicalReleaseRates(context);
+  const releasedCounts = releaseRates.map((rate, opponentIndex) => rate * (drawCounts[opponentIndex] ?? 0));
+  const releasedTotal = sum(releasedCounts);
+  return {
+    drawCounts,
+    /** For each opponent, the tiles that the other two release. */
+    offeredCounts: releasedCounts.map((releasedCount) => releasedTotal - releasedCount),
+    ronFactor: releasedTotal > 0 ? releasedTotal / sum(releaseRates) : drawingCount / opponents.length,
+  };
+}
+
 export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timeline {
   const { opponents, drawCount, finalOpponentDrawCount } = context.inputs;
-  const releaseRates = listTypicalReleaseRates(context);
   const tileRate = getAverageTileRate(context);
+  const hazardShifts = opponents.map(({ state }) => context.coefficientShifts[state].hazard);
   const winRatesByTurn = range(0, drawCount + 2).map((turnCount) => listWinRates(context, turnCount));
+  const allOpponents = describeActiveOpponents(context, opponents.length);
 
-  /** Only the first `drawingCount` opponents from the right draw and discard. */
-  function createOpponentPhase(turnNumber: number, drawingCount: number): OpponentPhase {
+  function createOpponentPhase(turnNumber: number, active: typeof allOpponents): OpponentPhase {
     // A tsumo needs the tenpai of the previous turn, while a tenpai reached in this turn can already ron.
-    const previousWinRates = winRatesByTurn[turnNumber - 1] ?? [];
-    const winRates = winRatesByTurn[turnNumber] ?? [];
-    const tsumoRates: number[] = [];
-    const activeReleaseRates: number[] = [];
-    let activeReleaseSum = 0;
-    let releaseSum = 0;
-    opponents.forEach(({ position, state }, opponentIndex) => {
-      const activity = TURN_OFFSETS[position] <= drawingCount ? 1 : 0;
-      const releaseRate = releaseRates[opponentIndex] ?? 0;
-      const hazardShift = context.coefficientShifts[state].hazard;
-      tsumoRates.push(activity * limitProbability((previousWinRates[opponentIndex] ?? 0) + hazardShift));
-      activeReleaseRates.push(activity * releaseRate);
-      activeReleaseSum += activity * releaseRate;
-      releaseSum += releaseRate;
-    });
-    const ronRates = winRates.map(
-      (winRate, winnerIndex) => winRate * (activeReleaseSum - (activeReleaseRates[winnerIndex] ?? 0)),
+    const tsumoRates = (winRatesByTurn[turnNumber - 1] ?? []).map(
+      (rate, index) => (active.drawCounts[index] ?? 0) * limitProbability(rate + (hazardShifts[index] ?? 0)),
+    );
+    const ronRates = (winRatesByTurn[turnNumber] ?? []).map(
+      (rate, index) => rate * (active.offeredCounts[index] ?? 0),
     );
     return {
       opponentTsumo: createRoundEvent('opponentTsumo', payoffs.opponentTsumo, tsumoRates),
-      ronFactor: releaseSum > 0 ? activeReleaseSum / releaseSum : drawingCount / opponents.length,
+      ronFactor: active.ronFactor,
       otherRon: createRoundEvent('otherRon', payoffs.otherRon, ronRates),
     };
   }
 
   function createTurn(turnNumber: number): Turn {
-    const { opponentTsumo, ronFactor, otherRon } = createOpponentPhase(turnNumber, OPPONENT_POSITIONS.length);
+    const { opponentTsumo, ronFactor, otherRon } = createOpponentPhase(turnNumber, allOpponents);
     const dealInFactors = listDealInFactors(context, winRatesByTurn[turnNumber] ?? []);
     const averageRates = dealInFactors.map((factor) => factor * tileRate);
     const averageDealIn = createRoundEvent('dealIn', payoffs.laterDealIn, averageRates);
@@ -107,7 +110,7 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
     payoffs,
     presentDealInFactors: listDealInFactors(context, winRatesByTurn[0] ?? []),
     turns: range(1, drawCount + 1).map(createTurn),
-    finalPhase: createOpponentPhase(drawCount + 1, finalOpponentDrawCount),
+    finalPhase: createOpponentPhase(drawCount + 1, describeActiveOpponents(context, finalOpponentDrawCount)),
     tenpaiDraw: createRoundEvent('exhaustiveDraw', [payoffs.tenpaiDraw], [1]),
     notenDraw: createRoundEvent('exhaustiveDraw', [payoffs.notenDraw], [1]),
   };

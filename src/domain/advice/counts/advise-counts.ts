@@ -4,7 +4,7 @@ import { describeAssumedWin } from './assumed-wins';
 import { listCountsStarts, listTenpaiOptions } from './counts-graph';
 import { rankCountsPlans, type RankedPlans } from './rank-counts-plans';
 import { DANGER_WEIGHTS } from '../../danger/danger-weights';
-import { calculatePresentWeightRisk } from '../../round-model/discard-risk';
+import { createPresentDealIn } from '../../round-model/discard-risk';
 import { calculatePlanUtility } from '../../round-model/evaluate-plan';
 import { calculateFoldUtility } from '../../round-model/fold';
 import { createInduction, type Induction } from '../../round-model/induction';
@@ -54,7 +54,7 @@ export function adviseCounts(inputs: ModelInputs, settings: ModelSettings): Coun
   const minPushUtility = calculateFoldUtility(model, induction.foldOrder, 0) + VERDICT_MARGIN_POINTS;
   return {
     ...rankCountsPlans(induction, starts),
-    discardRisks: mapValues(DANGER_WEIGHTS, (weight) => calculatePresentWeightRisk(model, weight)),
+    discardRisks: mapValues(DANGER_WEIGHTS, (weight) => createPresentDealIn(model, weight).probability),
     minPushHan: inputs.round.isInRiichi ? null : findMinHan(induction, inputs, minPushUtility),
     handPoints: {
       dama: calculateRonPoints(inputs, false),

@@ -1,8 +1,8 @@
 import { createAssumedWinValues, type WinValues } from './assumed-wins';
 import { DANGER_WEIGHTS } from '../../danger/danger-weights';
-import { createWeightRisk } from '../../round-model/discard-risk';
+import { createAverageRisk, createPresentDealIn } from '../../round-model/discard-risk';
 import type { HandNode, PlanStart } from '../../round-model/hand-graph';
-import { AVERAGE_DANGER_WEIGHT, OPEN_HAND_DRAW_FACTOR } from '../../round-model/model-constants';
+import { OPEN_HAND_DRAW_FACTOR } from '../../round-model/model-constants';
 import type { RoundModel } from '../../round-model/round-model';
 import type { WaitTileClass } from '../../round-model/wait-rates';
 import { createWinChances } from '../../round-model/win-chances';
@@ -68,14 +68,14 @@ export function listCountsStarts(
   tenpaiOptions: TenpaiOption[],
 ): CountsStart[] {
   const { waitKind, discardClass, isOpen } = inputs.assumptions;
-  const risk = createWeightRisk(model, DANGER_WEIGHTS[discardClass]);
+  const risk = { present: createPresentDealIn(model, DANGER_WEIGHTS[discardClass]) };
 
   if (inputs.mode === 'tenpai') {
     const nodes = createTenpaiNodes(model, tenpaiOptions, { waitKind, tileCount: inputs.tileCount });
     return nodes.map((node) => ({ action: node.isRiichi ? 'riichi' : 'dama', shanten: 0, node, risk }));
   }
 
-  const averageRisk = createWeightRisk(model, AVERAGE_DANGER_WEIGHT);
+  const averageRisk = createAverageRisk(model);
   const nodes = createTenpaiNodes(model, tenpaiOptions, { waitKind, tileCount: inputs.finalWaitTileCount });
   const draw = {
     copyCount: inputs.tileCount * (isOpen ? OPEN_HAND_DRAW_FACTOR : 1),

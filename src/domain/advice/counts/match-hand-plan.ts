@@ -2,7 +2,7 @@ import { firstBy } from 'remeda';
 
 import { findMinHan } from './advise-counts';
 import { DANGER_WEIGHTS } from '../../danger/danger-weights';
-import { calculatePresentWeightRisk } from '../../round-model/discard-risk';
+import { createPresentDealIn } from '../../round-model/discard-risk';
 import { createInduction } from '../../round-model/induction';
 import type { RoundModel } from '../../round-model/round-model';
 import { getWaitTileClass } from '../../round-model/wait-rates';
@@ -28,7 +28,7 @@ function findWaitKind({ waits }: HandPlan): WaitKind {
  */
 export function matchHandPlan(model: RoundModel, inputs: ModelInputs, plan: HandPlan): ModelInputs {
   const discardClass = firstBy(DISCARD_CLASSES, (candidate) =>
-    Math.abs(calculatePresentWeightRisk(model, DANGER_WEIGHTS[candidate]) - plan.discardRisk),
+    Math.abs(createPresentDealIn(model, DANGER_WEIGHTS[candidate]).probability - plan.discardRisk),
   );
   const { fu } = DEFAULT_HAND_ASSUMPTIONS;
   const assumptions = { ...inputs.assumptions, fu, waitKind: findWaitKind(plan), discardClass };
