@@ -158,7 +158,7 @@ export const about = {
       entries: [
         {
           title: 'Win rate',
-          text: 'On 284 published tenpai situations from strong online play, it is off by 1.1 percentage points on average, measured on turns left out of the tuning. Against two riichi it is off by about 3.5. Net is off by about 9.',
+          text: 'On 284 published tenpai situations from strong online play, it is off by 1.1 percentage points on average, measured on turns left out of the tuning. Against two riichi it is off by about 3.6. Net is off by about 9.',
         },
         {
           title: 'Points',
