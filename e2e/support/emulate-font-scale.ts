@@ -1,6 +1,8 @@
 /** Runs in the page: scales each text as a phone would, within the limits that its React props set. */
 function scaleTextElements(fontScale) {
   function getMaxScale(element) {
+    // react-native-svg draws its text without the system's text scale.
+    if (element instanceof SVGElement) return 1;
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
     for (let depth = 0; fiber && depth < 5; depth += 1, fiber = fiber.return) {
       if (fiber.memoizedProps?.allowFontScaling === false) return 1;

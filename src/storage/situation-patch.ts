@@ -18,7 +18,7 @@ type FieldSchema = { allows: (value: unknown) => boolean };
 type SectionSchemas = { [key: string]: FieldSchema | SectionSchemas };
 
 function isFieldSchema(schema: FieldSchema | SectionSchemas): schema is FieldSchema {
-  return 'allows' in schema;
+  return typeof schema.allows === 'function';
 }
 
 function selectChangedFields(base: Section, target: Section, schemas: SectionSchemas): Section {

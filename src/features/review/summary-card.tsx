@@ -35,7 +35,13 @@ export const SummaryCard = observer(function SummaryCard() {
           </Text>
           <Text size={isCompact ? 'title' : 'display'} weight="bold" color="resultText">
             {summary?.bestCount ?? PENDING_VALUE}
-            <Text size="headline" weight="bold" color="resultText" style={styles.total}>
+            <Text
+              size="headline"
+              weight="bold"
+              color="resultText"
+              maxFontSizeMultiplier={1.3}
+              style={styles.total}
+            >
               {` ${t('review.ofTotal', { decisionCount })}`}
             </Text>
           </Text>

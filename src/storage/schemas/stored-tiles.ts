@@ -9,7 +9,7 @@ const KIND_INDEXES = {
   '1s': 18, '2s': 19, '3s': 20, '4s': 21, '5s': 22, '0s': 22, '6s': 23, '7s': 24, '8s': 25, '9s': 26,
   '1z': 27, '2z': 28, '3z': 29, '4z': 30, '5z': 31, '6z': 32, '7z': 33,
 };
-const KIND_COUNT = 34;
+const NO_COPIES: readonly number[] = new Array<number>(34).fill(0);
 
 export type StoredTile = keyof typeof KIND_INDEXES;
 
@@ -54,14 +54,12 @@ export function countStoredHandTiles(
 }
 
 export function hasFifthCopy(areas: StoredTile[][]): boolean {
-  const copyCounts = new Array<number>(KIND_COUNT).fill(0);
-  for (const tiles of areas) {
-    for (const tile of tiles) {
-      const kindIndex = KIND_INDEXES[tile];
-      const copyCount = (copyCounts[kindIndex] ?? 0) + 1;
-      if (copyCount > 4) return true;
-      copyCounts[kindIndex] = copyCount;
-    }
-  }
-  return false;
+  const copyCounts = NO_COPIES.slice();
+  const isFifthCopy = (tile: StoredTile) => {
+    const kindIndex = KIND_INDEXES[tile];
+    const copyCount = (copyCounts[kindIndex] ?? 0) + 1;
+    copyCounts[kindIndex] = copyCount;
+    return copyCount > 4;
+  };
+  return areas.some((tiles) => tiles.some(isFifthCopy));
 }
