@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-deprecated -- On Image and Text, x and y are SVG geometry, not the deprecated transform props. */
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
