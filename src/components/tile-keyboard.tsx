@@ -8,11 +8,11 @@ import { type Tile as TileValue, TILE_KINDS } from '@/domain/tiles/tile';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { getTileName, Tile } from './tile';
-import { useStableCallback } from '@/ui/controls/use-stable-callback';
 
 const COLUMN_COUNT = 9;
 const KEY_PADDING = 1.5;

@@ -10,6 +10,7 @@ import { sortTiles, type Tile as TileValue } from '@/domain/tiles/tile';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { RADII, TONES } from '@/ui/theme/theme';
 import { createStylesHook, useColors } from '@/ui/theme/themed-styles';
@@ -18,7 +19,6 @@ import { joinFacts } from './format-plan';
 import { formatRisk, getRiskTone } from './format-risk';
 import { getTileName, Tile } from '../tile';
 import { TileRow } from '../tile-row';
-import { useStableCallback } from '@/ui/controls/use-stable-callback';
 
 const MAX_COLUMN_COUNT = 7;
 /** The width of the longest risk, "20%+", at 100% text size. */

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { joinFacts } from '@/components/plans/format-plan';
 import { getTileName, Tile, TILE_HEIGHT_RATIO, TileSlot } from '@/components/tile';
-import { useStableCallback } from '@/ui/controls/use-stable-callback';
 import type { OpponentDiscard } from '@/domain/situation/opponents';
 import { Button } from '@/ui/controls/button';
 import { Pressable } from '@/ui/controls/pressable';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 import { useShowToast } from '@/ui/feedback/toast';
 import { MIN_TOUCH_SIZE, RADII } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { getTileName, Tile } from '@/components/tile';
-import { useStableCallback } from '@/ui/controls/use-stable-callback';
 import { removeFromHand } from '@/domain/situation/commands/hand-edits';
 import { sortTiles, type Tile as TileValue } from '@/domain/tiles/tile';
 import { useStores } from '@/stores/stores-context';
 import { Pressable } from '@/ui/controls/pressable';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 
 type RemoveButtonProps = {
   name: string;
