@@ -22,8 +22,13 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${PORT}`,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromiumPath(),
-      // Phones place glyphs at fractional positions; hinting would change text widths.
-      args: ['--font-render-hinting=none'],
+      args: [
+        // Phones place glyphs at fractional positions; hinting would change text widths.
+        '--font-render-hinting=none',
+        // Without a GPU, emulating one costs more than software compositing.
+        '--disable-gpu',
+        '--disable-software-rasterizer',
+      ],
     },
     actionTimeout: 15_000,
     timezoneId: 'UTC',
@@ -33,5 +38,5 @@ export default defineConfig({
     { name: 'render-benchmark', testMatch: 'render-benchmark.spec.ts', workers: 1 },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+  webServer: { command: `sirv dev/dist --single --etag --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
 });

@@ -46,7 +46,7 @@ export async function openApp(
   await emulateDevice(page, device);
   if (fontScale !== 1) await emulateFontScale(page, fontScale);
   // A static file of the same origin gives access to the storage before the app starts.
-  await page.goto('/metadata.json');
+  if (page.url() === 'about:blank') await page.goto('/metadata.json');
   await page.evaluate(
     (entries) => {
       localStorage.clear();

@@ -12,7 +12,7 @@ export const test = baseTest.extend({
       const pagesByFontScale = new Map();
       await provideFixture(async (fontScale = 1) => {
         if (!pagesByFontScale.has(fontScale)) {
-          const page = await browser.newPage(project.use);
+          const page = await browser.newPage({ ...project.use, reducedMotion: 'reduce' });
           if (fontScale !== 1) await emulateFontScale(page, fontScale);
           pagesByFontScale.set(fontScale, page);
         }
