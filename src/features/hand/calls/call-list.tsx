@@ -92,13 +92,12 @@ const RankedCallRow = observer(function RankedCallRow({ situation, call, onPress
   const { t } = useTranslation();
   const { evaluations, results, settings } = useStores();
   const advice = results.handAdvice;
-  const passPlan = advice?.plans[0];
   const callPlan = evaluations.getResult(evaluateCall, situation, call, settings.modelSettings);
 
   function createBadge(): CallBadge {
     if (advice && canWinByRon(advice, call.calledTile))
       return { label: t('callOrPass.verdicts.ron'), tone: 'warning' };
-    return callPlan && passPlan ? createVerdictBadge(t, callPlan, passPlan) : { label: '…', tone: 'muted' };
+    return advice && callPlan ? createVerdictBadge(t, callPlan) : { label: '…', tone: 'muted' };
   }
 
   const facts = joinFacts([

@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 
 import { formatShanten, formatWaitPoints, joinFacts, listTagLabels } from '@/components/plans/format-plan';
 import { getTileName } from '@/components/tile';
-import { getMarginPoints, isEquallyGood } from '@/domain/advice/compare-plans';
+import type { CallPlan } from '@/domain/advice/advise-calls';
+import { EQUAL_PLAN_MARGIN_POINTS } from '@/domain/advice/compare-plans';
 import type { HandAdvice, HandPlan } from '@/domain/advice/hand-advice';
 import { POINTS_PER_RANK_POINT } from '@/domain/placement/evaluate-outcome';
 import type { Call } from '@/domain/situation/legal-calls';
@@ -39,14 +40,13 @@ export function canWinByRon(advice: HandAdvice, tile: Tile): boolean {
 }
 
 /** The margin is in rank points if scores are entered. */
-export function createVerdictBadge(t: TFunction, callPlan: HandPlan, passPlan: HandPlan): CallBadge {
-  if (isEquallyGood(callPlan, passPlan) && isEquallyGood(passPlan, callPlan)) {
+export function createVerdictBadge(t: TFunction, { marginPoints, placement }: CallPlan): CallBadge {
+  if (Math.abs(marginPoints) <= EQUAL_PLAN_MARGIN_POINTS) {
     return { label: t('callOrPass.verdicts.close'), tone: 'muted' };
   }
-  const marginPoints = getMarginPoints(callPlan, passPlan);
   const rankPoints = Math.abs(marginPoints / POINTS_PER_RANK_POINT).toFixed(1);
   const margin =
-    callPlan.placement === null ? formatPoints(marginPoints) : t('plans.rankPoints', { points: rankPoints });
+    placement === null ? formatPoints(marginPoints) : t('plans.rankPoints', { points: rankPoints });
   return marginPoints > 0
     ? { label: t('callOrPass.verdicts.call', { margin }), tone: 'secondary' }
     : { label: t('callOrPass.verdicts.pass', { margin }), tone: 'danger' };
