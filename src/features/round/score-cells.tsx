@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,6 +12,7 @@ import type { Round } from '@/domain/situation/round';
 import type { ResolvedScores } from '@/domain/situation/scores';
 import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
+import { useStableCallback } from '@/ui/controls/use-stable-callback';
 import { Grid } from '@/ui/layout/grid';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { RADII } from '@/ui/theme/theme';
@@ -35,42 +37,70 @@ export function ScoreCells({
   selectedPosition,
   onPress,
 }: ScoreCellsProps) {
+  const { isStacked } = useWindowLayout();
+  const selectPosition = useStableCallback(onPress);
+  const filledScores = resolvedScores.status === 'valid' ? resolvedScores.scores : enteredScores;
+  return (
+    <Grid
+      items={TABLE_POSITIONS}
+      columnCount={isStacked ? 2 : 4}
+      gap={6}
+      renderItem={(position) => (
+        <ScoreCell
+          position={position}
+          score={enteredScores[position] ?? filledScores[position]}
+          isEntered={enteredScores[position] !== null}
+          isDealer={isDealerSeat(getSeatWind(seat, position))}
+          isHighlighted={position === (selectedPosition ?? 'player')}
+          isSelected={position === selectedPosition}
+          onPress={selectPosition}
+        />
+      )}
+    />
+  );
+}
+
+type ScoreCellProps = {
+  position: TablePosition;
+  score: number | null;
+  isEntered: boolean;
+  isDealer: boolean;
+  isHighlighted: boolean;
+  isSelected: boolean;
+  onPress: (position: TablePosition) => void;
+};
+
+const ScoreCell = memo(function ScoreCell({
+  position,
+  score,
+  isEntered,
+  isDealer,
+  isHighlighted,
+  isSelected,
+  onPress,
+}: ScoreCellProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isStacked } = useWindowLayout();
-
-  function renderCell(position: TablePosition) {
-    const name = formatPositionName(t, position);
-    const enteredScore = enteredScores[position];
-    const score =
-      enteredScore ?? (resolvedScores.status === 'valid' ? resolvedScores.scores[position] : null);
-    const scoreText = score === null ? '–' : formatScore(score);
-    const missingText =
-      score === null ? t('round.scores.notEntered') : t('round.scores.filledIn', { score: scoreText });
-    const isSelected = position === selectedPosition;
-    return (
-      <Pressable
-        accessibilityLabel={`${name}: ${enteredScore === null ? missingText : scoreText}`}
-        accessibilityState={{ selected: isSelected }}
-        style={[
-          styles.cell,
-          position === (selectedPosition ?? 'player') && styles.highlighted,
-          isSelected && styles.selected,
-        ]}
-        onPress={() => onPress(position)}
-      >
-        <Text size="caption" color="textMuted" align="center">
-          {isDealerSeat(getSeatWind(seat, position)) ? t('round.scores.dealerName', { name }) : name}
-        </Text>
-        <Text weight="bold" color={enteredScore === null ? 'textMuted' : 'text'} align="center">
-          {scoreText}
-        </Text>
-      </Pressable>
-    );
-  }
-
-  return <Grid items={TABLE_POSITIONS} columnCount={isStacked ? 2 : 4} gap={6} renderItem={renderCell} />;
-}
+  const name = formatPositionName(t, position);
+  const scoreText = score === null ? '–' : formatScore(score);
+  const missingText =
+    score === null ? t('round.scores.notEntered') : t('round.scores.filledIn', { score: scoreText });
+  return (
+    <Pressable
+      accessibilityLabel={`${name}: ${isEntered ? scoreText : missingText}`}
+      accessibilityState={{ selected: isSelected }}
+      style={[styles.cell, isHighlighted && styles.highlighted, isSelected && styles.selected]}
+      onPress={() => onPress(position)}
+    >
+      <Text size="caption" color="textMuted" align="center">
+        {isDealer ? t('round.scores.dealerName', { name }) : name}
+      </Text>
+      <Text weight="bold" color={isEntered ? 'text' : 'textMuted'} align="center">
+        {scoreText}
+      </Text>
+    </Pressable>
+  );
+});
 
 const useStyles = createStylesHook((colors) => ({
   cell: {
