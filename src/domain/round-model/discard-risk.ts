@@ -33,16 +33,6 @@ export function createPresentDealIn(model: RoundModel, dangerWeight: number): Ro
   return createDealIn(payoffs.presentDealIn, rates, presentDealInFactors);
 }
 
-/** The risk of such a tile in every turn. */
-export function createWeightRisk(model: RoundModel, dangerWeight: number): DiscardRisk {
-  const { turns, payoffs } = getTimeline(model, model.inputs.isInRiichi);
-  const rates = OPPONENT_POSITIONS.map(() => getWeightRate(model, dangerWeight));
-  return {
-    present: createPresentDealIn(model, dangerWeight),
-    later: turns.map(({ dealInFactors }) => createDealIn(payoffs.laterDealIn, rates, dealInFactors)),
-  };
-}
-
 export function createAverageRisk(model: RoundModel): DiscardRisk {
   const { turns } = getTimeline(model, model.inputs.isInRiichi);
   return {

@@ -3,9 +3,9 @@ import { sumBy } from 'remeda';
 import type { Candidate } from './candidates';
 import type { HandSearch } from './hand-search';
 import type { HandState } from './hand-state';
-import { createWeightRisk } from '../../round-model/discard-risk';
+import { createAverageRisk } from '../../round-model/discard-risk';
 import type { HandNode } from '../../round-model/hand-graph';
-import { AVERAGE_DANGER_WEIGHT, OPEN_HAND_DRAW_FACTOR } from '../../round-model/model-constants';
+import { OPEN_HAND_DRAW_FACTOR } from '../../round-model/model-constants';
 import { createWinChances } from '../../round-model/win-chances';
 import { createWinValue } from '../../round-model/win-value';
 import type { WinType } from '../../scoring/hand-score';
@@ -66,7 +66,7 @@ export function createDistantNode(
   search: HandSearch,
   { state, shanten, liveTileCount }: Candidate,
 ): HandNode {
-  const risk = createWeightRisk(search.model, AVERAGE_DANGER_WEIGHT);
+  const risk = createAverageRisk(search.model);
   const copyFactor = search.liveShare * (search.isOpen ? OPEN_HAND_DRAW_FACTOR : 1);
   let node = createTypicalTenpaiNode(search, estimateHan(search, state));
   for (let nodeShanten = 1; nodeShanten <= shanten; nodeShanten += 1) {

@@ -4,8 +4,7 @@ import { createRiskLookup, type KindRisk } from './discard-risks';
 import { createRootState, type HandState } from './hand-state';
 import { listTieBreakRanks } from './tie-break-ranks';
 import { WinValuer } from './win-valuer';
-import { createWeightRisk } from '../../round-model/discard-risk';
-import { AVERAGE_DANGER_WEIGHT } from '../../round-model/model-constants';
+import { createAverageRisk } from '../../round-model/discard-risk';
 import { createWinChances } from '../../round-model/win-chances';
 import type { DiscardOption, HandNode } from '../../round-model/hand-graph';
 import { createInduction, type Induction } from '../../round-model/induction';
@@ -88,7 +87,7 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
     winValuer: new WinValuer(situation, rules, model, root),
     formalTenpai: {
       node: { isRiichi: false, wins: createWinChances(model, [], { isRiichi: false }), draws: [] },
-      risk: createWeightRisk(model, AVERAGE_DANGER_WEIGHT),
+      risk: createAverageRisk(model),
     },
     getRisk,
     findNearestHands: (concealedCounts, maxDistance) =>

@@ -8,7 +8,7 @@ import { applyDraw, type HandState } from './hand-state';
 import { estimateGain, listScoredHands, rankDiscards, weighBestBlocks } from './hand-weights';
 import { sampleDraws } from './sample-draws';
 import { MIN_IMPROVEMENT_RATIO } from './search-limits';
-import type { Draw } from '../../round-model/hand-graph';
+import type { Draw, HandNode } from '../../round-model/hand-graph';
 import { getRank, isHonor } from '../../scoring/tile-classes';
 import type { HandProduct } from '../../shanten/complete-hand';
 import { RANKS_PER_SUIT, TILE_KINDS } from '../../tiles/tile';
@@ -70,6 +70,21 @@ export function listImprovingDraws(graph: Graph, candidate: Candidate, maxDrawCo
     copyCount: draw.copyCount,
     options: listDiscardOptions(graph, draw, draw.discards),
   }));
+}
+
+/** `node` with `draws` added. They are scaled down if they would crowd out its own among the unseen tiles. */
+export function appendDraws({ model }: HandSearch, node: HandNode, draws: Draw[]): HandNode {
+  const countCopies = (list: readonly Draw[]) => sumBy(list, ({ copyCount }) => copyCount);
+  const freeCount = model.inputs.unseenTileCount - countCopies(node.draws) - (node.wins?.tsumoCopyCount ?? 0);
+  if (freeCount <= 0) return node;
+  return {
+    ...node,
+    draws: node.draws.concat(scaleDraws(draws, Math.min(1, freeCount / countCopies(draws)))),
+  };
+}
+
+export function scaleDraws(draws: readonly Draw[], factor: number): Draw[] {
+  return draws.map(({ copyCount, options }) => ({ copyCount: copyCount * factor, options }));
 }
 
 /**

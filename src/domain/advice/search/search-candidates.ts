@@ -10,7 +10,7 @@ import { type Candidate, listCandidates } from './candidates';
 import { createDistantNode } from './distant-hand';
 import type { HandSearch } from './hand-search';
 import { listScoredHands } from './hand-weights';
-import { estimateImprovementFactor, listImprovingDraws } from './improving-draws';
+import { appendDraws, estimateImprovementFactor, listImprovingDraws, scaleDraws } from './improving-draws';
 import {
   CONTENDER_LIMITS,
   GRAPH_LIMITS,
@@ -61,10 +61,9 @@ function addImprovingDraws(
       candidate.shanten === 0
         ? listImprovingDraws(graphs.full, candidate, Infinity)
         : listImprovingDraws(graphs.wide, candidate, Math.ceil(MAX_IMPROVING_DRAW_COUNT / contenderCount));
-    return createStart(search, candidate, { ...node, draws: node.draws.concat(improvingDraws) });
+    return createStart(search, candidate, appendDraws(search, node, improvingDraws));
   }
-  const factor = estimateImprovementFactor(search, candidate);
-  const draws = node.draws.map(({ copyCount, options }) => ({ copyCount: copyCount * factor, options }));
+  const draws = scaleDraws(node.draws, estimateImprovementFactor(search, candidate));
   return createStart(search, candidate, { ...node, draws });
 }
 
