@@ -1,13 +1,14 @@
 import type { HandPlan } from './hand-advice';
-import type { OddsInputs } from '../odds/odds-inputs';
+import type { TrendInputs } from '../odds/odds-inputs';
 import { deriveRoundInputs, type RoundInputs } from '../round-model/round-inputs';
 import type { GameRules } from '../rules/game-rules';
 import type { HandAssumptions } from '../situation/hand-assumptions';
 import { getModeTileCount } from '../situation/manual-counts';
 import type { Situation } from '../situation/situation';
+import { countAlignedWallTiles, DRAWS_PER_TURN } from '../situation/wall';
 
 /** The situation as the Calculator's models see it: counts, whether typed or taken from a hand. */
-export type ModelInputs = OddsInputs & {
+export type ModelInputs = TrendInputs & {
   source: Situation['source'];
   /** `null` for a typed Tile target. From 2 on, `mode` is `target` and `tileCount` is the acceptance. */
   shanten: number | null;
@@ -31,6 +32,7 @@ export function deriveCountsInputs(situation: Situation, rules: GameRules): Mode
     shanten: SHANTEN_BY_MODE[counts.mode],
     discardCount: round.discardCount,
     drawCount: round.drawCount,
+    wallDrawCount: Math.floor(countAlignedWallTiles(situation) / DRAWS_PER_TURN),
     unseenTileCount: round.unseenTileCount,
     tileCount: getModeTileCount(counts),
     finalWaitTileCount: counts.finalWaitTileCount,

@@ -34,6 +34,18 @@ describe('calculateTrend', () => {
     expect(rows.map((row) => row.unseenTileCount)).toEqual(expected);
   });
 
+  it('counts the replacement draw of a kan in the first row only', () => {
+    const rows = calculateRows({ discardCount: 15, calls: [{ kind: 'ownKan' }] });
+
+    expect(rows.map((row) => row.drawCount)).toEqual([3, 1, 0]);
+  });
+
+  it('keeps the extra turn that the limit on draws hides in the first row', () => {
+    const rows = calculateRows({ seat: 'east', calls: [{ kind: 'extraTurn' }] });
+
+    expect(rows.slice(0, 3).map((row) => row.drawCount)).toEqual([18, 18, 17]);
+  });
+
   it('recalculates the rates for a later turn', () => {
     expect(calculateRows({ discardCount: 15 })[1].tsumoProbability).toBeCloseTo(4 / 58, 12);
   });

@@ -2,13 +2,14 @@ import { range, takeLastWhile } from 'remeda';
 
 import { calculateOdds, getPrimaryProbability, type Odds } from './calculate-odds';
 import type { Coefficients } from './coefficients';
-import { advanceOddsInputs, type OddsInputs } from './odds-inputs';
+import { advanceOddsInputs, type TrendInputs } from './odds-inputs';
 
 export type TrendRow = Odds & { discardCount: number };
 
 /** The odds now and at each later turn, through the first turn without a draw. */
-export function calculateTrend(inputs: OddsInputs, coefficients: Coefficients): TrendRow[] {
-  return range(0, inputs.drawCount + 1).map((turnCount) => {
+export function calculateTrend(inputs: TrendInputs, coefficients: Coefficients): TrendRow[] {
+  const laterTurnCount = inputs.drawCount === 0 ? 0 : Math.max(inputs.wallDrawCount, 1);
+  return range(0, laterTurnCount + 1).map((turnCount) => {
     const turnInputs = advanceOddsInputs(inputs, turnCount);
     return { ...calculateOdds(turnInputs, coefficients), discardCount: turnInputs.discardCount };
   });

@@ -1,3 +1,5 @@
+import { clamp } from 'remeda';
+
 import type { Mode } from '../situation/manual-counts';
 import type { OpponentState } from '../situation/opponents';
 import { MIN_AUTO_UNSEEN_TILE_COUNT, TILES_REVEALED_PER_TURN } from '../situation/unseen-tiles';
@@ -20,19 +22,26 @@ export type OddsInputs = {
   opponentStates: readonly OpponentState[];
 };
 
+export type TrendInputs = OddsInputs & {
+  /** The player's share of the wall that is left: n without its upper limit and without replacement draws. */
+  wallDrawCount: number;
+};
+
 /** Whether the tile count exceeds the unseen tile count, which describes no possible table. */
 export function hasTileCountConflict({ tileCount, unseenTileCount }: OddsInputs): boolean {
   return tileCount > unseenTileCount;
 }
 
 /** `inputs` `turnCount` turns later, given that the `tileCount` tiles are all still unseen. */
-export function advanceOddsInputs(inputs: OddsInputs, turnCount: number): OddsInputs {
-  const { discardCount, drawCount, unseenTileCount, tileCount } = inputs;
+export function advanceOddsInputs(inputs: TrendInputs, turnCount: number): OddsInputs {
+  if (turnCount === 0) return inputs;
+
+  const { discardCount, drawCount, wallDrawCount, unseenTileCount, tileCount } = inputs;
   const minUnseenTileCount = Math.min(unseenTileCount, Math.max(MIN_AUTO_UNSEEN_TILE_COUNT, tileCount));
   return {
     ...inputs,
     discardCount: discardCount + turnCount,
-    drawCount: drawCount - turnCount,
+    drawCount: clamp(wallDrawCount - turnCount, { min: 0, max: drawCount }),
     unseenTileCount: Math.max(unseenTileCount - TILES_REVEALED_PER_TURN * turnCount, minUnseenTileCount),
   };
 }

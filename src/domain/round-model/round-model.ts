@@ -53,19 +53,23 @@ export function getTimeline(model: RoundModel, isRiichi: boolean): Timeline {
   return isRiichi ? model.withRiichi : model.withoutRiichi;
 }
 
-/** The same table `turnCount` turns later, at most `inputs.drawCount`. The payoffs are reused. */
+/** The same table at a later turn with the given counts. The payoffs are reused. */
 export function advanceRoundModel(
   model: RoundModel,
-  { turnCount, unseenTileCount }: { turnCount: number; unseenTileCount: number },
+  {
+    discardCount,
+    drawCount,
+    unseenTileCount,
+  }: Pick<RoundInputs, 'discardCount' | 'drawCount' | 'unseenTileCount'>,
 ): RoundModel {
-  const { discardCount, drawCount, tableUnseenTileCount } = model.inputs;
+  const turnCount = discardCount - model.inputs.discardCount;
   const inputs = {
     ...model.inputs,
-    discardCount: discardCount + turnCount,
-    drawCount: drawCount - turnCount,
+    discardCount,
+    drawCount,
     unseenTileCount,
     tableUnseenTileCount: Math.max(
-      tableUnseenTileCount - TILES_REVEALED_PER_TURN * turnCount,
+      model.inputs.tableUnseenTileCount - TILES_REVEALED_PER_TURN * turnCount,
       MIN_AUTO_UNSEEN_TILE_COUNT,
     ),
   };

@@ -32,8 +32,8 @@ function findPushLimit(rows: ModelRow[]): PushLimit | null {
 
 function adviseRows(model: RoundModel, inputs: ModelInputs, rows: TrendRow[]): ModelRow[] {
   const tenpaiOptions = listTenpaiOptions(model, inputs.assumptions);
-  return rows.map((row, turnCount) => {
-    const turnModel = advanceRoundModel(model, { turnCount, unseenTileCount: row.unseenTileCount });
+  return rows.map((row) => {
+    const turnModel = advanceRoundModel(model, row);
     const induction = createInduction(turnModel);
     const starts = listCountsStarts(turnModel, inputs, tenpaiOptions);
     const bestStart = firstBy(starts, [(start) => calculatePlanUtility(induction, start), 'desc']);
