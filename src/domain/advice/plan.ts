@@ -22,3 +22,8 @@ export type Verdict = {
 export function getPlanUtility({ expectedPoints, placement }: PlanResult): number {
   return placement ? POINTS_PER_RANK_POINT * placement.expectedRankPoints : expectedPoints;
 }
+
+/** The margin in the unit of `getPlanUtility`. */
+export function getMarginUtility({ marginPoints, marginRankPoints }: Verdict): number {
+  return marginRankPoints === null ? marginPoints : POINTS_PER_RANK_POINT * marginRankPoints;
+}

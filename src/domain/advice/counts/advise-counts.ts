@@ -1,11 +1,11 @@
-import { mapValues, range, sortedIndexWith } from 'remeda';
+import { mapValues } from 'remeda';
 
 import { describeAssumedWin } from './assumed-wins';
 import { listCountsStarts, listTenpaiOptions } from './counts-graph';
+import { findMinHan } from './find-han';
 import { rankCountsPlans, type RankedPlans } from './rank-counts-plans';
 import { DANGER_WEIGHTS } from '../../danger/danger-weights';
 import { createPresentDealIn } from '../../round-model/discard-risk';
-import { calculatePlanUtility } from '../../round-model/evaluate-plan';
 import { calculateFoldUtility } from '../../round-model/fold';
 import { createInduction, type Induction } from '../../round-model/induction';
 import { createRoundModel } from '../../round-model/round-model';
@@ -13,7 +13,6 @@ import { isDealerSeat } from '../../rules/seats';
 import { calculatePayments } from '../../scoring/payments';
 import type { ModelSettings } from '../../settings/settings';
 import type { DiscardClass } from '../../situation/hand-assumptions';
-import { INPUT_RANGES } from '../../situation/input-ranges';
 import type { ModelInputs } from '../model-inputs';
 import { VERDICT_MARGIN_POINTS } from '../select-verdict';
 
@@ -25,18 +24,6 @@ export type CountsAdvice = RankedPlans & {
   /** The points of a ron. `dama` is 0 without a yaku, and `riichi` is `null` for an open hand. */
   handPoints: { dama: number; riichi: number | null };
 };
-
-const HAN_VALUES = range(INPUT_RANGES.han.min, INPUT_RANGES.han.max + 1);
-
-/** The lowest han at which a pushing plan's utility exceeds `minUtility`. More han never lower it. */
-export function findMinHan(induction: Induction, inputs: ModelInputs, minUtility: number): number | null {
-  const { model } = induction;
-  const isTooLow = (han: number) =>
-    listCountsStarts(model, inputs, listTenpaiOptions(model, { ...inputs.assumptions, han })).every(
-      (start) => calculatePlanUtility(induction, start) <= minUtility,
-    );
-  return HAN_VALUES[sortedIndexWith(HAN_VALUES, isTooLow)] ?? null;
-}
 
 function calculateRonPoints({ assumptions, round }: ModelInputs, isRiichi: boolean): number {
   const win = describeAssumedWin(assumptions, { winType: 'ron', isRiichi });

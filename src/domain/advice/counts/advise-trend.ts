@@ -73,9 +73,10 @@ export function adviseTrend(
 
   const model = createRoundModel(inputs.round, settings);
   const rows = handPlan
-    ? alignWinRates(adviseRows(model, matchHandPlan(model, inputs, handPlan), oddsRows), handPlan).map(
-        (row, rowIndex) => (rowIndex === 0 && handVerdict ? { ...row, verdict: handVerdict } : row),
-      )
+    ? alignWinRates(
+        adviseRows(model, matchHandPlan(model, inputs, handPlan, handVerdict), oddsRows),
+        handPlan,
+      ).map((row, rowIndex) => (rowIndex === 0 && handVerdict ? { ...row, verdict: handVerdict } : row))
     : adviseRows(model, inputs, oddsRows);
   return { rows, pushLimit: findPushLimit(rows) };
 }
