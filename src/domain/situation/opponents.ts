@@ -43,25 +43,3 @@ export function markPassedTile(opponent: Opponent, tile: Tile): Opponent {
   if (passedTiles.some((passedTile) => isSameKind(passedTile, tile))) return opponent;
   return { ...opponent, passedTiles: [...passedTiles, tile] };
 }
-
-export type Opponents = [left: OpponentState, across: OpponentState, right: OpponentState];
-
-const POSITION_INDICES = { left: 0, across: 1, right: 2 } as const;
-
-export function getOpponentState(opponents: Opponents, position: OpponentPosition): OpponentState {
-  return opponents[POSITION_INDICES[position]];
-}
-
-export function replaceOpponentState(
-  opponents: Opponents,
-  position: OpponentPosition,
-  state: OpponentState,
-): Opponents {
-  const updatedOpponents: Opponents = [...opponents];
-  updatedOpponents[POSITION_INDICES[position]] = state;
-  return updatedOpponents;
-}
-
-export function countRiichiOpponents(opponents: Opponents): number {
-  return opponents.filter((state) => state === 'riichi').length;
-}
