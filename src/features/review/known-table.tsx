@@ -23,6 +23,9 @@ export function KnownTable({ situation: { seat, round, hand, opponents } }: { si
   return (
     <Section title={t('review.knownTable')}>
       <Card isPadded style={styles.card}>
+        <TileGroup label={t('tiles.dora')} tiles={round.doraIndicators.map(getDoraTile)} />
+        <TileGroup label={t('review.areas.discards')} tiles={hand.discardedTiles} />
+        <TileGroup label={t('review.areas.seen')} tiles={hand.seenTiles} />
         {OPPONENT_POSITIONS.map((position) => {
           const { state, discards, passedTiles, melds } = opponents[position];
           const isDealer = isOpponentDealer(seat, position);
@@ -40,9 +43,6 @@ export function KnownTable({ situation: { seat, round, hand, opponents } }: { si
             </Column>
           );
         })}
-        <TileGroup label={t('review.areas.discards')} tiles={hand.discardedTiles} />
-        <TileGroup label={t('review.areas.seen')} tiles={hand.seenTiles} />
-        <TileGroup label={t('tiles.dora')} tiles={round.doraIndicators.map(getDoraTile)} />
       </Card>
     </Section>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinFacts } from '@/components/plans/format-plan';
 import { PlanTile } from '@/components/plans/plan-tile';
 import { Tile } from '@/components/tile';
 import type { TurnReview } from '@/domain/advice/review-turn';
@@ -40,13 +41,14 @@ export function TurnSummary(reviewedTurn: ReviewedTurn) {
 function Grade({ review }: { review: TurnReview }) {
   const { t } = useTranslation();
   const { isBest, lostPoints, playedPlan, bestPlan } = review;
+  const otherActionName = bestPlan.action !== playedPlan.action && t(`plans.actions.${bestPlan.action}`);
   const lossTone = lostPoints >= MIN_LARGE_LOSS_POINTS ? 'danger' : 'warning';
   return (
     <View style={styles.grade}>
       {!isBest && (
         <>
-          <Text size="caption" weight="semibold" color="textMuted">
-            {bestPlan.action === playedPlan.action ? t('plans.best') : t(`plans.actions.${bestPlan.action}`)}
+          <Text size="caption" weight="semibold" color="textMuted" align="right">
+            {joinFacts([t('plans.best'), otherActionName], '\n')}
           </Text>
           <PlanTile plan={bestPlan} width={BEST_TILE_WIDTH} iconColor="textMuted" />
         </>
