@@ -38,9 +38,12 @@ export function createSituationRecord({ situation = {}, ...overrides } = {}) {
 }
 
 export function createSituationRecords(recordCount, situation = {}) {
-  return Array.from({ length: recordCount }, (_, index) =>
-    createSituationRecord({ id: `situation-${index}`, name: `Situation ${index}`, situation }),
-  );
+  const record = createSituationRecord({ situation });
+  return Array.from({ length: recordCount }, (_, index) => ({
+    ...record,
+    id: `situation-${index}`,
+    name: `Situation ${index}`,
+  }));
 }
 
 /** Storage entries for `records`; a string is kept as the raw stored text. */
