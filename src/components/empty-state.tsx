@@ -11,7 +11,7 @@ type EmptyStateProps = {
   tiles: [TileValue, TileValue, TileValue];
   title?: string;
   message: string;
-  /** The buttons that lead on. */
+  /** Buttons, shown below `message`. */
   children: ReactNode;
 };
 

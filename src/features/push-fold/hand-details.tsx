@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: GAP,
-    paddingRight: 7,
+    paddingRight: 10,
   },
-  controls: { paddingRight: 7, paddingBottom: 10 },
+  controls: { paddingRight: 10, paddingBottom: 10 },
 });

@@ -87,5 +87,5 @@ const FinalWaitStepper = observer(function FinalWaitStepper() {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingVertical: 4, paddingRight: 7, paddingLeft: SCREEN_PADDING },
+  card: { gap: 4, paddingVertical: 4, paddingRight: 4, paddingLeft: SCREEN_PADDING },
 });

@@ -36,7 +36,7 @@ export const calculator = {
     unseenTileCountRejected: 'You’re waiting for {{tileCount}}',
   },
   result: {
-    titles: { tenpai: 'Net win rate', iishanten: 'Tenpai chance', target: 'Chance of at least {{required}}' },
+    titles: { tenpai: 'Net win rate', target: 'Chance of at least {{required}}' },
     shortTitles: { tenpai: 'Net', iishanten: 'Tenpai chance', target: 'At least {{required}}' },
     drawsLeft: 'Draws left',
     tsumo: 'Tsumo',

@@ -39,7 +39,7 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '待つ牌が{{tileCount}}枚あります',
   },
   result: {
-    titles: { tenpai: '最終和了率', iishanten: 'テンパイ率', target: '{{required}}枚以上引く確率' },
+    titles: { tenpai: '最終和了率', target: '{{required}}枚以上引く確率' },
     shortTitles: { tenpai: '最終', iishanten: 'テンパイ率', target: '{{required}}枚以上' },
     drawsLeft: '残りツモ',
     tsumo: 'ツモ',

@@ -39,7 +39,7 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '기다리는 패가 {{tileCount}}장',
   },
   result: {
-    titles: { tenpai: '최종 화료율', iishanten: '텐파이 확률', target: '{{required}}장 이상 뽑을 확률' },
+    titles: { tenpai: '최종 화료율', target: '{{required}}장 이상 뽑을 확률' },
     shortTitles: { tenpai: '최종', iishanten: '텐파이 확률', target: '{{required}}장 이상' },
     drawsLeft: '남은 쯔모',
     tsumo: '쯔모',

@@ -39,7 +39,7 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '你在等{{tileCount}}张牌',
   },
   result: {
-    titles: { tenpai: '最终和牌率', iishanten: '听牌率', target: '至少摸到{{required}}张' },
+    titles: { tenpai: '最终和牌率', target: '至少摸到{{required}}张' },
     shortTitles: { tenpai: '最终', iishanten: '听牌率', target: '至少{{required}}张' },
     drawsLeft: '剩余摸牌',
     tsumo: '自摸',

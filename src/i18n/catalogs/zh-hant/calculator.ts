@@ -39,7 +39,7 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '你在等{{tileCount}}張牌',
   },
   result: {
-    titles: { tenpai: '最終和牌率', iishanten: '聽牌率', target: '至少摸到{{required}}張' },
+    titles: { tenpai: '最終和牌率', target: '至少摸到{{required}}張' },
     shortTitles: { tenpai: '最終', iishanten: '聽牌率', target: '至少{{required}}張' },
     drawsLeft: '剩餘摸牌',
     tsumo: '自摸',
