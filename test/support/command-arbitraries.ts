@@ -128,7 +128,7 @@ export const commandSequenceArbitrary = fc.array(
   { maxLength: 60, size: 'max' },
 );
 
-export function applyCommands(situation, steps) {
+function applyCommands(situation, steps) {
   return steps.reduce(
     (current, [command, ...commandArguments]) => command(current, ...commandArguments),
     situation,

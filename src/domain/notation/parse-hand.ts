@@ -4,8 +4,6 @@ import { readHand } from './read-hand';
 import { type Hand, isEmptyHand, listHandAreaTiles } from '../tiles/hand';
 import { findHandError, listExcessRedFives } from '../tiles/validate-hand';
 
-export type { ParseError };
-
 function findParsedHandError(hand: Hand): ParseError | null {
   if (isEmptyHand(hand)) return { code: 'empty' };
   const [tile] = listExcessRedFives(listHandAreaTiles(hand));

@@ -31,7 +31,7 @@ export function isValidScore(score: number): boolean {
   return isIntegerInRange(score, INPUT_RANGES.score) && score % SCORE_UNIT === 0;
 }
 
-export function listRiichiPositions({ opponents, riichi }: ScoreFields): TablePosition[] {
+function listRiichiPositions({ opponents, riichi }: ScoreFields): TablePosition[] {
   return TABLE_POSITIONS.filter((position) =>
     position === 'player' ? riichi !== null : opponents[position].state === 'riichi',
   );
