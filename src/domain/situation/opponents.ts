@@ -1,4 +1,3 @@
-import type { OpponentPosition } from '../rules/seats';
 import type { Meld } from '../tiles/hand';
 import { isSameKind, type Tile } from '../tiles/tile';
 
