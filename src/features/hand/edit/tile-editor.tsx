@@ -6,7 +6,7 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { OpponentAreaControl, OpponentPanel } from './opponent-panel';
 import { PlayerAreaControl, PlayerPanel } from './player-panel';
 import { ResultBanner } from './result-banner';
-import { PinnedSection, ScrollSection } from '../hand-layout';
+import { PinnedSection, ScrollSection, useIsNarrow } from '../hand-layout';
 import { useHandTab } from '../hand-tab-state';
 import type { TileTarget } from './tile-target';
 
@@ -14,6 +14,9 @@ import type { TileTarget } from './tile-target';
 export function TileEditor({ target }: { target: TileTarget }) {
   const tab = useHandTab();
   const { canPinPanels } = useWindowLayout();
+  const isNarrow = useIsNarrow();
+  // A narrow phone is also too short for the banner above an opponent's panel.
+  const hasBanner = canPinPanels && (target.owner === 'player' || !isNarrow);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -26,7 +29,7 @@ export function TileEditor({ target }: { target: TileTarget }) {
   return (
     <>
       <ScrollSection followsEnd={canPinPanels}>
-        {canPinPanels && <ResultBanner />}
+        {hasBanner && <ResultBanner />}
         <Panel target={target} />
         {!canPinPanels && <AreaControl target={target} />}
       </ScrollSection>
