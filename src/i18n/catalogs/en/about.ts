@@ -161,6 +161,10 @@ export const about = {
           text: 'On 284 published tenpai situations from strong online play, it is off by 1.1 percentage points on average, measured on turns left out of the tuning. Against two riichi it is off by about 3.6. Net is off by about 9.',
         },
         {
+          title: 'Entered hands',
+          text: 'On simulated hands, a tile’s deal-in rate against a riichi is off from published rates by about 0.4 percentage points. Short of tenpai, the win rate is off by about 1 for closed hands and 3 for open ones.',
+        },
+        {
           title: 'Points',
           text: 'The cost of folding is within about 60 points of published averages. The points for pushing have not been checked against real games, so treat small differences as ties.',
         },
