@@ -8,7 +8,7 @@ import { calculateDiscardLoss, calculateFoldGain, calculateNotenDangerFactor } f
 import { calculateRonProbability } from './win-chances';
 
 /** A draw with, for each turn, its best option and the expected utility of taking that. */
-export type DrawSolution = { probability: number; options: (DiscardOption | null)[]; utilities: number[] };
+type DrawSolution = { probability: number; options: (DiscardOption | null)[]; utilities: number[] };
 
 export type NodeSolution = {
   /** The expected utility of holding the node before each turn, and last before the final opponent phase. */

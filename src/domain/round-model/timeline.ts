@@ -15,7 +15,7 @@ export type OpponentPhase = {
 };
 
 /** The opponents' phase, the player's draw and the player's discard. */
-export type Turn = OpponentPhase & {
+type Turn = OpponentPhase & {
   /** For each opponent, the factor from a tile's deal-in rate given tenpai to its deal-in probability. */
   dealInFactors: number[];
   /** The discard of an average tile, such as a draw that neither wins nor advances the hand. */
@@ -40,7 +40,7 @@ function limitProbability(value: number): number {
 }
 
 /** W / T: the probability that an average tile completes a tenpai opponent's hand. */
-export function getAverageTileRate({ inputs }: RateContext): number {
+function getAverageTileRate({ inputs }: RateContext): number {
   return AVERAGE_DANGER_WEIGHT / inputs.tableUnseenTileCount;
 }
 
