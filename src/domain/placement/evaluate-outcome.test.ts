@@ -8,7 +8,7 @@ const GAME = {
   seat: 'west',
   roundWind: 'south',
   roundNumber: 4,
-  rules: DEFAULT_GAME_RULES,
+  rules: { ...DEFAULT_GAME_RULES, isScoreCounted: true },
 };
 
 const MANGAN_FROM_RIGHT = [8000, 0, 0, -8000];

@@ -20,5 +20,5 @@ export const DEFAULT_GAME_RULES: GameRules = {
   hasRedFives: true,
   allowsOpenTanyao: true,
   rankPoints: [15, 5, -5, -15],
-  isScoreCounted: true,
+  isScoreCounted: false,
 };

@@ -25,7 +25,7 @@ describe('game rules', () => {
     ['Tournament', 'radio', { ending: 'tournament' }],
     ['Red fives', 'switch', { hasRedFives: false }],
     ['Open tanyao', 'switch', { allowsOpenTanyao: false }],
-    ['Final score counts', 'switch', { isScoreCounted: false }],
+    ['Final score counts', 'switch', { isScoreCounted: true }],
   ])('"%s" changes only its own rule', async (name, role, expectedChange) => {
     await pressButton(name, role);
 
@@ -60,7 +60,7 @@ describe('a preset', () => {
   it('is no longer selected after a number is edited', async () => {
     await typeText('Rank points for 1st', '20');
 
-    expect(screen.getByRole('radio', { name: 'WRC, EMA, Tournaments' })).not.toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Places only, Equal steps' })).not.toBeChecked();
   });
 });
 

@@ -58,6 +58,7 @@ export const settings = {
     presetList: 'Presets',
     customRankPoints: 'Custom rank points',
     presets: {
+      placesOnly: { name: 'Places only', detail: 'Equal steps' },
       wrc: { name: 'WRC, EMA', detail: 'Tournaments' },
       mLeague: { name: 'M-League', detail: 'With oka' },
       mahjongSoulGold: { name: 'Mahjong Soul Gold', detail: 'Expert 2' },

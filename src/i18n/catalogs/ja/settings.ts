@@ -59,6 +59,7 @@ export const settings: Translated<typeof source> = {
     presetList: 'プリセット',
     customRankPoints: 'カスタム順位点',
     presets: {
+      placesOnly: { name: '完全順位制', detail: '等間隔' },
       wrc: { name: 'WRC・EMA', detail: '国際大会' },
       mLeague: { name: 'Mリーグ', detail: 'オカ込み' },
       mahjongSoulGold: { name: '雀魂 金の間', detail: '雀傑2' },

@@ -60,6 +60,7 @@ export const settings: Translated<typeof source> = {
     presetList: '프리셋',
     customRankPoints: '사용자 순위점',
     presets: {
+      placesOnly: { name: '순위만', detail: '같은 간격' },
       wrc: { name: 'WRC, EMA', detail: '국제 대회' },
       mLeague: { name: 'M리그', detail: '오카 포함' },
       mahjongSoulGold: { name: '작혼 금탁', detail: '작걸 2' },

@@ -57,6 +57,7 @@ export const settings: Translated<typeof source> = {
     presetList: '预设',
     customRankPoints: '自定义顺位点',
     presets: {
+      placesOnly: { name: '只计顺位', detail: '等距' },
       wrc: { name: 'WRC、EMA', detail: '国际比赛' },
       mLeague: { name: 'M联赛', detail: '含头名奖励' },
       mahjongSoulGold: { name: '雀魂 金之间', detail: '雀杰二星' },

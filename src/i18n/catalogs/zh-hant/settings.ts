@@ -57,6 +57,7 @@ export const settings: Translated<typeof source> = {
     presetList: '預設',
     customRankPoints: '自訂順位點',
     presets: {
+      placesOnly: { name: '只計順位', detail: '等距' },
       wrc: { name: 'WRC、EMA', detail: '國際比賽' },
       mLeague: { name: 'M聯賽', detail: '含頭名獎勵' },
       mahjongSoulGold: { name: '雀魂 金之間', detail: '雀傑二星' },
