@@ -1,7 +1,13 @@
+import { fromKeys } from 'remeda';
+
 import type { Opponent } from '@/domain/situation/opponents';
 import type { Situation } from '@/domain/situation/situation';
+import { ALL_TILES } from '@/domain/tiles/tile';
 
 import type { StoredOpponent, StoredSituation } from './schemas/version-2-situation';
+
+/** Shared between piles, because a full saved list has about 100,000 discards. */
+const UNCALLED_DISCARDS = fromKeys(ALL_TILES, (tile) => ({ tile, isCalled: false }));
 
 function encodeOpponent({
   state,
@@ -22,10 +28,9 @@ function encodeOpponent({
 
 function decodeOpponent(opponent: StoredOpponent): Opponent {
   const { state, discardedTiles, calledDiscardIndexes, riichiDiscardIndex, passedTiles, melds } = opponent;
-  const discards = discardedTiles.map((tile, index) => ({
-    tile,
-    isCalled: calledDiscardIndexes.includes(index),
-  }));
+  const discards = discardedTiles.map((tile, index) =>
+    calledDiscardIndexes.includes(index) ? { tile, isCalled: true } : UNCALLED_DISCARDS[tile],
+  );
   return { state, discards, riichiDiscardIndex, passedTiles, melds };
 }
 
