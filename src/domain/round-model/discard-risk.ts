@@ -56,6 +56,6 @@ export function createDiscardRisk(
   const laterPayoffs = valueDealIns(({ points, laterPoints }) => laterPoints ?? points);
   return {
     present: createDealIn(presentPayoffs, rates, presentDealInFactors),
-    later: turns.map(({ dealInFactors }) => createDealIn(laterPayoffs, rates, dealInFactors)),
+    later: turns.map(({ heldDealInFactors }) => createDealIn(laterPayoffs, rates, heldDealInFactors)),
   };
 }

@@ -23,7 +23,8 @@ export const USELESS_DRAW_DANGERS = [
 
 /**
  * Assumed: the share of that danger that a hand short of tenpai runs against an opponent who is no threat.
- * Most of that opponent's later tenpai is a riichi, which the player sees before discarding.
+ * Most of that opponent's later tenpai is a riichi, which the player sees before discarding. The same share
+ * applies to the growth of a held tile's danger.
  */
 export const NOTEN_DANGER_FACTOR = 0.5;
 

@@ -1,7 +1,7 @@
 import { range, sum } from 'remeda';
 
 import type { EndPayoffs } from './end-payoffs';
-import { AVERAGE_DANGER_WEIGHT } from './model-constants';
+import { AVERAGE_DANGER_WEIGHT, NOTEN_DANGER_FACTOR } from './model-constants';
 import { estimateTenpaiRate, listTypicalReleaseRates, type RateContext } from './opponent-rates';
 import { createRoundEvent, type RoundEvent } from './round-event';
 import { TURN_OFFSETS } from '../rules/seats';
@@ -16,8 +16,8 @@ export type OpponentPhase = {
 
 /** The opponents' phase, the player's draw and the player's discard. */
 type Turn = OpponentPhase & {
-  /** For each opponent, the factor from a tile's deal-in rate given tenpai to its deal-in probability. */
-  dealInFactors: number[];
+  /** For each opponent, the factor from a held tile's deal-in rate given tenpai to its deal-in probability. */
+  heldDealInFactors: number[];
   /** The discard of an average tile, such as a draw that neither wins nor advances the hand. */
   averageDealIn: RoundEvent;
 };
@@ -80,6 +80,7 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
   const tileRate = getAverageTileRate(context);
   const hazardShifts = opponents.map(({ state }) => context.coefficientShifts[state].hazard);
   const winRatesByTurn = range(0, drawCount + 2).map((turnCount) => listWinRates(context, turnCount));
+  const presentDealInFactors = listDealInFactors(context, winRatesByTurn[0] ?? []);
   const allOpponents = describeActiveOpponents(context, opponents.length);
 
   function createOpponentPhase(turnNumber: number, active: typeof allOpponents): OpponentPhase {
@@ -102,13 +103,18 @@ export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timel
     const dealInFactors = listDealInFactors(context, winRatesByTurn[turnNumber] ?? []);
     const averageRates = dealInFactors.map((factor) => factor * tileRate);
     const averageDealIn = createRoundEvent('dealIn', payoffs.laterDealIn, averageRates);
-    return { opponentTsumo, ronFactor, otherRon, dealInFactors, averageDealIn };
+    const heldDealInFactors = dealInFactors.map((factor, opponentIndex) => {
+      const presentFactor = presentDealInFactors[opponentIndex] ?? 0;
+      const growthShare = opponents[opponentIndex]?.isThreat ? 1 : NOTEN_DANGER_FACTOR;
+      return presentFactor + growthShare * (factor - presentFactor);
+    });
+    return { opponentTsumo, ronFactor, otherRon, heldDealInFactors, averageDealIn };
   }
 
   return {
     context,
     payoffs,
-    presentDealInFactors: listDealInFactors(context, winRatesByTurn[0] ?? []),
+    presentDealInFactors,
     turns: range(1, drawCount + 1).map(createTurn),
     finalPhase: createOpponentPhase(drawCount + 1, describeActiveOpponents(context, finalOpponentDrawCount)),
     tenpaiDraw: createRoundEvent('exhaustiveDraw', [payoffs.tenpaiDraw], [1]),

@@ -16,11 +16,12 @@ import { DRAGON_INDEXES, getWindTileIndex } from '../../scoring/tile-classes';
 import type { ModelSettings } from '../../settings/settings';
 import type { HandPart, NearestHands, TileCounts } from '../../shanten/complete-hand';
 import { findNearestHands } from '../../shanten/nearest-hands';
-import type { SuitSearchCache } from '../../shanten/regular-hands';
+import { findRegularHands, type SuitSearchCache } from '../../shanten/regular-hands';
 import { linkHand } from '../../situation/commands/hand-edits';
 import { hasOpenHand } from '../../situation/hand-phase';
 import type { Situation } from '../../situation/situation';
 import { countUnenteredTiles } from '../../situation/unseen-tiles';
+import { TILES_PER_SET } from '../../tiles/hand';
 import { countCopies, getTileIndex, sortTiles } from '../../tiles/tile';
 
 /** The facts and caches that all the hands searched for one situation share. */
@@ -45,7 +46,9 @@ export type HandSearch = {
   formalTenpai: DiscardOption;
   getRisk: (tileIndex: number) => KindRisk;
   findNearestHands: (concealedCounts: TileCounts, maxDistance: number) => NearestHands;
+  findRegularHands: (concealedCounts: TileCounts) => NearestHands;
   tieBreakRanks: number[];
+  /** Nodes of equal chances and payoffs, and the results of `weighBestBlocks` for each part. */
   tenpaiNodes: Map<string, HandNode>;
   partWeights: Map<HandPart, number>;
 };
@@ -67,6 +70,7 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
   }));
   const meldCounts = countCopies(...hand.melds.map((meld) => meld.tiles));
   const unseenShare = Math.min(1, model.inputs.unseenTileCount / countUnenteredTiles(situation));
+  const setCount = Math.floor(hand.concealedTiles.length / TILES_PER_SET);
   const cache: SuitSearchCache = new Map();
 
   return {
@@ -92,6 +96,7 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
     getRisk,
     findNearestHands: (concealedCounts, maxDistance) =>
       findNearestHands(concealedCounts, meldCounts, { cache, maxDistance }),
+    findRegularHands: (concealedCounts) => findRegularHands(concealedCounts, meldCounts, setCount, { cache }),
     tieBreakRanks: listTieBreakRanks(root),
     tenpaiNodes: new Map(),
     partWeights: new Map(),

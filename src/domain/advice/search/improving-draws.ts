@@ -19,8 +19,13 @@ type UnacceptedDraw = { tileIndex: number; liveCount: number; state: HandState; 
 const ONE_SHANTEN_IMPROVEMENT_FACTOR = 1.5;
 
 /** Chosen against a full search: the draws in which a more distant hand improves before it advances. */
-const IMPROVEMENT_DRAW_COUNT = 2;
+const IMPROVEMENT_DRAW_COUNT = 2.5;
 const MAX_BLOCK_WEIGHT_RATIO = 3;
+
+/** Chosen likewise: the gain from two-sided blocks one draw further away, and its factor per further draw. */
+const REGULAR_FORM_GAIN = 1.5;
+const REGULAR_FORM_DECAY = 0.2;
+const TWO_SIDED_TILE_COUNT = 8;
 
 /** Whether `tileIndex` is at most `maxOffset` ranks from a held tile. An honor must itself be held. */
 function isNearHeldTile({ concealedCounts }: HandState, tileIndex: number, maxOffset: number): boolean {
@@ -100,4 +105,16 @@ export function estimateImprovementFactor(search: HandSearch, candidate: Candida
     return ratio > 1 ? liveCount * (Math.sqrt(ratio) - 1) : 0;
   });
   return 1 + (IMPROVEMENT_DRAW_COUNT * gainSum) / sum(candidate.state.liveCounts);
+}
+
+/**
+ * The same factor for a hand that is nearer to seven pairs or thirteen orphans than to four sets and a pair.
+ * It grows with the quality of the blocks for that form. Returns `null` for any other hand.
+ */
+export function estimateRegularFormFactor(search: HandSearch, { state, shanten }: Candidate): number | null {
+  const { distance, listProducts } = search.findRegularHands(state.concealedCounts);
+  const extraDistance = distance - (shanten + 1);
+  if (extraDistance === 0) return null;
+  const quality = weighBestBlocks(search, state, listProducts()) / TWO_SIDED_TILE_COUNT ** distance;
+  return 1 + REGULAR_FORM_GAIN * Math.sqrt(quality) * REGULAR_FORM_DECAY ** (extraDistance - 1);
 }

@@ -10,7 +10,13 @@ import { type Candidate, listCandidates } from './candidates';
 import { createDistantNode } from './distant-hand';
 import type { HandSearch } from './hand-search';
 import { listScoredHands } from './hand-weights';
-import { appendDraws, estimateImprovementFactor, listImprovingDraws, scaleDraws } from './improving-draws';
+import {
+  appendDraws,
+  estimateImprovementFactor,
+  estimateRegularFormFactor,
+  listImprovingDraws,
+  scaleDraws,
+} from './improving-draws';
 import {
   CONTENDER_LIMITS,
   GRAPH_LIMITS,
@@ -50,21 +56,39 @@ function createStarts(graph: Graph, candidate: Candidate): CandidateStart[] {
   return createNodes(graph, candidate).map((node) => createStart(graph.search, candidate, node));
 }
 
-function addImprovingDraws(
-  search: HandSearch,
-  graphs: Graphs,
-  { candidate, node }: CandidateStart,
-  contenderCount: number,
-): CandidateStart {
-  if (candidate.shanten <= 1) {
-    const improvingDraws =
-      candidate.shanten === 0
-        ? listImprovingDraws(graphs.full, candidate, Infinity)
-        : listImprovingDraws(graphs.wide, candidate, Math.ceil(MAX_IMPROVING_DRAW_COUNT / contenderCount));
-    return createStart(search, candidate, appendDraws(search, node, improvingDraws));
-  }
-  const draws = scaleDraws(node.draws, estimateImprovementFactor(search, candidate));
-  return createStart(search, candidate, { ...node, draws });
+/** At tenpai or one-shanten, gives each contender the graphs of its improved hands. */
+function addImprovingDraws(search: HandSearch, graphs: Graphs, starts: CandidateStart[]): CandidateStart[] {
+  const isTenpai = search.shanten <= 0;
+  const unlockedStarts = starts.filter(({ node }) => !node.isRiichi);
+  const contenders = selectContenders(
+    search,
+    unlockedStarts,
+    starts,
+    CONTENDER_LIMITS[isTenpai ? 'tenpai' : 'oneShanten'],
+  );
+  const graph = isTenpai ? graphs.full : graphs.wide;
+  const maxDrawCount = isTenpai ? Infinity : Math.ceil(MAX_IMPROVING_DRAW_COUNT / contenders.length);
+  return starts.map((start) => {
+    if (!contenders.includes(start)) return start;
+    const draws = listImprovingDraws(graph, start.candidate, maxDrawCount);
+    return createStart(search, start.candidate, appendDraws(search, start.node, draws));
+  });
+}
+
+/** At two- or three-shanten, raises the rate of the accepted draws by each hand's room to improve. */
+function addEstimatedImprovements(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
+  const formFactors = starts.map(({ candidate }) => estimateRegularFormFactor(search, candidate));
+  const regularStarts = starts.filter((_start, index) => formFactors[index] === null);
+  const contenders = selectContenders(search, regularStarts, starts, CONTENDER_LIMITS.distant);
+  return starts.map((start, index) => {
+    const { candidate, node } = start;
+    const factor = contenders.includes(start)
+      ? estimateImprovementFactor(search, candidate)
+      : (formFactors[index] ?? 1);
+    return factor === 1
+      ? start
+      : createStart(search, candidate, createNotenNode(scaleDraws(node.draws, factor)));
+  });
 }
 
 /** `start`, or the same hand aimed at a more distant yaku if it needs one and that is worth more. */
@@ -95,16 +119,8 @@ function searchKeepingCandidates(
   const starts = candidates.flatMap((candidate) =>
     createStarts(selectGraph(graphs, candidate.shanten), candidate),
   );
-  const changeableStarts = starts.filter(
-    ({ candidate, node }) => !node.isRiichi && candidate.shanten <= MAX_SEARCHED_SHANTEN,
-  );
-  const limits =
-    [CONTENDER_LIMITS.tenpai, CONTENDER_LIMITS.oneShanten][Math.max(0, search.shanten)] ??
-    CONTENDER_LIMITS.distant;
-  const contenders = selectContenders(search, changeableStarts, starts, limits);
-  return starts.map((start) =>
-    contenders.includes(start) ? addImprovingDraws(search, graphs, start, contenders.length) : start,
-  );
+  if (search.shanten <= 1) return addImprovingDraws(search, graphs, starts);
+  return search.shanten <= MAX_SEARCHED_SHANTEN ? addEstimatedImprovements(search, starts) : starts;
 }
 
 function searchGoingBackCandidates(
