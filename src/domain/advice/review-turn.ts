@@ -31,14 +31,14 @@ function findPushPlan(
   return listedPlan ?? evaluateDiscard(situation, discard, settings);
 }
 
-/** A discard without riichi that is as safe as Fold's can also start a fold, and counts as the better one. */
-function interpretDiscard(pushPlan: HandPlan, { plans }: HandAdvice): HandPlan {
+/** A discard as safe as Fold's counts as a fold if that is worth more, or as much for a hand that it breaks up. */
+function interpretDiscard(pushPlan: HandPlan, { plans, shanten, threatPositions }: HandAdvice): HandPlan {
   const foldPlan = plans.find(({ action }) => action === 'fold');
+  if (foldPlan === undefined || threatPositions.length === 0) return pushPlan;
+  if (pushPlan.action === 'riichi' || pushPlan.discardRisk > foldPlan.discardRisk) return pushPlan;
+
   const isFold =
-    foldPlan !== undefined &&
-    pushPlan.action !== 'riichi' &&
-    pushPlan.discardRisk <= foldPlan.discardRisk &&
-    getMarginPoints(foldPlan, pushPlan) >= 0;
+    pushPlan.shanten > shanten ? isEquallyGood(foldPlan, pushPlan) : getMarginPoints(foldPlan, pushPlan) >= 0;
   return isFold ? { ...foldPlan, discardTile: pushPlan.discardTile, shanten: pushPlan.shanten } : pushPlan;
 }
 
