@@ -11,10 +11,13 @@ import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { Row } from '@/ui/layout/stack';
 import { TableScrollView } from '@/ui/layout/table-scroll-view';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
 /** The inner width of the card in a window 320 points wide. */
 const MIN_TABLE_WIDTH = 290;
+/** Below this content width, rates of the `label` size leave no gaps between the columns. */
+const MIN_WIDTH_FOR_LABEL_SIZE = 320;
 
 type RateCell = { label: string; probability: number };
 
@@ -82,7 +85,8 @@ type BodyRowProps = { row: AdvisedTrendRow; rateCells: RateCell[]; isCurrent: bo
 function BodyRow({ row, rateCells, isCurrent, isMarked }: BodyRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const textProps = { size: 'label', color: isMarked ? 'warning' : 'text' } as const;
+  const size = useWindowLayout().contentWidth < MIN_WIDTH_FOR_LABEL_SIZE ? 'caption' : 'label';
+  const textProps = { size, color: isMarked ? 'warning' : 'text' } as const;
   const labelParts = [
     t('counts.discards', { count: row.discardCount }),
     `${t('result.drawsLeft')} ${row.drawCount}`,

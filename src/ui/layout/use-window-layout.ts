@@ -11,6 +11,8 @@ const MIN_ROW_WIDTH = 300;
 type WindowLayout = {
   /** Width inside the screen padding. */
   contentWidth: number;
+  /** Height between the system bars, divided by `textScale`. */
+  scaledHeight: number;
   /** The window is wider than the content column. */
   isTablet: boolean;
   /** The system's text scale, at least 1. */
@@ -32,6 +34,7 @@ export function useWindowLayout(): WindowLayout {
   const scaledHeight = (height - insets.top - insets.bottom) / textScale;
   return {
     contentWidth: columnWidth - 2 * SCREEN_PADDING,
+    scaledHeight,
     isTablet: width > MAX_CONTENT_WIDTH,
     textScale,
     isCompact: scaledHeight < MIN_REGULAR_HEIGHT,

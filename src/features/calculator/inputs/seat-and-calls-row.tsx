@@ -14,6 +14,7 @@ import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
 import { SegmentedControl } from '@/ui/controls/segmented-control';
 import { Row } from '@/ui/layout/stack';
+import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { RADII } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
@@ -21,12 +22,19 @@ import { CallsSheet } from './calls-sheet';
 
 const SEAT_ROLES = ['dealer', 'nonDealer'] as const;
 
+/** With less room beside the seat switch, at 100% text size, both buttons wrap to the next line. */
+const MIN_BUTTONS_WIDTH = 140;
+
 export function SeatAndCallsRow() {
+  const styles = useStyles();
+  const { textScale } = useWindowLayout();
   return (
-    <Row gap={6} canWrap style={useStyles().row}>
+    <Row gap={6} canWrap style={styles.row}>
       <SeatSwitch />
-      <CallsButton />
-      <RoundButton />
+      <Row gap={6} style={[styles.row, { flexGrow: 1, flexBasis: MIN_BUTTONS_WIDTH * textScale }]}>
+        <CallsButton />
+        <RoundButton />
+      </Row>
     </Row>
   );
 }
@@ -105,7 +113,7 @@ function ChipButton({ label, caption, ...props }: ChipButtonProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { alignItems: 'stretch' },
+  row: { maxWidth: '100%', alignItems: 'stretch' },
   chip: {
     flexGrow: 1,
     alignItems: 'center',

@@ -13,12 +13,15 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 
 import { formatResultTitle, formatResultValue } from './format-result';
 
+/** From this `scaledHeight`, the full-size number and all compact controls fit together. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 695;
+
 export const ResultHeadline = observer(function ResultHeadline() {
   const { t } = useTranslation();
   const stores = useStores();
-  const { canPinPanels, isCompact, isStacked } = useWindowLayout();
+  const { canPinPanels, isStacked, scaledHeight } = useWindowLayout();
   // A card that scrolls has room for the full size.
-  const isSmall = isCompact && canPinPanels;
+  const isSmall = canPinPanels && scaledHeight < MIN_HEIGHT_FOR_FULL_SIZE;
   const title = formatResultTitle(t, stores);
 
   return (
