@@ -1,4 +1,4 @@
-import { mapValues } from 'remeda';
+import { mapValues, once } from 'remeda';
 
 import { describeAssumedWin } from './assumed-wins';
 import { listCountsStarts, listTenpaiOptions } from './counts-graph';
@@ -7,7 +7,7 @@ import { rankCountsPlans, type RankedPlans } from './rank-counts-plans';
 import { DANGER_WEIGHTS } from '../../danger/danger-weights';
 import { createPresentDealIn } from '../../round-model/discard-risk';
 import { calculateFoldUtility } from '../../round-model/fold';
-import { createInduction, type Induction } from '../../round-model/induction';
+import { createInduction } from '../../round-model/induction';
 import { createRoundModel } from '../../round-model/round-model';
 import { isDealerSeat } from '../../rules/seats';
 import { calculatePayments } from '../../scoring/payments';
@@ -38,11 +38,20 @@ export function adviseCounts(inputs: ModelInputs, settings: ModelSettings): Coun
   const model = createRoundModel(inputs.round, settings);
   const induction = createInduction(model);
   const starts = listCountsStarts(model, inputs, listTenpaiOptions(model, inputs.assumptions));
-  const minPushUtility = calculateFoldUtility(model, induction.foldOrder, 0) + VERDICT_MARGIN_POINTS;
+  const findMinPushHan = once(() =>
+    findMinHan(
+      induction,
+      inputs,
+      calculateFoldUtility(model, induction.foldOrder, 0) + VERDICT_MARGIN_POINTS,
+    ),
+  );
   return {
     ...rankCountsPlans(induction, starts),
     discardRisks: mapValues(DANGER_WEIGHTS, (weight) => createPresentDealIn(model, weight).probability),
-    minPushHan: inputs.round.isInRiichi ? null : findMinHan(induction, inputs, minPushUtility),
+    // A getter, because it takes four more inductions and only Push or fold shows it.
+    get minPushHan() {
+      return inputs.round.isInRiichi ? null : findMinPushHan();
+    },
     handPoints: {
       dama: calculateRonPoints(inputs, false),
       riichi: inputs.assumptions.isOpen ? null : calculateRonPoints(inputs, true),
