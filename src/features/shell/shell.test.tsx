@@ -17,6 +17,10 @@ beforeEach(() => {
     .mockImplementation(jest.requireActual('@/domain/odds/calculate-odds').calculateOdds);
 });
 
+function isControl({ props }) {
+  return 'onClick' in props || 'onButtonPress' in props;
+}
+
 describe('routing', () => {
   it('redirects an unknown route to the calculator', async () => {
     await renderApp({ path: '/no/such/route' });
@@ -84,7 +88,7 @@ describe('accessibility', () => {
       await renderApp({ path, records: { draft, situations: [createSituationRecord()] } });
 
       const propTypes = screen.container
-        .queryAll(({ props }) => 'onClick' in props || 'onButtonPress' in props)
+        .queryAll(isControl)
         .map(({ props }) =>
           [props.accessibilityRole, props.accessibilityLabel, props.accessibilityState.disabled]
             .map((value) => typeof value)

@@ -6,7 +6,7 @@ import { isDeepEqual } from 'remeda';
 import { Pressable } from './pressable';
 import { useStableCallback } from './use-stable-callback';
 import { Text } from '../content/text';
-import { ANIMATION_TIMING, RADII } from '../theme/theme';
+import { ANIMATION_TIMING, MIN_TOUCH_SIZE, RADII } from '../theme/theme';
 import { createStylesHook } from '../theme/themed-styles';
 
 type SegmentedControlProps<Value> = {
@@ -21,6 +21,7 @@ type SegmentedControlProps<Value> = {
 };
 
 const INDICATOR_INSET = 3;
+const GROWING_SEGMENT_PADDING = 6;
 
 /** Segments are as wide as their labels need, and wrap to further rows at large text sizes. */
 export function SegmentedControl<Value extends string | number>({
@@ -97,7 +98,7 @@ const Segment = memo(function Segment({
         weight={isSelected ? 'bold' : 'semibold'}
         color={isSelected ? 'text' : 'textMuted'}
         align="center"
-        style={styles.label}
+        style={!isContentSized && styles.label}
       >
         {label}
       </Text>
@@ -126,8 +127,9 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   segment: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 4 },
-  label: { minWidth: 24 },
-  growing: { flexGrow: 1, paddingHorizontal: 6 },
+  // The label gives the segment its minimum width: Yoga adds free space to a `minWidth`, and CSS does not.
+  label: { minWidth: MIN_TOUCH_SIZE - 2 * GROWING_SEGMENT_PADDING },
+  growing: { flexGrow: 1, paddingHorizontal: GROWING_SEGMENT_PADDING },
   contentSized: { paddingHorizontal: 13 },
   indicator: {
     position: 'absolute',

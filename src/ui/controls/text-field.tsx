@@ -6,7 +6,7 @@ import { useShowToast } from '../feedback/toast';
 import { FONT_FAMILY, FONT_WEIGHTS, RADII, TEXT_SIZES } from '../theme/theme';
 import { createStylesHook, useColors } from '../theme/themed-styles';
 
-/** Always uncontrolled: `value` and `maxLength` break CJK composition on iOS. */
+/** Always uncontrolled: `value`, and typing up to a `maxLength`, break CJK composition on iOS. */
 type TextFieldProps = Omit<TextInputProps, 'value' | 'maxLength'> & {
   accessibilityLabel: string;
   hasError: boolean;
@@ -50,6 +50,8 @@ export function TextField({
     <TextInput
       key={mountedInput.key}
       defaultValue={mountedInput.initialText}
+      // eslint-disable-next-line no-restricted-syntax -- Only a paste reaches it, and is cut before its layout.
+      maxLength={2 * MAX_TEXT_LENGTH}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       style={[

@@ -7,7 +7,7 @@ import { Row } from './stack';
 import { GAP, SCREEN_PADDING } from '../theme/theme';
 import { createStylesHook } from '../theme/themed-styles';
 
-/** Room below the focused field for its error message. */
+/** Points between the focused field and the keyboard, for the field's error message. */
 const ERROR_MESSAGE_HEIGHT = 56;
 
 type FormScrollViewProps = {

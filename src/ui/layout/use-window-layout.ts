@@ -19,7 +19,7 @@ type WindowLayout = {
   textScale: number;
   /** The full-size result card and the controls do not fit together. */
   isCompact: boolean;
-  /** False if pinning a large panel would leave too little room to scroll in. */
+  /** False if the scroll view beside a pinned panel would be too short to use. */
   canPinPanels: boolean;
   /** The text is so large for the width that side-by-side items must be stacked. */
   isStacked: boolean;
@@ -28,7 +28,7 @@ type WindowLayout = {
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  // Smaller text does not shrink touch targets, so it frees no room.
+  // Smaller text does not shrink touch targets, so a `fontScale` below 1 changes no layout.
   const textScale = Math.max(fontScale, 1);
   const columnWidth = Math.min(width, MAX_CONTENT_WIDTH);
   const scaledHeight = (height - insets.top - insets.bottom) / textScale;
