@@ -72,6 +72,9 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run with a cold cache includes the transformation of the whole app.
   testTimeout: 180_000,
+  // By default Jest leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     unitProject,
     createPlatformProject('ios', ['<rootDir>/**/*.test.tsx']),

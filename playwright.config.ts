@@ -14,7 +14,8 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/e2e-results',
   fullyParallel: true,
-  workers: Math.min(availableParallelism(), 4),
+  // A worker spends about a third of its time waiting for the page to become idle.
+  workers: Math.min(availableParallelism() + 1, 5),
   reporter: 'dot',
   timeout: 300_000,
   expect: { timeout: 15_000 },

@@ -80,13 +80,20 @@ async function findSizeDifferences(yogaUrl) {
     }
   }
 
-  function measureText(element, maxWidth) {
-    const probe = element.cloneNode(true);
-    probe.style.cssText += `;position: fixed; padding: 0; min-width: 0; width: max-content; max-width: ${maxWidth}`;
-    element.after(probe);
-    const { width, height } = probe.getBoundingClientRect();
-    probe.remove();
-    return { width, height };
+  /** Measures all `elements` in one layout of the document. */
+  function measureTexts(elements, maxWidth) {
+    const probes = elements.map((element) => {
+      const probe = element.cloneNode(true);
+      probe.style.cssText += `;position: fixed; padding: 0; min-width: 0; width: max-content; max-width: ${maxWidth}`;
+      element.after(probe);
+      return probe;
+    });
+    // Unlike `getBoundingClientRect`, the computed size excludes the transforms of ancestors.
+    const sizes = probes
+      .map((probe) => getComputedStyle(probe))
+      .map(({ width, height }) => ({ width: parseFloat(width), height: parseFloat(height) }));
+    for (const probe of probes) probe.remove();
+    return sizes;
   }
 
   function listChildren(element) {
@@ -98,6 +105,7 @@ async function findSizeDifferences(yogaUrl) {
   }
 
   const nodesByElement = new Map();
+  const textElements = [];
   function buildNode(element) {
     const node = Yoga.Node.create(config);
     if (element.matches('svg, input, textarea')) {
@@ -110,20 +118,23 @@ async function findSizeDifferences(yogaUrl) {
     copyStyle(element, node);
     nodesByElement.set(element, node);
     if (isTextElement(element)) {
-      // Each measurement forces a layout of the document, so a text that fits on one line is measured once.
-      const unwrappedSize = measureText(element, 'none');
-      node.setMeasureFunc((width, widthMode) =>
-        widthMode === MeasureMode.Undefined || unwrappedSize.width <= width
-          ? unwrappedSize
-          : measureText(element, `${width + 0.05}px`),
-      );
+      textElements.push(element);
     } else {
       listChildren(element).forEach((child, index) => node.insertChild(buildNode(child), index));
     }
     return node;
   }
 
-  buildNode(document.getElementById('root')).calculateLayout(innerWidth, innerHeight);
+  const rootNode = buildNode(document.getElementById('root'));
+  measureTexts(textElements, 'none').forEach((unwrappedSize, index) => {
+    const element = textElements[index];
+    nodesByElement.get(element).setMeasureFunc((width, widthMode) => {
+      const fitsOneLine = widthMode === MeasureMode.Undefined || unwrappedSize.width <= width;
+      return fitsOneLine ? unwrappedSize : measureTexts([element], `${width + 0.05}px`)[0];
+    });
+  });
+  rootNode.calculateLayout(innerWidth, innerHeight);
+
   return [...nodesByElement].flatMap(([element, node]) => {
     const { width, height } = node.getComputedLayout();
     const { offsetWidth, offsetHeight } = element;
