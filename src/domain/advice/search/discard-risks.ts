@@ -1,8 +1,8 @@
 import { mapToObj, mapValues } from 'remeda';
 
 import { getOrCreate } from './get-or-create';
-import { DORA_DEAL_IN_FACTOR, estimateDealInCost } from '../../danger/deal-in-cost';
 import { estimateDangerWeights } from '../../danger/danger-weights';
+import { DORA_DEAL_IN_FACTOR, estimateDealInCost } from '../../danger/deal-in-cost';
 import { estimateDealInRates } from '../../danger/estimate-deal-in-rates';
 import { createDiscardRisk, type DiscardRisk, getWeightRate } from '../../round-model/discard-risk';
 import type { RoundModel } from '../../round-model/round-model';

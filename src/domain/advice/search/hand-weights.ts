@@ -3,6 +3,7 @@
  * hands, scaled by dora and yaku. Weights compare hands of equal shanten, and decide which are searched.
  */
 import type { NearestHand } from './complete-hands';
+import { getOrCreate } from './get-or-create';
 import { type HandSearch, isOpenState } from './hand-search';
 import type { HandState } from './hand-state';
 import { getWaitTileClass, type WaitTileClass } from '../../round-model/wait-rates';
@@ -13,7 +14,6 @@ import {
   type HandProduct,
 } from '../../shanten/complete-hand';
 import { TILE_KINDS } from '../../tiles/tile';
-import { getOrCreate } from './get-or-create';
 
 export type WeightedTile = { tileIndex: number; weight: number };
 

@@ -29,6 +29,10 @@ import type { Draw, HandNode } from '../../round-model/hand-graph';
 
 type Graphs = Record<keyof typeof GRAPH_LIMITS, Graph>;
 
+function createGraphs(search: HandSearch, { isDetour }: { isDetour: boolean }): Graphs {
+  return mapValues(GRAPH_LIMITS, (limits): Graph => ({ search, limits, nodesByState: new Map(), isDetour }));
+}
+
 /** The widest graph that a hand of `shanten` can afford. */
 function selectGraph(graphs: Graphs, shanten: number): Graph {
   if (shanten <= 1) return graphs.full;
@@ -91,24 +95,26 @@ function addEstimatedImprovements(search: HandSearch, starts: CandidateStart[]):
   });
 }
 
-/** `start`, or the same hand aimed at a more distant yaku if it needs one and that is worth more. */
-function considerYakuDetour(search: HandSearch, graphs: Graphs, start: CandidateStart): CandidateStart {
-  const { candidate, node } = start;
-  const detour = needsYaku(search, candidate) ? findYakuDetour(search, candidate) : null;
-  if (detour === null) return start;
+/** Aims each hand that needs a yaku at a more distant one, where that is worth more. */
+function addYakuDetours(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
+  // The same hand has other complete hands on a detour, so it cannot share the ordinary graphs' nodes.
+  const graphs = createGraphs(search, { isDetour: true });
+  const detours = starts.map(({ candidate }) =>
+    needsYaku(search, candidate) ? findYakuDetour(search, candidate) : null,
+  );
+  const minShanten = Math.min(...detours.map((detour) => detour?.shanten ?? Infinity));
 
-  // The same hand has other complete hands on a detour, so the two graphs cannot share nodes.
-  const graph = {
-    ...graphs[detour.shanten <= 2 ? 'wide' : 'screening'],
-    nodesByState: new Map(),
-    isDetour: true,
-  };
-  const draws =
-    detour.shanten > MAX_SEARCHED_SHANTEN
-      ? createDistantNode(search, detour).draws
-      : listFirstDraws(graph, detour);
-  const detourStart = createStart(search, candidate, { ...node, draws });
-  return detourStart.utility > start.utility ? detourStart : start;
+  return starts.map((start, index) => {
+    const detour = detours[index];
+    if (!detour) return start;
+    const graph = detour.shanten === minShanten && minShanten <= 2 ? graphs.wide : graphs.screening;
+    const draws =
+      detour.shanten > MAX_SEARCHED_SHANTEN
+        ? createDistantNode(search, detour).draws
+        : listFirstDraws(graph, detour);
+    const detourStart = createStart(search, start.candidate, { ...start.node, draws });
+    return detourStart.utility > start.utility ? detourStart : start;
+  });
 }
 
 function searchKeepingCandidates(
@@ -142,17 +148,12 @@ function searchGoingBackCandidates(
 
 /** The root of each candidate's hand graph; at tenpai, one for dama and one for riichi. */
 export function searchCandidates(search: HandSearch, candidates = listCandidates(search)): CandidateStart[] {
-  const graphs = mapValues(GRAPH_LIMITS, (limits): Graph => ({
-    search,
-    limits,
-    nodesByState: new Map(),
-    isDetour: false,
-  }));
+  const graphs = createGraphs(search, { isDetour: false });
   const [keepingCandidates, goingBackCandidates] = partition(
     candidates,
     ({ shanten }) => shanten <= Math.max(0, search.shanten),
   );
   const keepingStarts = searchKeepingCandidates(search, graphs, keepingCandidates);
   const goingBackStarts = searchGoingBackCandidates(search, graphs, goingBackCandidates, keepingStarts);
-  return keepingStarts.concat(goingBackStarts).map((start) => considerYakuDetour(search, graphs, start));
+  return addYakuDetours(search, keepingStarts.concat(goingBackStarts));
 }

@@ -6,12 +6,7 @@ import type { HandSearch } from './hand-search';
 import type { HandState } from './hand-state';
 import { MAX_SEARCHED_SHANTEN } from './search-limits';
 import { isHonor, isSimple } from '../../scoring/tile-classes';
-import {
-  createCompleteHand,
-  expandProduct,
-  type HandProduct,
-  type NearestHands,
-} from '../../shanten/complete-hand';
+import { createCompleteHand, expandProduct, type NearestHands } from '../../shanten/complete-hand';
 import { findRegularHands } from '../../shanten/regular-hands';
 import { TILES_PER_SET } from '../../tiles/hand';
 import { COPIES_PER_KIND, RANKS_PER_SUIT, TILE_KINDS } from '../../tiles/tile';
