@@ -22,11 +22,18 @@ function describeWin(search: HandSearch): HandAdvice['win'] {
   return { winningTile, ...scoreWinTypes(search, { hand, winningTile, isRiichi: riichi !== null }) };
 }
 
-/** Best first. Rounding keeps floating-point error from deciding between plans of equal value. */
+/** Values tie if only floating-point error separates them or, with scores, a thousandth of a rank point. */
+function roundUtility(plan: HandPlan): number {
+  return Math.round(getPlanUtility(plan) / (plan.placement ? 1 : UTILITY_TOLERANCE));
+}
+
+/** Best first. In a tie, as when the place is decided, the likeliest win without a riichi leads. */
 function rankPlans(plans: HandPlan[]): HandPlan[] {
   return sortBy(
     plans,
-    [(plan) => Math.round(getPlanUtility(plan) / UTILITY_TOLERANCE), 'desc'],
+    [roundUtility, 'desc'],
+    (plan) => plan.action === 'riichi',
+    [(plan) => Math.fround(plan.winProbability), 'desc'],
     (plan) => plan.shanten,
     [(plan) => plan.liveTileCount, 'desc'],
   );

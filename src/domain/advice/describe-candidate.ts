@@ -2,8 +2,8 @@ import { sumBy } from 'remeda';
 
 import type { HandPlan, PlanTag, Wait } from './hand-advice';
 import { findPlaceGain } from './place-gain';
-import { listKinds, narrowByDiscard, narrowByDraw } from './search/complete-hands';
 import type { Candidate } from './search/candidates';
+import { listKinds, narrowByDiscard, narrowByDraw } from './search/complete-hands';
 import type { HandSearch } from './search/hand-search';
 import { applyDiscard, applyDraw, type HandState } from './search/hand-state';
 import { isFuriten } from './search/tenpai-nodes';

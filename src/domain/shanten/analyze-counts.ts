@@ -3,8 +3,8 @@
  * for callers that analyze millions of hands. The counts are neither validated nor modified.
  */
 import { type Discard, listAcceptedTiles, listDiscards } from './accepted-tiles';
-import { findNearestHands } from './nearest-hands';
 import type { TileCounts } from './complete-hand';
+import { findNearestHands } from './nearest-hands';
 import { countCopies } from '../tiles/tile';
 
 const NO_MELDS: TileCounts = countCopies();

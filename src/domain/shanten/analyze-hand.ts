@@ -1,8 +1,8 @@
 import { type Discard, listAcceptedTiles, listDiscards } from './accepted-tiles';
 import { findAcceptedTiles } from './analyze-counts';
+import { expandProduct, type CompleteHand, type TileCounts } from './complete-hand';
 import { calculateFinalWait, discardFromHands } from './final-wait';
 import { findNearestHands } from './nearest-hands';
-import { expandProduct, type CompleteHand, type TileCounts } from './complete-hand';
 import {
   countHandTiles,
   countVisibleCopies,

@@ -1,6 +1,6 @@
+import type { NearestHands, TileCounts } from './complete-hand';
 import { findRegularHands, type SearchHints } from './regular-hands';
 import { findSevenPairsHands } from './seven-pairs-hands';
-import type { NearestHands, TileCounts } from './complete-hand';
 import { findThirteenOrphansHands } from './thirteen-orphans-hands';
 import { TILES_PER_SET } from '../tiles/hand';
 

@@ -1,6 +1,6 @@
 import { SUIT_BLOCKS, type SuitBlocks, TILES_PER_PAIR } from './blocks';
-import { SuitSearch } from './suit-search';
 import type { NearestHands, TileCounts } from './complete-hand';
+import { SuitSearch } from './suit-search';
 import { TILES_PER_SET } from '../tiles/hand';
 import { COPIES_PER_KIND, TILE_KINDS } from '../tiles/tile';
 
