@@ -33,15 +33,22 @@ export function calculateWinSteps(inputs: OddsInputs, coefficients: Coefficients
     inputs.opponentStates.map((state) => 1 - coefficients[state].hazard),
   );
 
+  let missProbability = 1;
+  let previousDrawCount = 0;
   let previousHitProbability = 0;
   return range(1, inputs.drawCount + 1).map((turnNumber) => {
     // Integer arithmetic keeps halves exact: 15 × (0.3 + 0.3 + 0.3) is 13.4999… in floating point.
     const releasedTileCount = Math.round((turnNumber * releaseThousandths) / COEFFICIENT_SCALE);
     const effectiveDrawCount = Math.min(populationSize, turnNumber + releasedTileCount);
-    const hitProbability =
-      1 - calculateMissProbability({ populationSize, successCount, drawCount: effectiveDrawCount });
+    missProbability *= calculateMissProbability({
+      populationSize: populationSize - previousDrawCount,
+      successCount,
+      drawCount: effectiveDrawCount - previousDrawCount,
+    });
+    const hitProbability = 1 - missProbability;
     const survivalProbability = turnSurvivalProbability ** (turnNumber - 1);
     const winProbability = (hitProbability - previousHitProbability) * survivalProbability;
+    previousDrawCount = effectiveDrawCount;
     previousHitProbability = hitProbability;
     return { turnNumber, effectiveDrawCount, hitProbability, survivalProbability, winProbability };
   });

@@ -45,7 +45,7 @@ export function createDiscardRisk(
   model: RoundModel,
   threats: Record<OpponentPosition, DealInThreat>,
 ): DiscardRisk {
-  const { presentDealInFactors, turns } = getTimeline(model, model.inputs.isInRiichi);
+  const { presentDealInFactors, listHeldDealInFactors } = getTimeline(model, model.inputs.isInRiichi);
   // A riichi whose tile deals in does not stand, so it costs no stick.
   const valueDealIns = (getPoints: (threat: DealInThreat) => number) =>
     OPPONENT_POSITIONS.map((position) =>
@@ -56,6 +56,6 @@ export function createDiscardRisk(
   const laterPayoffs = valueDealIns(({ points, laterPoints }) => laterPoints ?? points);
   return {
     present: createDealIn(presentPayoffs, rates, presentDealInFactors),
-    later: turns.map(({ heldDealInFactors }) => createDealIn(laterPayoffs, rates, heldDealInFactors)),
+    later: listHeldDealInFactors().map((factors) => createDealIn(laterPayoffs, rates, factors)),
   };
 }

@@ -125,7 +125,7 @@ function passNode(pass: Pass, node: HandNode, arrivals: number[]): void {
 function visitTurns({ induction, visit }: Pass, { turns }: Timeline, turnTotals: TurnTotals[]): void {
   turns.forEach((turn, turnIndex) => {
     const totals = turnTotals[turnIndex];
-    if (totals === undefined) return;
+    if (totals === undefined || totals.opponentTsumo === 0) return;
     visit(turn.opponentTsumo, totals.opponentTsumo);
     visit(turn.otherRon, totals.otherRon);
     visit(turn.averageDealIn, Math.max(0, totals.averageDealIn));

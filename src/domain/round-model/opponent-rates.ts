@@ -27,13 +27,7 @@ export function isTableDefending({ riichiCount }: RateContext): boolean {
   return riichiCount >= 2;
 }
 
-/** The probability that `opponent` is tenpai `turnCount` turns from now, if the round lasts. */
-export function estimateTenpaiRate(
-  context: RateContext,
-  opponent: OpponentInputs,
-  turnCount: number,
-): number {
-  const { inputs, constants, riichiCount } = context;
+function estimatePresentTenpaiRate({ inputs, constants }: RateContext, opponent: OpponentInputs): number {
   switch (opponent.state) {
     case 'folded':
       return 0;
@@ -46,17 +40,27 @@ export function estimateTenpaiRate(
         inputs.discardCount - TENPAI_DELAY_DISCARD_COUNT,
         inputs.discardCount * EARLY_DISCARD_WEIGHT,
       );
-      const presentRate = opponent.openHandTenpaiRate ?? constants.tenpaiPerDiscard * countedDiscards;
-      const growth = riichiCount > 0 ? constants.tenpaiGrowthUnderRiichi : constants.tenpaiGrowth;
-      const defenseFactor = isTableDefending(context) && !opponent.isThreat ? DEFENSE_TENPAI_FACTOR : 1;
-      return Math.min(1, presentRate + growth * turnCount) * defenseFactor;
+      return opponent.openHandTenpaiRate ?? constants.tenpaiPerDiscard * countedDiscards;
     }
   }
 }
 
+/** The probability that `opponent` is tenpai now and after each of `turnCount` turns, if the round lasts. */
+export function listTenpaiRates(context: RateContext, opponent: OpponentInputs, turnCount: number): number[] {
+  const { constants, riichiCount } = context;
+  const rates = new Array<number>(turnCount + 1).fill(estimatePresentTenpaiRate(context, opponent));
+  if (opponent.state !== 'normal') return rates;
+
+  const growth = riichiCount > 0 ? constants.tenpaiGrowthUnderRiichi : constants.tenpaiGrowth;
+  const defenseFactor = isTableDefending(context) && !opponent.isThreat ? DEFENSE_TENPAI_FACTOR : 1;
+  return rates.map(
+    (presentRate, turnNumber) => Math.min(1, presentRate + growth * turnNumber) * defenseFactor,
+  );
+}
+
 /** The probability that `opponent` is tenpai at an exhaustive draw. */
 export function estimateFinalTenpaiRate(context: RateContext, opponent: OpponentInputs): number {
-  if (opponent.state !== 'normal' || opponent.isThreat) return estimateTenpaiRate(context, opponent, 0);
+  if (opponent.state !== 'normal' || opponent.isThreat) return estimatePresentTenpaiRate(context, opponent);
   return context.riichiCount > 0 ? context.constants.finalTenpaiUnderRiichi : context.constants.finalTenpai;
 }
 

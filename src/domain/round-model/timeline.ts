@@ -1,9 +1,10 @@
-import { range, sum } from 'remeda';
+import { once, range, sum } from 'remeda';
 
 import type { EndPayoffs } from './end-payoffs';
 import { AVERAGE_DANGER_WEIGHT, NOTEN_DANGER_FACTOR } from './model-constants';
-import { estimateTenpaiRate, listTypicalReleaseRates, type RateContext } from './opponent-rates';
+import { listTenpaiRates, listTypicalReleaseRates, type RateContext } from './opponent-rates';
 import { createRoundEvent, type RoundEvent } from './round-event';
+import type { OpponentInputs } from './round-inputs';
 import { TURN_OFFSETS } from '../rules/seats';
 
 /** The opponents' draws and discards between two of the player's. The player's ron lies between the events. */
@@ -16,8 +17,6 @@ export type OpponentPhase = {
 
 /** The opponents' phase, the player's draw and the player's discard. */
 type Turn = OpponentPhase & {
-  /** For each opponent, the factor from a held tile's deal-in rate given tenpai to its deal-in probability. */
-  heldDealInFactors: number[];
   /** The discard of an average tile, such as a draw that neither wins nor advances the hand. */
   averageDealIn: RoundEvent;
 };
@@ -26,7 +25,10 @@ type Turn = OpponentPhase & {
 export type Timeline = {
   context: RateContext;
   payoffs: EndPayoffs;
+  /** For each opponent, the factor from a tile's deal-in rate given tenpai to its deal-in probability. */
   presentDealInFactors: number[];
+  /** Those factors for each later turn, for a tile that the player already holds. */
+  listHeldDealInFactors: () => number[][];
   /** One for each remaining draw. */
   turns: Turn[];
   /** After the player's last discard. */
@@ -44,20 +46,20 @@ function getAverageTileRate({ inputs }: RateContext): number {
   return AVERAGE_DANGER_WEIGHT / inputs.tableUnseenTileCount;
 }
 
-/** For each opponent, the probability that an average tile completes their hand. */
-function listWinRates(context: RateContext, turnCount: number): number[] {
+/** For the present turn and each later one, how often `opponent` wins on a draw and on an average discard. */
+function describeWinRates(context: RateContext, opponent: OpponentInputs) {
   const tileRate = getAverageTileRate(context);
-  return context.inputs.opponents.map(
-    (opponent) => tileRate * estimateTenpaiRate(context, opponent, turnCount),
-  );
-}
-
-function listDealInFactors(context: RateContext, winRates: number[]): number[] {
-  const tileRate = getAverageTileRate(context);
-  return context.inputs.opponents.map(
-    ({ state }, opponentIndex) =>
-      limitProbability((winRates[opponentIndex] ?? 0) + context.coefficientShifts[state].dealIn) / tileRate,
-  );
+  const { hazard, dealIn } = context.coefficientShifts[opponent.state];
+  const tenpaiRates = listTenpaiRates(context, opponent, context.inputs.drawCount + 1);
+  const rates = tenpaiRates.map((tenpaiRate) => tileRate * tenpaiRate);
+  const shiftRates = (shift: number) =>
+    shift === 0 ? rates : rates.map((rate) => limitProbability(rate + shift));
+  return {
+    tsumoRates: shiftRates(hazard),
+    otherRonRates: rates,
+    dealInRates: shiftRates(dealIn),
+    heldGrowthShare: opponent.isThreat ? 1 : NOTEN_DANGER_FACTOR,
+  };
 }
 
 /** The opponents who draw and discard in a phase: the first `drawingCount` from the right. */
@@ -75,47 +77,55 @@ function describeActiveOpponents(context: RateContext, drawingCount: number) {
   };
 }
 
+/** Allocates little for each turn, because Trend builds two timelines for each of its rows. */
 export function createTimeline(context: RateContext, payoffs: EndPayoffs): Timeline {
   const { opponents, drawCount, finalOpponentDrawCount } = context.inputs;
   const tileRate = getAverageTileRate(context);
-  const hazardShifts = opponents.map(({ state }) => context.coefficientShifts[state].hazard);
-  const winRatesByTurn = range(0, drawCount + 2).map((turnCount) => listWinRates(context, turnCount));
-  const presentDealInFactors = listDealInFactors(context, winRatesByTurn[0] ?? []);
+  const winRates = opponents.map((opponent) => describeWinRates(context, opponent));
+  const presentDealInFactors = winRates.map(({ dealInRates }) => (dealInRates[0] ?? 0) / tileRate);
   const allOpponents = describeActiveOpponents(context, opponents.length);
 
-  function createOpponentPhase(turnNumber: number, active: typeof allOpponents): OpponentPhase {
-    // A tsumo needs the tenpai of the previous turn, while a tenpai reached in this turn can already ron.
-    const tsumoRates = (winRatesByTurn[turnNumber - 1] ?? []).map(
-      (rate, index) => (active.drawCounts[index] ?? 0) * limitProbability(rate + (hazardShifts[index] ?? 0)),
-    );
-    const ronRates = (winRatesByTurn[turnNumber] ?? []).map(
-      (rate, index) => rate * (active.offeredCounts[index] ?? 0),
-    );
+  function createOpponentPhase(
+    turnNumber: number,
+    { drawCounts, offeredCounts, ronFactor }: typeof allOpponents,
+  ): OpponentPhase {
+    const tsumoRates = [0, 0, 0];
+    const ronRates = [0, 0, 0];
+    for (let index = 0; index < winRates.length; index += 1) {
+      // A tsumo needs the tenpai of the previous turn, while a tenpai reached in this turn can already ron.
+      tsumoRates[index] = (drawCounts[index] ?? 0) * (winRates[index]?.tsumoRates[turnNumber - 1] ?? 0);
+      ronRates[index] = (offeredCounts[index] ?? 0) * (winRates[index]?.otherRonRates[turnNumber] ?? 0);
+    }
     return {
       opponentTsumo: createRoundEvent('opponentTsumo', payoffs.opponentTsumo, tsumoRates),
-      ronFactor: active.ronFactor,
+      ronFactor,
       otherRon: createRoundEvent('otherRon', payoffs.otherRon, ronRates),
     };
   }
 
   function createTurn(turnNumber: number): Turn {
     const { opponentTsumo, ronFactor, otherRon } = createOpponentPhase(turnNumber, allOpponents);
-    const dealInFactors = listDealInFactors(context, winRatesByTurn[turnNumber] ?? []);
-    const averageRates = dealInFactors.map((factor) => factor * tileRate);
+    const averageRates = winRates.map(({ dealInRates }) => dealInRates[turnNumber] ?? 0);
     const averageDealIn = createRoundEvent('dealIn', payoffs.laterDealIn, averageRates);
-    const heldDealInFactors = dealInFactors.map((factor, opponentIndex) => {
-      const presentFactor = presentDealInFactors[opponentIndex] ?? 0;
-      const growthShare = opponents[opponentIndex]?.isThreat ? 1 : NOTEN_DANGER_FACTOR;
-      return presentFactor + growthShare * (factor - presentFactor);
-    });
-    return { opponentTsumo, ronFactor, otherRon, heldDealInFactors, averageDealIn };
+    return { opponentTsumo, ronFactor, otherRon, averageDealIn };
   }
+
+  const turnNumbers = range(1, drawCount + 1);
+  const listHeldDealInFactors = once(() =>
+    turnNumbers.map((turnNumber) =>
+      winRates.map(({ dealInRates, heldGrowthShare }, index) => {
+        const presentFactor = presentDealInFactors[index] ?? 0;
+        return presentFactor + heldGrowthShare * ((dealInRates[turnNumber] ?? 0) / tileRate - presentFactor);
+      }),
+    ),
+  );
 
   return {
     context,
     payoffs,
     presentDealInFactors,
-    turns: range(1, drawCount + 1).map(createTurn),
+    listHeldDealInFactors,
+    turns: turnNumbers.map(createTurn),
     finalPhase: createOpponentPhase(drawCount + 1, describeActiveOpponents(context, finalOpponentDrawCount)),
     tenpaiDraw: createRoundEvent('exhaustiveDraw', [payoffs.tenpaiDraw], [1]),
     notenDraw: createRoundEvent('exhaustiveDraw', [payoffs.notenDraw], [1]),
