@@ -55,6 +55,10 @@ describe('migrateRecord from version 1', () => {
     expect(selectedPlan).toEqual({ action: 'dama', discardTile: null });
   });
 
+  it('selects no plan for a riichi hand', () => {
+    expect(migrateInputs({ pushFoldInputs: { handStatus: 'riichi' } }).selectedPlan).toBeNull();
+  });
+
   it('implies the melds that a short hand leaves out', () => {
     expect(migrateInputs({ hand: { melds: [] } }).impliedMeldCount).toBe(2);
   });

@@ -39,6 +39,13 @@ describe('after a restart', () => {
     expect(draft).toMatchObject({ situation, playedTurns: [firstTurn, secondTurn] });
   });
 
+  it('has the last valid situation after an invalid replacement', () => {
+    const storage = createMemoryStorage({ draft: ROUND_RECORD });
+    createTestStores(storage).draft.replaceSituation({ ...DEFAULT_SITUATION, discardCount: 35 }, 'paste');
+
+    expect(createTestStores(storage).draft.situation).toEqual(ROUND.situation);
+  });
+
   it('has no undo step from before the last replacement', () => {
     const storage = createMemoryStorage();
     const { draft } = createTestStores(storage);

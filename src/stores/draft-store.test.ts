@@ -64,6 +64,10 @@ describe('playing a turn', () => {
     expect(draft.playedTurns).toEqual([{ situation, discard: { tile: '7z', declaresRiichi: true } }]);
   });
 
+  it('returns false for a draw into a hand of 14 tiles', () => {
+    expect(createDraft(parseTable('222678m35p23455s+7z; riichi')).playDraw('1z')).toBe(false);
+  });
+
   it('records nothing for a tile that is not in the hand', () => {
     const draft = createDraft(TENPAI);
 
@@ -95,6 +99,10 @@ describe('undo', () => {
     draft.undo();
 
     expect(draft.situation).toEqual(createSituation({ discardCount: 9 }));
+  });
+
+  it('is available for played turns without edit steps', () => {
+    expect(createLinkedRoundDraft().canUndo).toBe(true);
   });
 
   it('reverts a draw and its forced discard together', () => {

@@ -42,6 +42,12 @@ describe('a read that throws', () => {
     expect(stores.storage.getJson(key)).toEqual(RECORDS[key]);
   });
 
+  it('makes a later save fail', () => {
+    const { savedSituations, draft } = startWithUnreadableKeys('situations');
+
+    expect(savedSituations.addSituation({ name: 'A', note: '' }, draft)).toBeNull();
+  });
+
   it('can be retried for the saved list', () => {
     const { savedSituations, storage } = startWithUnreadableKeys('situations');
     storage.unreadableKeys.clear();

@@ -39,6 +39,19 @@ describe('ResultsStore', () => {
     expect([handAdvice, selectedPlan, odds, trend]).toEqual([null, null, null, null]);
   });
 
+  it('has the odds of manual counts without waiting for the search', () => {
+    stores.draft.applyCommand(addDoraIndicator, '4s');
+    stores.draft.applyCommand(setMode, 'target');
+
+    expect(stores.results.odds).not.toBeNull();
+  });
+
+  it("starts the trend of an entered hand with the hand's verdict", () => {
+    const { trend, handAdvice } = stores.results;
+
+    expect(trend.rows[0].verdict).toBe(handAdvice.verdict);
+  });
+
   it('searches once for two edits within one frame', () => {
     stores.draft.applyCommand(addDoraIndicator, '4s');
     stores.draft.applyCommand(addDoraIndicator, '1m');
@@ -86,6 +99,16 @@ describe('ResultsStore', () => {
 describe('ReviewStore', () => {
   it('has no summary until the played turn is reviewed', () => {
     stores.draft.playDiscard({ tile: '8s', declaresRiichi: true });
+
+    expect(stores.review.summary).toBeNull();
+  });
+
+  it('has no summary while only the earlier of two decisions is reviewed', () => {
+    stores.draft.playDiscard({ tile: '8s', declaresRiichi: false });
+    runAllTasks();
+
+    stores.draft.playDraw('7z');
+    stores.draft.playDiscard({ tile: '7z', declaresRiichi: false });
 
     expect(stores.review.summary).toBeNull();
   });

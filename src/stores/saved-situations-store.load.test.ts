@@ -112,6 +112,12 @@ describe('a list that is not valid JSON', () => {
     );
   });
 
+  it('keeps a complete record of a later release', () => {
+    const text = JSON.stringify([{ schemaVersion: 3, tags: ['final'] }, RECORDS[0]]).slice(0, -20);
+
+    expect(startWithList(text).savedSituations.newerRecordCount).toBe(1);
+  });
+
   it('keeps the complete records of a truncated version 1 list', () => {
     const text = JSON.stringify(version1Records.situations).slice(0, -20);
 

@@ -138,6 +138,19 @@ describe('histories', () => {
     expect(getString.mock.calls.flat()).toEqual(['settings', 'draft', 'situations']);
   });
 
+  it('are empty for a record without played turns', () => {
+    const { savedSituations } = startStores(createMemoryStorage({ situations: createSituationRecords(1) }));
+
+    expect(savedSituations.readPlayedTurns(savedSituations.situations[0])).toEqual([]);
+  });
+
+  it('are empty if their key is missing', () => {
+    const { savedSituations, storage, shortRecord } = startWithTwoRounds();
+    storage.remove(`history-${shortRecord.history.id}`);
+
+    expect(savedSituations.readPlayedTurns(shortRecord)).toEqual([]);
+  });
+
   it('report damage when they are read', () => {
     const { savedSituations, errors, storage, shortRecord } = startWithTwoRounds();
     storage.setString(`history-${shortRecord.history.id}`, '{"schemaVersion":2,"turns":[{');

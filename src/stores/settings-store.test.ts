@@ -93,6 +93,18 @@ describe('updateSettings', () => {
     expect(storage.getString('settings')).toBeUndefined();
   });
 
+  it('reports a failed change instead of applying it', () => {
+    const stores = startStores();
+    stores.storage.failingKeys.add('settings');
+
+    stores.settings.updateSettings({ theme: 'dark' });
+
+    expect(stores).toMatchObject({
+      settings: { values: { theme: 'system' } },
+      errors: { pendingCodes: ['writeFailed'] },
+    });
+  });
+
   it('does not store a failed change with the next one', () => {
     const { settings, storage } = startStores();
     storage.failingKeys.add('settings');

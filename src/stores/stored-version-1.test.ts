@@ -2,6 +2,7 @@ import { mergeDeep, omit } from 'remeda';
 
 import { setDiscardCount } from '@/domain/situation/commands/calculator';
 import storedRecords from '@test/fixtures/storage-version-1.json';
+import { createHand } from '@test/support/hand-notation';
 import { createMemoryStorage, startStores } from '@test/support/memory-storage';
 
 // The fixture is what users have on their phones: a format change adds a migration and never edits it.
@@ -43,6 +44,29 @@ describe('data stored with schemaVersion 1', () => {
 
     const { situations } = startStores(storage).savedSituations;
     expect(situations.map(({ situation }) => situation)).toEqual(expectedSituations);
+  });
+});
+
+describe('a version 1 draft with an edited hand of 14 tiles', () => {
+  const hand = createHand('123456789m12345s');
+
+  function startWithUsedHand(usedHand) {
+    const draft = mergeDeep(storedRecords.draft, {
+      inputs: { hand: usedHand },
+      handEditor: { hand, impliedMeldCount: 0 },
+    });
+    return startStores(createMemoryStorage({ draft }));
+  }
+
+  it('keeps the edited hand', () => {
+    expect(startWithUsedHand(null).draft.situation.hand).toEqual(hand);
+  });
+
+  it.each([
+    ['no hand', null],
+    ['the edited hand', hand],
+  ])('saves nothing if %s was used', (_description, usedHand) => {
+    expect(startWithUsedHand(usedHand).savedSituations.situations).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { mergeDeep } from 'remeda';
 
 import storedRecords from '@test/fixtures/storage-version-1.json';
+import { listTiles } from '@test/support/hand-notation';
 
 import { situationRecordSchemaV1 } from './version-1';
 
@@ -17,6 +18,13 @@ describe('situationRecordSchemaV1', () => {
     ['a fifth copy', { hand: { seenTiles: ['2p'] } }],
   ])('rejects inputs with %s', (_description, changes) => {
     expect(allowsInputs(changes)).toBe(false);
+  });
+
+  it.each([
+    [14, true, '123456789m12345s'],
+    [15, false, '123456789m123456s'],
+  ])('allows a hand of %i tiles: %s', (_tileCount, expected, text) => {
+    expect(allowsInputs({ hand: { concealedTiles: listTiles(text), melds: [] } })).toBe(expected);
   });
 
   it('accepts a third red five of one suit', () => {

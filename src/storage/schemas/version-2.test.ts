@@ -1,5 +1,6 @@
-import { times } from 'remeda';
-
+import { DISCARD_CLASSES } from '@/domain/situation/hand-assumptions';
+import { DEFAULT_SITUATION } from '@/domain/situation/situation';
+import { createCalls } from '@test/support/create-situation';
 import { createSituationRecord } from '@test/support/stored-records';
 
 import { situationRecordSchema } from './version-2';
@@ -7,10 +8,7 @@ import { applySituationPatch } from '../situation-patch';
 
 const RECORD = createSituationRecord();
 const THIRTEEN_TILES = ['1m', '2m', '3m', '4m', '5m', '6m', '7m', '8m', '9m', '1p', '2p', '3p', '1z'];
-
-function createCalls(kind, count) {
-  return times(count, (index) => ({ id: `${index}`, kind, createdAt: RECORD.createdAt, discardCount: 0 }));
-}
+const DRAGON_PON = { kind: 'pon', tiles: ['7z', '7z', '7z'] };
 
 describe('situationRecordSchema', () => {
   it.each([
@@ -43,8 +41,8 @@ describe('a stored situation', () => {
     ['a discard count of 35', { discardCount: 35 }],
     ['a fractional count', { counts: { winningTileCount: 1.5 } }],
     ['an unknown mode', { counts: { mode: 'sanma' } }],
-    ['17 calls', { calls: createCalls('extraTurn', 17) }],
-    ['5 kan calls', { calls: createCalls('ownKan', 5) }],
+    ['17 calls', { calls: createCalls(Array(17).fill('extraTurn')) }],
+    ['5 kan calls', { calls: createCalls(['ownKan', ...Array(4).fill('opponentKan')]) }],
     ['15 hand tiles', { hand: { concealedTiles: [...THIRTEEN_TILES, '2z', '3z'] } }],
     ['an implied meld beside 13 tiles', { hand: { concealedTiles: THIRTEEN_TILES }, impliedMeldCount: 1 }],
     ['a chi across two suits', { hand: { melds: [{ kind: 'chi', tiles: ['8m', '9m', '1p'] }] } }],
@@ -59,9 +57,44 @@ describe('a stored situation', () => {
     ['a called discard outside the pile', { opponents: { across: { calledDiscardIndexes: [0] } } }],
     ['the hand source without a whole hand', { source: 'hand' }],
     ['a replacement draw without a whole hand', { pendingStep: { kind: 'replacementDraw' } }],
+    ['a call of an unknown kind', { calls: createCalls(['pon']) }],
+    ['a riichi after discard 35', { riichi: { discardCount: 35 } }],
+    ['a meld without tiles', { hand: { melds: [{ kind: 'pon' }] } }],
+    [
+      'a pending discard after a call that no meld holds',
+      {
+        hand: { concealedTiles: [...THIRTEEN_TILES, '7z'] },
+        pendingStep: { kind: 'discardAfterCall', calledTile: '7z' },
+      },
+    ],
+    [
+      'a pending discard without a whole hand',
+      { hand: { melds: [DRAGON_PON] }, pendingStep: { kind: 'discardAfterCall', calledTile: '7z' } },
+    ],
     ['a plan with an invalid tile', { selectedPlan: { action: 'dama', discardTile: '8z' } }],
   ])('is rejected with %s', (_description, changes) => {
     expect(applySituationPatch(changes)).toBeNull();
+  });
+
+  it.each([
+    ['16 calls', { calls: createCalls(Array(16).fill('extraTurn')) }],
+    ['4 kan calls', { calls: createCalls(['ownKan', 'ownKan', 'opponentKan', 'opponentKan']) }],
+    [
+      'a pending replacement draw',
+      { hand: { concealedTiles: THIRTEEN_TILES }, pendingStep: { kind: 'replacementDraw' } },
+    ],
+    ['an unsorted chi', { hand: { melds: [{ kind: 'chi', tiles: ['0m', '4m', '6m'] }] } }],
+  ])('is accepted with %s', (_description, changes) => {
+    expect(applySituationPatch(changes)).toMatchObject(changes);
+  });
+
+  it.each(DISCARD_CLASSES)('is accepted with the discard class %s', (discardClass) => {
+    expect(applySituationPatch({ assumptions: { discardClass } })).not.toBeNull();
+  });
+
+  // After a change to the app's defaults, state the previous ones here: the stored defaults are frozen.
+  it('has the default of each field that it omits', () => {
+    expect(applySituationPatch({})).toEqual(DEFAULT_SITUATION);
   });
 
   it('does not count a called discard as a copy', () => {
