@@ -136,6 +136,12 @@ describe('listLegalDiscards', () => {
     ['each distinct tile', '11055m', '105m'],
     ['nothing before the draw', '1234m', ''],
     ['only the drawn tile in riichi', '123456789m2399p+1z; riichi', '1z'],
+    [
+      'each tile in riichi if the last typed tile is not the drawn one',
+      '1z111555999m2399p; riichi',
+      '1z159m239p',
+    ],
+    ['the other tiles of the meld after a chi', '3489m5p [234m]; called 2m', '3489m5p'],
     ['neither the called tile nor its suji after a two-sided chi', '2589m5p [234m]; called 2m', '89m5p'],
     ['the suji of the called tile after a middle chi', '1478m5p [345m]; called 4m', '178m5p'],
     ['no red copy of a called five', '0128m5p [555m]; called 5m', '128m5p'],

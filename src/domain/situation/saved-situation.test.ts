@@ -1,4 +1,6 @@
-import { findNameError, findNoteError } from './saved-situation';
+import { createSituation, parseTable } from '@test/support/create-situation';
+
+import { findNameError, findNoteError, isHandSituation } from './saved-situation';
 
 describe('findNameError', () => {
   it.each([
@@ -22,5 +24,21 @@ describe('findNoteError', () => {
     ['rejects 501 letters', 'a'.repeat(501), 'tooLong'],
   ])('%s', (_title, note, expected) => {
     expect(findNoteError(note)).toBe(expected);
+  });
+});
+
+describe('isHandSituation', () => {
+  it.each([
+    ['a linked hand', true, parseTable('1234m')],
+    ['an incomplete hand', true, parseTable('123m')],
+    ['no tiles', false, createSituation()],
+    ['an unlinked whole hand', false, { ...parseTable('1234m'), source: 'counts' }],
+    [
+      'an incomplete hand with edited counts',
+      false,
+      createSituation({ hand: { concealedTiles: ['1m'] }, counts: { winningTileCount: 8 } }),
+    ],
+  ])('for %s is %s', (_name, expected, situation) => {
+    expect(isHandSituation(situation)).toBe(expected);
   });
 });

@@ -11,6 +11,12 @@ describe('resolveScores', () => {
     ['two scores', 'incomplete', 'scores 25000 25000 - -'],
     ['a total of 100,000', 'valid', 'scores 22400 25700 38100 13800'],
     ['a total of 100,000 with two sticks', 'valid', 'scores 22400 25700 37100 12800; sticks 1; left riichi'],
+    ['a score of 0', 'valid', 'scores 0 30000 30000 40000'],
+    [
+      'scores that predate a riichi, with a carried stick',
+      'valid',
+      'scores 24000 25000 25000 25000; sticks 1; left riichi',
+    ],
     ['an online total of 120,000', 'wrongTotal', 'scores 30000 30000 30000 30000'],
   ])('reports %s as %s', (_name, expected, text) => {
     expect(resolveText(text).status).toBe(expected);
@@ -21,6 +27,10 @@ describe('resolveScores', () => {
     ['a negative score', 'scores -2000 34000 34000 34000'],
   ])('accepts %s in a tournament', (_name, text) => {
     expect(resolveText(text, 'tournament').status).toBe('valid');
+  });
+
+  it('rejects a total of 110,000 in a tournament', () => {
+    expect(resolveText('scores 20000 30000 30000 30000', 'tournament').status).toBe('wrongTotal');
   });
 
   it('fills in one missing score, less the sticks', () => {

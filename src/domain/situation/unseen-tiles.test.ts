@@ -56,6 +56,7 @@ describe('listExhaustedTiles', () => {
   it.each([
     ['a kind with four copies', '11m222p; left 1m; indicators 1m', ['1m']],
     ['the red five of a kind with four copies', '5555p', ['5p', '0p']],
+    ['no red five for two plain fives', '55s', []],
     ['a red five with two copies', '00s0m', ['0s']],
   ])('lists %s', (_name, text, expected) => {
     expect(listExhaustedTiles(parseTable(text))).toEqual(expected);

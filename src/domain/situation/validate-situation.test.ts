@@ -47,6 +47,8 @@ it.each([
 it.each([
   ['calls', 16, { calls: createCalls(17, 'extraTurn') }],
   ['kans', 4, { calls: createCalls(5, 'ownKan') }],
+  ['kans', 4, { calls: createCalls(5, 'opponentKan') }],
+  ['discards', 34, { opponents: { left: { discards: Array(35).fill({ tile: '1m', isCalled: true }) } } }],
   ['indicators', 5, { round: { doraIndicators: listTiles('123456m') } }],
   ['melds', 4, { opponents: { right: { melds: listTiles('12345z').map(createPon) } } }],
 ])('rejects more %s than %i', (list, maxCount, overrides) => {
@@ -64,7 +66,11 @@ it.each([
 it.each([
   ['source', { source: 'hand' }],
   ['pendingStep', { pendingStep: { kind: 'replacementDraw' } }],
-  ['calledDiscardIndexes', { hand: { calledDiscardIndexes: [0] } }],
+  [
+    'pendingStep',
+    { hand: { melds: [createPon('7z')] }, pendingStep: { kind: 'discardAfterCall', calledTile: '7z' } },
+  ],
+  ['calledDiscardIndexes', { hand: { discardedTiles: ['1m'], calledDiscardIndexes: [0, 1] } }],
   ['riichiDiscardIndex', { opponents: { left: { state: 'riichi', riichiDiscardIndex: 0 } } }],
 ])('rejects %s without its tiles', (field, overrides) => {
   expect(findSituationError(createSituation(overrides))).toEqual({ code: 'inconsistentField', field });

@@ -24,7 +24,9 @@ describe('countRemainingDraws', () => {
     ['South, who loses the last tile to a kan', 'seat S; turn 10; calls otherkan', 7],
     ['more skipped turns than draws', 'turn 17; calls skipped', 0],
     ['extra turns before the first draw', 'calls extra extra extra', 18],
+    ['extra turns after two kans', 'calls extra extra extra otherkan otherkan', 17],
     ['a manual wall count', 'turn 3; wall 11', 2],
+    ['the dealer with a manual wall count and no discard count', 'seat E; wall 11', 2],
     ['the dealer before a full manual wall', 'seat E; wall 70', 18],
   ])('counts the draws of %s', (_name, text, expected) => {
     expect(countRemainingDraws(parseTable(text))).toBe(expected);
@@ -65,6 +67,8 @@ describe('countKans', () => {
     ['a kan that is also a call event', '1z (2222m); calls kan', 1],
     ["an opponent's kan that is also a call event", 'left [3333p]; calls otherkan', 1],
     ["an own kan and an opponent's call event", '1z (2222m); calls otherkan', 2],
+    ['an own kan that is only a call event', 'calls kan', 1],
+    ["an opponent's pon", 'left [333p]', 0],
     ['a pon', '1z [222m]', 0],
   ])('counts %s', (_name, text, expected) => {
     expect(countKans(parseTable(text))).toBe(expected);

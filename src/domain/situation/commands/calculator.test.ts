@@ -6,6 +6,7 @@ import {
   getHandStatus,
   markDealer,
   removeCall,
+  setAssumptions,
   setDiscardCount,
   setHandStatus,
   setMode,
@@ -37,6 +38,10 @@ describe('setDiscardCount', () => {
     expect(setDiscardCount(parseTable('turn 9; wall 35'), discardCount).round.wallOverride).toBe(expected);
   });
 
+  it('moves a manual unseen count below the winning tiles if a hand is linked', () => {
+    expect(setDiscardCount(parseTable('1z; turn 6; unseen 6'), 7).unseenOverride).toBe(2);
+  });
+
   it('passes 18 with an extra turn', () => {
     expect(setDiscardCount(parseTable('seat E; calls extra'), 19).discardCount).toBe(19);
   });
@@ -53,6 +58,16 @@ describe('setDiscardCount', () => {
     const situation = setMode(parseTable('1z; discards 123m'), 'tenpai');
 
     expect(setDiscardCount(situation, 2)).toMatchObject({ discardCount: 2, isHandDetached: true });
+  });
+
+  it('keeps an unlinked hand attached at the count of its pile', () => {
+    const situation = setMode(parseTable('1z; turn 5; discards 123m'), 'tenpai');
+
+    expect(setDiscardCount(situation, 3)).toMatchObject({ discardCount: 3, isHandDetached: false });
+  });
+
+  it('keeps the turn of a riichi that is at the new count', () => {
+    expect(setDiscardCount(parseTable('turn 9; riichi 8'), 8).riichi).toEqual({ discardCount: 8 });
   });
 
   it('resets the discard class', () => {
@@ -102,6 +117,7 @@ describe('tile counts', () => {
   });
 
   it.each([
+    ['accepts an increase to the unseen tiles', 9, 10, 10],
     ['rejects an increase above the unseen tiles', 10, 11, 10],
     ['accepts a decrease that leaves a conflict', 20, 19, 19],
   ])('%s', (_name, winningTileCount, newCount, expected) => {
@@ -111,6 +127,7 @@ describe('tile counts', () => {
   });
 
   it.each([
+    ['accepts an unseen count equal to the winning tiles', 5, 4, 4],
     ['rejects an unseen count below the winning tiles', 4, 3, 4],
     ['accepts a higher unseen count that leaves a conflict', 2, 3, 3],
     ['returns the unseen count to Auto', 4, null, null],
@@ -146,4 +163,21 @@ it.each([
 
 it('rejects a riichi for a linked hand with a called meld', () => {
   expect(setHandStatus(parseTable('123456789m1p [777z]'), 'riichi').riichi).toBeNull();
+});
+
+it.each([
+  ['a linked closed hand in tenpai', parseTable('123456789m2399p')],
+  ['manual counts beside an open hand', setMode(parseTable('123456789m1p [777z]'), 'tenpai')],
+])('accepts a riichi for %s', (_name, situation) => {
+  expect(setHandStatus(situation, 'riichi').riichi).toEqual({ discardCount: null });
+});
+
+it('changes one assumption and keeps the others', () => {
+  const situation = createSituation({ assumptions: { fu: 40, discardClass: 'safe' } });
+
+  expect(setAssumptions(situation, { han: 5 }).assumptions).toMatchObject({
+    han: 5,
+    fu: 40,
+    discardClass: 'safe',
+  });
 });

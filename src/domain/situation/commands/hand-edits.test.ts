@@ -51,6 +51,12 @@ describe('the discard count', () => {
     expect(addHandTile(parseTable('1z; discards 12m'), 'discardedTiles', '3m').discardCount).toBe(3);
   });
 
+  it('includes the turn of a pending replacement draw', () => {
+    const situation = parseTable('1z (2222p); discards 12m; replacement');
+
+    expect(addHandTile(situation, 'discardedTiles', '3m').discardCount).toBe(4);
+  });
+
   it('falls with the pile that implied it', () => {
     expect(removeFromHand(parseTable('1z; discards 123m'), 'discardedTiles', 0).discardCount).toBe(2);
   });
@@ -82,6 +88,25 @@ describe('adding a tile', () => {
     const situation = createSituation({ hand: { concealedTiles: listTiles('000m') } });
 
     expect(addHandTile(situation, 'concealedTiles', '1z').hand.concealedTiles).toEqual(listTiles('000m1z'));
+  });
+});
+
+describe('adding a meld', () => {
+  it('keeps the earlier melds', () => {
+    expect(addHandMeld(parseTable('[123m]'), DRAGON_PON).hand).toEqual(createHand('[123m] [777z]'));
+  });
+
+  it.each([
+    ['a chi of honors', '123m', { kind: 'chi', tile: '1z', hasRedFive: false }],
+    [
+      'a fifth kan on the table',
+      'left [1111z] [2222z] [3333z] [4444z]',
+      { kind: 'closedKan', tile: '7z', hasRedFive: false },
+    ],
+  ])('rejects %s', (_name, text, meld) => {
+    const situation = parseTable(text);
+
+    expect(addHandMeld(situation, meld)).toBe(situation);
   });
 });
 
@@ -137,6 +162,12 @@ describe('called discards', () => {
     );
   });
 
+  it('keeps the marks when a concealed tile is removed', () => {
+    const { hand } = removeFromHand(parseTable('123p; discards 1m^2m3m^'), 'concealedTiles', 0);
+
+    expect(hand.calledDiscardIndexes).toEqual([0, 2]);
+  });
+
   it('keeps the other marks on their tiles when a discard is removed', () => {
     expect(removeFromHand(parseTable('discards 1m^2m^3m4m^'), 'discardedTiles', 1).hand).toMatchObject({
       discardedTiles: ['1m', '3m', '4m'],
@@ -159,6 +190,15 @@ describe('clearing', () => {
 
   it('the other tiles keeps the hand', () => {
     expect(listVisibleTiles(clearOtherTiles(situation))).toEqual(['1z']);
+  });
+
+  it('all tiles removes the riichi and the selected plan', () => {
+    const inRiichi = selectPlan(parseTable('123456789m2399p; riichi'), {
+      action: 'riichi',
+      discardTile: null,
+    });
+
+    expect(clearTiles(inRiichi)).toMatchObject({ riichi: null, selectedPlan: null });
   });
 
   it('all tiles keeps the seat and the opponent states', () => {

@@ -1,6 +1,16 @@
 import { parseTable } from '@test/support/create-situation';
 
-import { addDoraIndicator, removeDoraIndicator, setScores, startNextRound } from './round';
+import {
+  addDoraIndicator,
+  removeDoraIndicator,
+  setCarriedStickCount,
+  setHonbaCount,
+  setRoundNumber,
+  setRoundWind,
+  setScores,
+  setWallOverride,
+  startNextRound,
+} from './round';
 import { DEFAULT_SITUATION } from '../situation';
 
 it.each([
@@ -9,6 +19,17 @@ it.each([
   ['removes one dora indicator', removeDoraIndicator, '123m', 1, '13m'],
 ])('%s', (_name, command, tiles, argument, expected) => {
   expect(command(parseTable(`indicators ${tiles}`), argument)).toEqual(parseTable(`indicators ${expected}`));
+});
+
+it.each([
+  ['round S1', setRoundWind, 'south'],
+  ['round E3', setRoundNumber, 3],
+  ['wall 35', setWallOverride, 35],
+  ['honba 2', setHonbaCount, 2],
+  ['sticks 1', setCarriedStickCount, 1],
+  ['scores 22400 - 38100 -', setScores, { player: 22400, left: null, across: 38100, right: null }],
+])('sets "%s" and keeps the rest of the round', (field, command, value) => {
+  expect(command(parseTable('indicators 4s'), value)).toEqual(parseTable(`indicators 4s; ${field}`));
 });
 
 it('rejects a score that is not a multiple of 100', () => {

@@ -101,6 +101,8 @@ describe('findForcedDiscard', () => {
 
   it.each([
     ['without riichi', `${TENPAI_HAND}1z`],
+    ['for a single legal discard without riichi', '3m9p [234m]; called 3m'],
+    ['if the last typed tile is not the drawn one', `1z${TENPAI_HAND}; riichi`],
     ['for a winning tile', `${TENPAI_HAND}+1p; riichi`],
     ['for a tile that allows a kan', '111m456789p2399s+1m; riichi'],
   ])('gives nothing %s', (_name, text) => {
@@ -144,6 +146,12 @@ describe('makeCall', () => {
     ]);
   });
 
+  it('keeps the discards before the called one', () => {
+    const { discards } = makeCall(parseTable(`${HAND}; left 123z5m`), CHI, 'left').opponents.left;
+
+    expect(discards.map(({ tile }) => tile)).toEqual(listTiles('123z5m'));
+  });
+
   it('leaves a pile that is not entered empty', () => {
     expect(makeCall(parseTable(HAND), CHI, 'left').opponents.left.discards).toEqual([]);
   });
@@ -171,7 +179,10 @@ describe('makeCall', () => {
   });
 
   it('advances the discard count once for an open kan and its replacement draw', () => {
-    expect(drawTile(makeCall(parseTable(HAND), OPEN_KAN, 'right'), '2m').discardCount).toBe(9);
+    expect(drawTile(makeCall(parseTable(HAND), OPEN_KAN, 'right'), '2m')).toMatchObject({
+      hand: { concealedTiles: listTiles('34m19p2m'), melds: [{ kind: 'openKan' }] },
+      discardCount: 9,
+    });
   });
 });
 
@@ -205,8 +216,11 @@ describe('declareKan', () => {
     ]);
   });
 
-  it('rejects a kan that the hand does not hold', () => {
-    const situation = parseTable('222m11z');
+  it.each([
+    ['that the hand does not hold', '222m11z'],
+    ['on the last tile', '2222m1z; wall 0'],
+  ])('rejects a kan %s', (_name, text) => {
+    const situation = parseTable(text);
 
     expect(declareKan(situation, { kind: 'closedKan', tiles: listTiles('2222m') })).toBe(situation);
   });
