@@ -1,7 +1,9 @@
+import { sumBy } from 'remeda';
+
 import { adviseHand } from './advise-hand';
 import { getMarginPoints, isEquallyGood } from './compare-plans';
 import { evaluateDiscard } from './evaluate-discard';
-import type { HandAdvice, HandPlan } from './hand-advice';
+import type { HandAdvice, HandPlan, TileRisk } from './hand-advice';
 import type { OpponentPosition } from '../rules/seats';
 import type { ModelSettings } from '../settings/settings';
 import type { PlayedTurn } from '../situation/turn-history';
@@ -31,11 +33,22 @@ function findPushPlan(
   return listedPlan ?? evaluateDiscard(situation, discard, settings);
 }
 
-/** A discard as safe as Fold's counts as a fold if that is worth more, or as much for a hand that it breaks up. */
-function interpretDiscard(pushPlan: HandPlan, { plans, shanten, threatPositions }: HandAdvice): HandPlan {
+function isSafestAgainstThreats(
+  { discardTile }: HandPlan,
+  { tileRisks, threatPositions }: HandAdvice,
+): boolean {
+  const getThreatRisk = ({ byOpponent }: TileRisk) =>
+    sumBy(threatPositions, (position) => byOpponent[position].dealInProbability);
+  const minRisk = Math.min(...tileRisks.map(getThreatRisk));
+  return tileRisks.some((risk) => risk.tile === discardTile && getThreatRisk(risk) === minRisk);
+}
+
+/** The safest discard counts as a fold if that is worth more, or as much for a hand that it breaks up. */
+function interpretDiscard(pushPlan: HandPlan, advice: HandAdvice): HandPlan {
+  const { plans, shanten, threatPositions } = advice;
   const foldPlan = plans.find(({ action }) => action === 'fold');
   if (foldPlan === undefined || threatPositions.length === 0) return pushPlan;
-  if (pushPlan.action === 'riichi' || pushPlan.discardRisk > foldPlan.discardRisk) return pushPlan;
+  if (pushPlan.action === 'riichi' || !isSafestAgainstThreats(pushPlan, advice)) return pushPlan;
 
   const isFold =
     pushPlan.shanten > shanten ? isEquallyGood(foldPlan, pushPlan) : getMarginPoints(foldPlan, pushPlan) >= 0;
