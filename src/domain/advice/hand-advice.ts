@@ -27,7 +27,7 @@ export type HandPlan = Plan & {
   safeTileCount: number | null;
 };
 
-export type OpponentRisk = { dealInProbability: number; dealInPoints: number; reason: DangerReason };
+type OpponentRisk = { dealInProbability: number; dealInPoints: number; reason: DangerReason };
 
 export type TileRisk = {
   tile: Tile;
@@ -38,7 +38,7 @@ export type TileRisk = {
 };
 
 export type HandAdvice = {
-  /** Of the whole hand; −1 if it is complete. */
+  /** Of the whole hand; −1 if it is complete, and `Infinity` if it is incomplete. */
   shanten: number;
   /** Best first. The plans of a 13-tile hand name no tile. Empty for an incomplete hand. */
   plans: HandPlan[];

@@ -16,7 +16,7 @@ import { COPIES_PER_KIND, countCopies, getTileIndex, type Tile } from '../tiles/
 type AcceptedTile = { tileIndex: number; liveCount: number };
 
 /** The draws that lower shanten; at tenpai, the winning tiles. */
-export type Acceptance = {
+type Acceptance = {
   /** In `tileIndex` order. */
   acceptedTiles: AcceptedTile[];
   liveTileCount: number;
@@ -35,7 +35,7 @@ export type HandAnalysis =
   | { kind: 'discard'; shanten: number; discardOptions: DiscardOption[] };
 
 /** Whether `hand` has 3n + 1 or 3n + 2 tiles, up to 14. A hand of fewer than 13 has implied melds. */
-export function canAnalyzeHand(hand: Hand): boolean {
+function canAnalyzeHand(hand: Hand): boolean {
   const tileCount = countHandTiles(hand);
   return tileCount <= MAX_HAND_TILE_COUNT && tileCount % TILES_PER_SET !== 0;
 }

@@ -9,7 +9,6 @@ import { OPEN_HAND_DRAW_FACTOR } from '../../round-model/model-constants';
 import { createWinChances } from '../../round-model/win-chances';
 import { createWinValue } from '../../round-model/win-value';
 import type { WinType } from '../../scoring/hand-score';
-import { countCopies } from '../../tiles/tile';
 
 /** The live accepted tiles at tenpai, one-shanten and so on, chosen to agree with searched hands. */
 const TYPICAL_ACCEPTANCES = [5.5, 16, 26, 40, 56, 70];
@@ -24,9 +23,8 @@ const VALUE_HONOR_HAN_BY_COPY_COUNT = [0, 0.03, 0.5, 1, 1];
 const RED_FIVE_HAN = 0.8;
 
 function estimateHan(search: HandSearch, state: HandState): number {
-  const meldCounts = countCopies(...search.situation.hand.melds.map((meld) => meld.tiles));
   const countHeld = (tileIndex: number) =>
-    (state.concealedCounts[tileIndex] ?? 0) + (meldCounts[tileIndex] ?? 0);
+    (state.concealedCounts[tileIndex] ?? 0) + (search.meldCounts[tileIndex] ?? 0);
   return (
     TYPICAL_HAN[search.isOpen ? 'open' : 'closed'] +
     sumBy(

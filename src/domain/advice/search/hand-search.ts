@@ -19,6 +19,7 @@ import { findNearestHands } from '../../shanten/nearest-hands';
 import { findRegularHands, type SuitSearchCache } from '../../shanten/regular-hands';
 import { linkHand } from '../../situation/commands/hand-edits';
 import { hasOpenHand } from '../../situation/hand-phase';
+import { listLegalDiscards } from '../../situation/legal-discards';
 import type { Situation } from '../../situation/situation';
 import { countUnenteredTiles } from '../../situation/unseen-tiles';
 import { TILES_PER_SET } from '../../tiles/hand';
@@ -64,7 +65,9 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
   const model = createRoundModel(deriveRoundInputs(situation, rules), settings);
   const root = createRootState(situation);
   const getRisk = createRiskLookup(situation, model);
-  const foldTiles = unique(sortTiles(hand.concealedTiles).map(getTileIndex)).map((tileIndex) => ({
+  const discardableTiles =
+    situation.pendingStep?.kind === 'discardAfterCall' ? listLegalDiscards(situation) : hand.concealedTiles;
+  const foldTiles = unique(sortTiles(discardableTiles).map(getTileIndex)).map((tileIndex) => ({
     risk: getRisk(tileIndex),
     copyCount: root.concealedCounts[tileIndex] ?? 0,
   }));

@@ -33,7 +33,7 @@ const PON_TERMS = createHashTerms(200);
 const DISCARD_TERMS = createHashTerms(300);
 const RED_DISCARD_TERMS = createHashTerms(400);
 
-export function addCopies(counts: TileCounts, tileIndex: number, copyCount: number): TileCounts {
+function addCopies(counts: TileCounts, tileIndex: number, copyCount: number): TileCounts {
   const result = counts.slice();
   result[tileIndex] = (counts[tileIndex] ?? 0) + copyCount;
   return result;

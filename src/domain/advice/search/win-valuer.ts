@@ -39,11 +39,11 @@ function createPon(tileIndex: number): Meld {
   return { kind: 'pon', tiles: [tile, tile, tile] };
 }
 
-/** The yaku of the groups, and pinfu if only the wait could rule it out. */
+/** The yaku of the groups, and half a han for a pinfu that still depends on the wait. */
 function estimateYakuHan({ arrangements, context }: DecomposedHand): number {
   return arrangements.reduce((maxHan, { arrangement, groupYaku, groupFu }) => {
     const hasPinfuGroups = arrangement.form === 'regular' && groupFu === 0 && !context.isOpen;
-    return Math.max(maxHan, groupYaku.han + (hasPinfuGroups ? 1 : 0));
+    return Math.max(maxHan, groupYaku.han + (hasPinfuGroups ? 0.5 : 0));
   }, 0);
 }
 
