@@ -114,7 +114,7 @@ describe('a hand in riichi', () => {
 
 describe('a hand just after a call', () => {
   it('has no plan, not even Fold, that discards a swap tile', () => {
-    const text = '14m9p55z [777z] [678s] [123m]; turn 9; from left; called 1m; right riichi 1m4m';
+    const text = '14m9p55z [777z] [678s] [123m]; turn 9; from - - left; called 1m; right riichi 1m4m';
 
     expect(new Set(adviseTable(text).plans.map(({ discardTile }) => discardTile))).toEqual(
       new Set(['9p', '5z']),
