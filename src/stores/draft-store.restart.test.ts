@@ -1,5 +1,6 @@
 import { setDiscardCount, setSeat } from '@/domain/situation/commands/calculator';
 import { DEFAULT_SITUATION } from '@/domain/situation/situation';
+import { parseTable } from '@test/support/create-situation';
 import { createMemoryStorage, createTestStores } from '@test/support/memory-storage';
 import { playSampleRound } from '@test/support/played-round';
 import { createDraftRecord } from '@test/support/stored-records';
@@ -13,6 +14,14 @@ describe('after a restart', () => {
     createTestStores(storage).draft.loadSavedSituation({ id: 'first', ...ROUND }, ROUND.playedTurns);
 
     expect(createTestStores(storage).draft).toMatchObject({ ...ROUND, savedSituationId: 'first' });
+  });
+
+  it('has a pasted table with calls', () => {
+    const storage = createMemoryStorage();
+    const situation = parseTable('turn 9; calls extra kan 8');
+    createTestStores(storage).draft.replaceSituation(situation, 'paste');
+
+    expect(createTestStores(storage).draft.situation).toEqual(situation);
   });
 
   it('undoes a discard and its draw in two steps', () => {

@@ -42,6 +42,13 @@ it.each([
   ],
   ['a hand with nothing else, without fields', '234m406p345568s11z'],
   ['a drawn tile that does not sort last', '3578899m234789p+6m'],
+  ['a pending discard', '19p [234m] [777z]\nround E1; turn 5\nfrom - across; called 7z'],
+  [
+    'a pending replacement draw',
+    '1p (7777z)\nround E1; turn 12; unseen 70; calls extra 3, kan 12\nreplacement',
+  ],
+  ['an incomplete hand without implied melds', '1234m\nround E1; turn 0\nimplied 0'],
+  ['a riichi of unknown turn', '123456789m2399p\nround E1; turn 9\nriichi'],
   ['an empty table', 'round E1; turn 0'],
 ])('writes %s', (_name, text) => {
   expect(formatSituation(parseTable(text))).toBe(text);

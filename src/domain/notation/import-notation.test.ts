@@ -42,3 +42,10 @@ describe('text with fields', () => {
     expect(importNotation(createSituation(inputs), '2345p; turn 4').situation).toMatchObject(inputs);
   });
 });
+
+it('returns the error of text that cannot be parsed', () => {
+  expect(importNotation(createSituation(), '123')).toEqual({
+    ok: false,
+    error: { code: 'missingSuit', digits: '123' },
+  });
+});

@@ -28,6 +28,7 @@ describe('concealed tiles', () => {
     ['Japanese print with sou first', '７８９四伍六東東', '789s456m11z'],
     ['suit characters', '123萬45筒6索', '123m45p6s'],
     ['Chinese numerals with suit characters', '一二万三饼四五条', '12m3p45s'],
+    ['circled digits with their suit', '④⑤⑥筒', '456p'],
     ['kanji and circled digits beside mpsz', '二三④⑤67s', '23m45p67s'],
     ['a Tenhou link', 'tenhou.net/2/?q=234m406p', '234m406p'],
     ['a Tenhou link with a scheme and parameters', ' https://tenhou.net/2/?a=1&q=234m&b=5p#6s\n', '234m'],
@@ -61,6 +62,7 @@ describe('melds', () => {
     ['p1,s555+0', 'openKan', '0555s'],
     ['p1,s9999', 'closedKan', '9999s'],
     ['m1 p23 s456-', 'chi', '456s'],
+    ['m1 p23 s4-56', 'chi', '456s'],
     ['[p345]', 'chi', '345p'],
     ['［中中中］', 'pon', '777z'],
     ['【③④⑤】', 'chi', '345p'],
@@ -73,11 +75,22 @@ describe('melds', () => {
     expect(parseHand('12m [345p] 67s').hand.concealedTiles).toEqual(['1m', '2m', '6s', '7s']);
   });
 
+  it('reads a suit-first closed kan after a called meld', () => {
+    expect(parseHand('m123p4567,s4-56,z1111').hand.melds).toEqual([
+      { kind: 'chi', tiles: listTiles('456s') },
+      { kind: 'closedKan', tiles: listTiles('1111z') },
+    ]);
+  });
+
   it('reads a drawn tile after the melds', () => {
     expect(parseHand('23468m 34s # 6666P 234p + 3m').hand).toMatchObject({
       concealedTiles: listTiles('23468m34s3m'),
       melds: [{ kind: 'closedKan' }, { kind: 'chi' }],
     });
+  });
+
+  it('reads plain digits before a meld of Japanese print as sou', () => {
+    expect(parseHand('二二78 [③④⑤]').hand.concealedTiles).toEqual(listTiles('22m78s'));
   });
 
   it('reads plain digits in a meld of Japanese print as sou', () => {

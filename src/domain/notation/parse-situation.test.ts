@@ -88,8 +88,18 @@ describe('a whole table', () => {
 it.each([
   ['round South 4', { round: { wind: 'south', number: 4 } }],
   ['round 南4局', { round: { wind: 'south', number: 4 } }],
+  ['round S', { round: { wind: 'south', number: 1 } }],
   ['seat 北', { seat: 'north' }],
   ['turn9', { discardCount: 9 }],
+  [
+    'turn 12; calls kan 10 extra',
+    {
+      calls: [
+        { kind: 'ownKan', discardCount: 10 },
+        { kind: 'extraTurn', discardCount: 12 },
+      ],
+    },
+  ],
   ['dora 1m0p1z5z', { round: { doraIndicators: ['9m', '4p', '4z', '7z'] } }],
   ['riichi', { riichi: { discardCount: null } }],
   ['turn 9; riichi 7', { riichi: { discardCount: 7 } }],
@@ -100,6 +110,8 @@ it.each([
   ['234m; turn 3', { source: 'counts' }],
   ['12m\n34p\nturn 3', { hand: { concealedTiles: listTiles('12m34p') } }],
   ['https://tenhou.net/2/?q=1234m\nturn 3', { hand: { concealedTiles: listTiles('1234m') } }],
+  ['tenhou.net/2/?q=1234m', { hand: { concealedTiles: listTiles('1234m') } }],
+  ['left 🀇🀈 passed 🀉', { opponents: { left: { discards: createDiscards('12m'), passedTiles: ['3m'] } } }],
   ['left 19*2m', { opponents: { left: { state: 'riichi', riichiDiscardIndex: 1 } } }],
   [
     'left riichi 東南',
@@ -108,6 +120,12 @@ it.each([
   ['left passed 3m [777z]', { opponents: { left: { passedTiles: ['3m'], melds: [{ kind: 'pon' }] } } }],
 ])('reads %j', (text, expected) => {
   expect(parseTable(text)).toMatchObject(expected);
+});
+
+it('gives each call its own id', () => {
+  const [firstCall, secondCall] = parseTable('calls extra extra').calls;
+
+  expect(firstCall.id).not.toBe(secondCall.id);
 });
 
 describe('scores', () => {
@@ -171,12 +189,17 @@ describe('errors', () => {
     ['seat', 'seat X'],
     ['dora', 'dora'],
     ['seen', 'seen [123m]'],
+    ['seen', 'seen 9p [123m]'],
     ['discards', 'discards [123m]'],
     ['left', 'left folded 1m*'],
     ['scores', 'scores 25000 25000'],
+    ['scores', 'scores 25000 25000 25000 25000 1000'],
     ['scores', 'scores 224 257 371 128'],
     ['scores', 'scores 1e4 25000 25000'],
     ['calls', 'calls pon'],
+    ['called', '12z [123m]; called 12m'],
+    ['from', '1z (1111m); from left'],
+    ['from', '1z [111m]; from left right'],
     ['from', '1z [123m]; from right'],
   ])('names the field %s for "%s"', (field, text) => {
     expect(parseSituation(text).error).toMatchObject({ code: 'invalidField', field });

@@ -36,6 +36,8 @@ describe('parseRankPoints', () => {
     ['-', 'notANumber'],
     ['--5', 'notANumber'],
     ['5-', 'notANumber'],
+    ['1+5', 'notANumber'],
+    ['1pt5', 'notANumber'],
     ['10000', 'outOfRange'],
     ['-15,000', 'outOfRange'],
     ['1.25', 'tooManyDecimals'],
