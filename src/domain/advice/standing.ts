@@ -11,7 +11,7 @@ import type { WinType } from '../scoring/hand-score';
 import { calculatePayments, type Payments } from '../scoring/payments';
 
 /** The cheapest win of each kind that gains a place; `null` where a yakuman does not. */
-export type PlaceRequirements = Record<'anyRon' | 'directHit' | 'tsumo', Payments | null>;
+type PlaceRequirements = Record<'anyRon' | 'directHit' | 'tsumo', Payments | null>;
 
 export type Standing = {
   /** 1–4. Tied players of a tournament have the highest of the places that they share. */

@@ -17,7 +17,7 @@ const MELD_TENPAI_RATES = [
 ];
 
 /** The probability that a hand with 1–4 called melds is tenpai. Four melds always are. */
-export function estimateMeldTenpaiRate(calledMeldCount: number, discardCount: number): number {
+function estimateMeldTenpaiRate(calledMeldCount: number, discardCount: number): number {
   const rates = MELD_TENPAI_RATES[calledMeldCount - 1];
   if (rates === undefined) return 1;
 

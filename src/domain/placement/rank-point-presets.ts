@@ -4,7 +4,7 @@ import type { GameRules } from '../rules/game-rules';
 
 type RankPointRules = Pick<GameRules, 'rankPoints' | 'isScoreCounted'>;
 
-export type RankPointPresetId =
+type RankPointPresetId =
   'placesOnly' | 'wrc' | 'mLeague' | 'mahjongSoulGold' | 'mahjongSoulJade' | 'tenhouTokujou';
 export type RankPointPreset = RankPointRules & { id: RankPointPresetId };
 

@@ -3,10 +3,8 @@ import { getTileIndex, RANKS_PER_SUIT } from '../tiles/tile';
 
 export const FIRST_HONOR_INDEX = getTileIndex('1z');
 export const WHITE_DRAGON_INDEX = getTileIndex('5z');
-export const GREEN_DRAGON_INDEX = getTileIndex('6z');
-export const RED_DRAGON_INDEX = getTileIndex('7z');
 
-export const DRAGON_INDEXES = [WHITE_DRAGON_INDEX, GREEN_DRAGON_INDEX, RED_DRAGON_INDEX];
+export const DRAGON_INDEXES = (['5z', '6z', '7z'] as const).map(getTileIndex);
 export const WIND_INDEXES = WINDS.map(getWindTileIndex);
 
 export function getWindTileIndex(wind: Wind): number {
