@@ -21,7 +21,7 @@ export const SETTINGS_SCENES: Scenes = {
   'settings-number-grid': {
     path: '/settings',
     runSteps: (page, t) => tapControl(page, t('settings.foldThreshold'), { role: 'slider' }),
-    locateState: (page) => page.getByText('31–60'),
+    locateState: (page) => page.getByText('30–59'),
   },
   'settings-write-failed': {
     path: '/settings',

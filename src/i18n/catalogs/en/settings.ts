@@ -4,7 +4,7 @@ export const settings = {
     foldThresholdCaption: 'Trend marks where Net drops below it',
     coefficients: 'Opponent coefficients',
     coefficientsCaption:
-      'These set the formula rates on the result card, not the win rate or the verdict. Tap a value to change it.',
+      'These set the formula rates on the result card, and shift the win rate and the verdict. Tap a value to change it.',
     coefficientInPercent: '{{name}} (%)',
     defaultValue: 'Default {{value}}',
     coefficientErrors: {

@@ -7,7 +7,7 @@ export const settings: Translated<typeof source> = {
     foldThresholdCaption: '最終和了率が下回る所を推移に表示',
     coefficients: '相手の係数',
     coefficientsCaption:
-      '計算式による確率に使われます。押し引きの判定には影響しません。タップして変更できます。',
+      '計算式による確率に使われ、変更すると押し引きの判定にも反映されます。タップして変更できます。',
     coefficientInPercent: '{{name}}（%）',
     defaultValue: '初期値 {{value}}',
     coefficientErrors: {

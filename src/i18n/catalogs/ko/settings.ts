@@ -7,7 +7,7 @@ export const settings: Translated<typeof source> = {
     foldThresholdCaption: '최종 화료율이 밑도는 곳을 추이에 표시',
     coefficients: '상대 계수',
     coefficientsCaption:
-      '공식으로 구한 확률에 쓰이며 공수 판단에는 영향이 없습니다. 값을 눌러 바꿀 수 있습니다.',
+      '공식으로 구한 확률에 쓰이며, 바꾸면 공수 판단에도 반영됩니다. 값을 눌러 바꿀 수 있습니다.',
     coefficientInPercent: '{{name}} (%)',
     defaultValue: '기본값 {{value}}',
     coefficientErrors: {

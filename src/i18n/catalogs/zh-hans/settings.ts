@@ -6,7 +6,7 @@ export const settings: Translated<typeof source> = {
     foldThreshold: '弃和线',
     foldThresholdCaption: '走势会标出最终和牌率低于它的位置',
     coefficients: '对手系数',
-    coefficientsCaption: '这些系数决定按公式算出的概率，不影响攻守判断。点数值即可修改。',
+    coefficientsCaption: '这些系数决定按公式算出的概率，修改后也会影响攻守判断。点数值即可修改。',
     coefficientInPercent: '{{name}}（%）',
     defaultValue: '默认值 {{value}}',
     coefficientErrors: {

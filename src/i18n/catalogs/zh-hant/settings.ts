@@ -6,7 +6,7 @@ export const settings: Translated<typeof source> = {
     foldThreshold: '棄和線',
     foldThresholdCaption: '走勢會標出最終和牌率低於它的位置',
     coefficients: '對手係數',
-    coefficientsCaption: '這些係數決定依公式算出的機率，不影響攻守判斷。點數值即可修改。',
+    coefficientsCaption: '這些係數決定依公式算出的機率，修改後也會影響攻守判斷。點數值即可修改。',
     coefficientInPercent: '{{name}}（%）',
     defaultValue: '預設值 {{value}}',
     coefficientErrors: {
