@@ -103,6 +103,23 @@ test('the Undo toast leaves the action row uncovered on the narrowest phone', as
   expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
 });
 
+test('the toast after a load leaves the large number uncovered on the narrowest phone', async ({ page }) => {
+  await openApp(
+    page,
+    { path: '/saved', records: { situations: createSituationRecords(1) } },
+    { device: DEVICES.narrow },
+  );
+
+  await tapControl(page, 'Situation 0,');
+
+  const toastBox = await page.getByTestId('toast').boundingBox();
+  const unitBox = await page
+    .getByLabel(/^Win rate if you push:/)
+    .getByText('%', { exact: true })
+    .boundingBox();
+  expect(unitBox.x + unitBox.width).toBeLessThan(toastBox.x);
+});
+
 /** Runs in the page. Collects the text of `element` after every update in which its screen is shown. */
 function recordShownTexts(element) {
   const texts = new Set();

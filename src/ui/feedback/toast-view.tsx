@@ -35,9 +35,9 @@ export function ToastView({ content, onHide }: { content: ToastContent; onHide: 
     <Animated.View
       testID="toast"
       entering={FadeIn.duration(ANIMATION_TIMING.duration)}
-      style={[styles.toast, kind !== 'undo' && styles.withoutButtons]}
+      style={[styles.toast, kind === 'undo' ? styles.undoToast : styles.messageToast]}
     >
-      <Icon icon={kind === 'error' ? TriangleAlert : CircleCheck} color="inverseText" />
+      {kind !== 'undo' && <Icon icon={kind === 'error' ? TriangleAlert : CircleCheck} color="inverseText" />}
       <Text accessibilityRole="alert" weight="semibold" color="inverseText" style={styles.message}>
         {message}
       </Text>
@@ -65,17 +65,23 @@ const useStyles = createStylesHook((colors) => ({
   toast: {
     minHeight: 48,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
     columnGap: GAP,
     paddingLeft: SCREEN_PADDING,
-    paddingRight: 4,
     borderRadius: RADII.card,
     backgroundColor: colors.inverseSurface,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.25)',
   },
-  withoutButtons: { paddingRight: SCREEN_PADDING, pointerEvents: 'none' },
-  message: { flexGrow: 1, flexShrink: 0, flexBasis: 100, paddingVertical: 4 },
+  // Only as wide as its content, so that the large number at the top left of a result card stays visible.
+  undoToast: {
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    paddingRight: 2,
+  },
+  messageToast: { paddingRight: SCREEN_PADDING, pointerEvents: 'none' },
+  message: { paddingVertical: 6 },
 }));

@@ -19,7 +19,7 @@ export const common = {
     clear: 'Tiles cleared',
     nextRound: 'Next round started',
     paste: 'Table replaced',
-    load: 'Situation loaded',
+    load: 'Loaded',
   },
   textField: { tooLong: 'That text is far too long, so it was not entered.' },
   unsavedText: { title: 'Leave without saving?', message: 'What you typed will be lost.', confirm: 'Leave' },

@@ -18,7 +18,7 @@ export const common: Translated<typeof source> = {
     clear: '牌を消去しました',
     nextRound: '次の局に進みました',
     paste: '局面を置換しました',
-    load: '読み込みました',
+    load: '読込完了',
   },
   textField: { tooLong: 'テキストが長すぎるため、入力されませんでした。' },
   unsavedText: {

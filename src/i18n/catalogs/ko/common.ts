@@ -18,7 +18,7 @@ export const common: Translated<typeof source> = {
     clear: '패를 지웠습니다',
     nextRound: '다음 국입니다',
     paste: '상황을 바꿨습니다',
-    load: '불러왔습니다',
+    load: '불러옴',
   },
   textField: { tooLong: '텍스트가 너무 길어서 입력되지 않았습니다.' },
   unsavedText: { title: '저장하지 않고 나갈까요?', message: '입력한 내용이 사라집니다.', confirm: '나가기' },

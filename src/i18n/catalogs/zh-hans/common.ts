@@ -18,7 +18,7 @@ export const common: Translated<typeof source> = {
     clear: '已清空所有牌',
     nextRound: '已进入下一局',
     paste: '已替换局面',
-    load: '已载入局面',
+    load: '已载入',
   },
   textField: { tooLong: '文本过长，未能输入。' },
   unsavedText: { title: '不保存就离开？', message: '输入的内容将会丢失。', confirm: '离开' },

@@ -18,7 +18,7 @@ export const common: Translated<typeof source> = {
     clear: '已清空所有牌',
     nextRound: '已進入下一局',
     paste: '已取代局面',
-    load: '已載入局面',
+    load: '已載入',
   },
   textField: { tooLong: '文字過長，未能輸入。' },
   unsavedText: { title: '不儲存就離開？', message: '輸入的內容將會遺失。', confirm: '離開' },
