@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
 import { TileKeyboard } from '@/components/tile-keyboard';
+import { declareRon } from '@/domain/situation/commands/ron';
 import { listExhaustedTiles } from '@/domain/situation/visible-tiles';
 import type { Tile } from '@/domain/tiles/tile';
 import { useStores } from '@/stores/stores-context';
@@ -21,7 +22,8 @@ export const HandKeyboard = observer(function HandKeyboard() {
   const exhaustedTiles = listExhaustedTiles(situation);
 
   function canEnterTile(tile: Tile, hasRedFive: boolean): boolean {
-    if (editTarget === null) return !exhaustedTiles.includes(tile);
+    if (editTarget === null)
+      return !exhaustedTiles.includes(tile) || declareRon(situation, tile) !== situation;
     return addToTarget(situation, editTarget, { kind, tile, hasRedFive }) !== situation;
   }
 

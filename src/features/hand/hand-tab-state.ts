@@ -9,6 +9,7 @@ import { OPPONENT_POSITIONS, type OpponentPosition } from '@/domain/rules/seats'
 import type { WinType } from '@/domain/scoring/hand-score';
 import { scoreHand } from '@/domain/scoring/score-hand';
 import { addHandTile, linkHand } from '@/domain/situation/commands/hand-edits';
+import { declareRon } from '@/domain/situation/commands/ron';
 import {
   calculateHandShanten,
   countMissingTiles,
@@ -19,6 +20,7 @@ import { listOwnKans } from '@/domain/situation/legal-calls';
 import type { OpponentState } from '@/domain/situation/opponents';
 import { contradictsRiichi } from '@/domain/situation/riichi';
 import type { Situation } from '@/domain/situation/situation';
+import { listExhaustedTiles } from '@/domain/situation/visible-tiles';
 import { countRemainingDraws } from '@/domain/situation/wall';
 import type { Hand, MeldKind } from '@/domain/tiles/hand';
 import type { Tile } from '@/domain/tiles/tile';
@@ -183,13 +185,17 @@ export class HandTabState {
   enterHandTile(tile: Tile): void {
     const { draft } = this.stores;
     const isTyping = draft.situation === this.lastTypedSituation && draft.playedTurns.length === 0;
-    if (this.view === 'incomplete' || isTyping) {
+    // With every copy already entered, `tile` can only be an opponent's last discard.
+    const isRon = listExhaustedTiles(draft.situation).includes(tile);
+    if (isRon) {
+      draft.applyCommand(declareRon, tile);
+    } else if (this.view === 'incomplete' || isTyping) {
       draft.applyCommand(addHandTile, 'concealedTiles', tile);
       this.lastTypedSituation = draft.situation;
     } else {
       draft.playDraw(tile);
     }
-    this.winType = 'tsumo';
+    this.winType = isRon ? 'ron' : 'tsumo';
   }
 
   setEditTarget(target: TileTarget | null): void {

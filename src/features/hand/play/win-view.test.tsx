@@ -66,3 +66,11 @@ it('shows the discards of a complete hand without a yaku', async () => {
   expect(screen.getByText('No yaku: the hand is complete, but it can’t win.')).toBeOnTheScreen();
   expect(getLargeTile('9 sou')).toBeEnabled();
 });
+
+it('scores a ron on a fourth copy that is entered in the pile of its discarder', async () => {
+  await renderHandTab('234678m35p23455s; seat W; turn 9; seen 444p; across normal 1z4p');
+
+  await pressButton('4 pin');
+
+  expect(screen.getByLabelText('The discarder pays: 1,300')).toBeOnTheScreen();
+});
