@@ -21,10 +21,11 @@ import { PlaceChances } from './place-chances';
 import { WaitList, type WaitListActions } from './wait-list';
 import { OutcomeBar, OutcomeLegend } from '../outcome-bar';
 import { ResultFooterMessage, ResultPanel, ResultStat } from '../result-panel';
+import { Skeleton } from '../skeleton';
 
 type PlanDetailsSheetProps = AdvisedPlan &
   WaitListActions & {
-    /** The plan is being recalculated. The content keeps its size, so that the sheet does not move. */
+    /** The plan is being recalculated. Its content is hidden but keeps its size, so the sheet does not move. */
     isPending?: boolean;
     titleAccessory?: ReactNode;
     onDismiss: () => void;
@@ -43,10 +44,20 @@ export function PlanDetailsSheet({
   const risk = advice.tileRisks.find(({ tile }) => tile === plan.discardTile);
   return (
     <Sheet title={formatPlanTitle(t, advisedPlan)} titleAccessory={titleAccessory} onDismiss={onDismiss}>
-      <Column aria-busy={isPending} style={isPending && styles.pending}>
-        <PlanOutcomes {...advisedPlan} />
-        {plan.action !== 'fold' && <WaitList plan={plan} onMarkSeen={onMarkSeen} />}
-        {risk && <DiscardRisks risk={risk} opponents={situation.opponents} />}
+      <Column aria-busy={isPending}>
+        <Skeleton isShown={isPending} variant="result">
+          <PlanOutcomes {...advisedPlan} />
+        </Skeleton>
+        {plan.action !== 'fold' && (
+          <Skeleton isShown={isPending}>
+            <WaitList plan={plan} onMarkSeen={onMarkSeen} />
+          </Skeleton>
+        )}
+        {risk && (
+          <Skeleton isShown={isPending}>
+            <DiscardRisks risk={risk} opponents={situation.opponents} />
+          </Skeleton>
+        )}
       </Column>
     </Sheet>
   );
@@ -98,4 +109,4 @@ function PlanOutcomes(advisedPlan: AdvisedPlan) {
   );
 }
 
-const styles = StyleSheet.create({ pending: { opacity: 0.3 }, value: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ value: { maxWidth: '100%' } });

@@ -140,6 +140,15 @@ describe('plan details', () => {
 
     expect(screen.getByRole('button', { name: /^4 pin, 3 left/ })).toBeOnTheScreen();
   });
+
+  it('shows no stale number between a mark and its search', async () => {
+    await renderHandTab(RIICHI_DECISION);
+    await openSheet(/^Riichi, Discard 7 pin/);
+
+    await fireEvent.press(screen.getByRole('button', { name: /^4 pin, 4 left/ }));
+
+    expect(screen.queryAllByText(/\d%|×\d|\d,\d{3}/)).toEqual([]);
+  });
 });
 
 describe('placement', () => {
