@@ -82,7 +82,7 @@ export function formatDiscardSafety(t: TFunction, { advice, plan }: AdvisedPlan)
 export function formatFoldFacts(t: TFunction, { advice, plan }: AdvisedPlan): string {
   const [firstThreat, secondThreat] = advice.threatPositions;
   const count = plan.safeTileCount ?? 0;
-  if (firstThreat === undefined) return t('verdicts.noThreat');
+  if (firstThreat === undefined) return t('plans.earlyFold');
   if (count === 0) return t('plans.noSafeTile');
   if (secondThreat !== undefined) return t('plans.safeTurns', { count });
   return t('plans.safeTurnsAgainst', { count, opponent: t(`opponents.positions.${firstThreat}`) });

@@ -67,11 +67,8 @@ function PlanOutcomes(advisedPlan: AdvisedPlan) {
   const { t } = useTranslation();
   const { situation, advice, plan } = advisedPlan;
   const isFold = plan.action === 'fold';
-  const hasThreat = advice.threatPositions.length > 0;
   return (
-    <ResultPanel
-      footer={isFold && hasThreat && <ResultFooterMessage message={formatFoldFacts(t, advisedPlan)} />}
-    >
+    <ResultPanel footer={isFold && <ResultFooterMessage message={formatFoldFacts(t, advisedPlan)} />}>
       <Row canWrap justify="space-between">
         <View accessible style={styles.value}>
           <Text size="caption" weight="semibold" color="resultMuted">

@@ -69,6 +69,12 @@ it.each([
   expect(within(screen.getByTestId('hand-summary')).getByText(tagLabel)).toBeOnTheScreen();
 });
 
+it('says what folding means while nobody is a threat', async () => {
+  await renderHandTab('234m789p99s [123s] [456p]; turn 8');
+
+  expect(screen.getByText('Give up and keep safe tiles')).toBeOnTheScreen();
+});
+
 describe('requests for input', () => {
   it('opens the panel of a threat without discards', async () => {
     await renderHandTab('234678m357p23455s; turn 9; across riichi');

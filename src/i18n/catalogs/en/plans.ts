@@ -23,6 +23,7 @@ export const plans = {
     safeTurnsAgainst_one: 'Safe against {{opponent}} for {{count}} turn',
     safeTurnsAgainst_other: 'Safe against {{opponent}} for {{count}} turns',
     noSafeTile: 'No tile is known to be safe',
+    earlyFold: 'Give up and keep safe tiles',
     assumedHan: '{{han}} han assumed',
     tags: { noYaku: 'No yaku', furiten: 'Furiten', oneSidedYaku: 'Yaku on one side only' },
     selectedHint: 'Selected · tap again for the best',

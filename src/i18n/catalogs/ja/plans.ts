@@ -26,6 +26,7 @@ export const plans: Translated<typeof source> = {
     safeTurnsAgainst_one: '{{opponent}}への安全牌{{count}}枚',
     safeTurnsAgainst_other: '{{opponent}}への安全牌{{count}}枚',
     noSafeTile: '確実な安全牌なし',
+    earlyFold: '手を諦めて安全牌を残す',
     assumedHan: '{{han}}翻と仮定',
     tags: { noYaku: '役なし', furiten: 'フリテン', oneSidedYaku: '片アガリ' },
     selectedHint: '選択中 · 再タップで最善に戻る',

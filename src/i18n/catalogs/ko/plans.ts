@@ -26,6 +26,7 @@ export const plans: Translated<typeof source> = {
     safeTurnsAgainst_one: '{{opponent}}에게 안전패 {{count}}장',
     safeTurnsAgainst_other: '{{opponent}}에게 안전패 {{count}}장',
     noSafeTile: '확실한 안전패 없음',
+    earlyFold: '화료를 포기하고 안전패 확보',
     assumedHan: '{{han}}판 가정',
     tags: { noYaku: '역 없음', furiten: '후리텐', oneSidedYaku: '한쪽만 역 있음' },
     selectedHint: '선택됨 · 다시 누르면 최선으로',

@@ -26,6 +26,7 @@ export const plans: Translated<typeof source> = {
     safeTurnsAgainst_one: '对{{opponent}}有{{count}}张安全牌',
     safeTurnsAgainst_other: '对{{opponent}}有{{count}}张安全牌',
     noSafeTile: '没有确定的安全牌',
+    earlyFold: '放弃和牌，留安全牌',
     assumedHan: '假定{{han}}番',
     tags: { noYaku: '无役', furiten: '振听', oneSidedYaku: '单边有役' },
     selectedHint: '已选 · 再点一次回到最佳',

@@ -26,6 +26,7 @@ export const plans: Translated<typeof source> = {
     safeTurnsAgainst_one: '對{{opponent}}有{{count}}張安全牌',
     safeTurnsAgainst_other: '對{{opponent}}有{{count}}張安全牌',
     noSafeTile: '沒有確定的安全牌',
+    earlyFold: '放棄和牌，留安全牌',
     assumedHan: '假定{{han}}番',
     tags: { noYaku: '無役', furiten: '振聽', oneSidedYaku: '單邊有役' },
     selectedHint: '已選 · 再點一次回到最佳',
