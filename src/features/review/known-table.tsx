@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  formatPileEntry,
+  listOpponentPile,
+  listOwnPile,
+  type PileEntry,
+  PileTile,
+} from '@/components/pile-tile';
 import { joinFacts } from '@/components/plans/format-plan';
-import { Tile } from '@/components/tile';
-import { formatTileNames, TILE_GAP } from '@/components/tile-row';
+import { TILE_GAP } from '@/components/tile-row';
 import { isOpponentDealer, OPPONENT_POSITIONS } from '@/domain/rules/seats';
 import { getDoraTile } from '@/domain/scoring/dora';
 import type { Situation } from '@/domain/situation/situation';
-import type { Tile as TileValue } from '@/domain/tiles/tile';
+import type { Tile } from '@/domain/tiles/tile';
 import { Tag } from '@/ui/content/tag';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
@@ -24,10 +30,10 @@ export function KnownTable({ situation: { seat, round, hand, opponents } }: { si
     <Section title={t('review.knownTable')}>
       <Card isPadded style={styles.card}>
         <TileGroup label={t('tiles.dora')} tiles={round.doraIndicators.map(getDoraTile)} />
-        <TileGroup label={t('review.areas.discards')} tiles={hand.discardedTiles} />
-        <TileGroup label={t('review.areas.seen')} tiles={hand.seenTiles} />
+        <Pile label={t('hand.areas.discardedTiles')} entries={listOwnPile(hand)} />
+        <TileGroup label={t('hand.areas.seenTiles')} tiles={hand.seenTiles} />
         {OPPONENT_POSITIONS.map((position) => {
-          const { state, discards, passedTiles, melds } = opponents[position];
+          const { state, passedTiles, melds } = opponents[position];
           const isDealer = isOpponentDealer(seat, position);
           return (
             <Column key={position} gap={4}>
@@ -37,9 +43,9 @@ export function KnownTable({ situation: { seat, round, hand, opponents } }: { si
                 </Text>
                 <Tag label={t(`opponents.states.${state}`)} tone={STATE_TONES[state]} />
               </Row>
-              <TileGroup tiles={discards.map(({ tile }) => tile)} />
-              <TileGroup label={t('review.areas.passed')} tiles={passedTiles} />
-              <TileGroup label={t('review.areas.melds')} tiles={melds.flatMap(({ tiles }) => tiles)} />
+              <Pile entries={listOpponentPile(opponents[position])} />
+              <TileGroup label={t('hand.areas.passedTiles')} tiles={passedTiles} />
+              <TileGroup label={t('hand.areas.melds')} tiles={melds.flatMap(({ tiles }) => tiles)} />
             </Column>
           );
         })}
@@ -48,19 +54,24 @@ export function KnownTable({ situation: { seat, round, hand, opponents } }: { si
   );
 }
 
-function TileGroup({ label, tiles }: { label?: string; tiles: TileValue[] }) {
+function TileGroup({ label, tiles }: { label: string; tiles: Tile[] }) {
+  return <Pile label={label} entries={tiles.map((tile) => ({ tile, isRiichi: false, isCalled: false }))} />;
+}
+
+function Pile({ label, entries }: { label?: string; entries: PileEntry[] }) {
   const { t } = useTranslation();
-  if (tiles.length === 0) return null;
+  if (entries.length === 0) return null;
+  const names = entries.map((entry) => formatPileEntry(t, entry)).join(', ');
   return (
-    <Column accessible accessibilityLabel={joinFacts([label, formatTileNames(t, tiles)], ': ')} gap={3}>
+    <Column accessible accessibilityLabel={joinFacts([label, names], ': ')} gap={3}>
       {label !== undefined && (
         <Text size="caption" weight="semibold" color="textMuted">
           {label}
         </Text>
       )}
       <View style={styles.tiles}>
-        {tiles.map((tile, index) => (
-          <Tile key={index} tile={tile} width={TILE_WIDTH} />
+        {entries.map((entry, index) => (
+          <PileTile key={index} {...entry} width={TILE_WIDTH} />
         ))}
       </View>
     </Column>

@@ -84,6 +84,15 @@ describe('a reviewed turn', () => {
     expect(screen.getByLabelText('9 man, East')).toBeOnTheScreen();
   });
 
+  it('marks the riichi tile and a called discard', async () => {
+    const playedTurns = [createTurn('234678m45p23455s7z; turn 7; left riichi 9m^1z*8s', '7z')];
+
+    await renderApp({ path: '/review/0', records: { draft: createDraftRecord(SITUATION, { playedTurns }) } });
+    await finishAnimations();
+
+    expect(screen.getByLabelText('9 man, Called, East, Riichi tile, 8 sou')).toBeOnTheScreen();
+  });
+
   it('leaves the situation and the later turns unchanged', async () => {
     const { stores } = await renderReview('/review/0');
 

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { listOpponentPile } from '@/components/pile-tile';
 import { TileSlot } from '@/components/tile';
 import { estimateDealInCost } from '@/domain/danger/deal-in-cost';
 import { countLiveSuji, SUJI_COUNT } from '@/domain/danger/live-suji';
@@ -14,7 +15,7 @@ import {
   setRiichiDiscard,
   toggleOpponentDiscardCalled,
 } from '@/domain/situation/commands/opponents';
-import { getRiichiDiscardIndex, OPPONENT_STATES, type OpponentState } from '@/domain/situation/opponents';
+import { OPPONENT_STATES, type OpponentState } from '@/domain/situation/opponents';
 import { formatPoints } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';
@@ -94,8 +95,7 @@ const OpponentTiles = observer(function OpponentTiles({ owner: position, area }:
     case 'discards':
       return (
         <PileEditor
-          discards={opponent.discards}
-          riichiIndex={getRiichiDiscardIndex(opponent)}
+          discards={listOpponentPile(opponent)}
           hint={t(opponent.discards.length === 0 ? 'hand.areaHints.noDiscards' : 'hand.areaHints.discards')}
           aside={<PileFacts position={position} />}
           onMarkRiichi={(index) => draft.applyCommand(setRiichiDiscard, position, index)}

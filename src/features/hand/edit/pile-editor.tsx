@@ -2,9 +2,8 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinFacts } from '@/components/plans/format-plan';
-import { getTileName, Tile, TILE_HEIGHT_RATIO, TileSlot } from '@/components/tile';
-import type { OpponentDiscard } from '@/domain/situation/opponents';
+import { formatPileEntry, type PileEntry, PileTile } from '@/components/pile-tile';
+import { TILE_HEIGHT_RATIO, TileSlot } from '@/components/tile';
 import { Button } from '@/ui/controls/button';
 import { Pressable } from '@/ui/controls/pressable';
 import { useStableCallback } from '@/ui/controls/use-stable-callback';
@@ -17,8 +16,7 @@ import { AREA_TILE_GAP, AreaCard, useAreaTileWidth } from './area-card';
 const TILES_PER_ROW = 6;
 
 type PileEditorProps = {
-  discards: OpponentDiscard[];
-  riichiIndex: number | null;
+  discards: PileEntry[];
   hint: string;
   aside?: ReactNode;
   onMarkRiichi?: (index: number) => void;
@@ -29,7 +27,7 @@ type PileEditorProps = {
 
 /** A pile as it lies on the table. Pressing a tile selects it and shows its actions. */
 export function PileEditor(props: PileEditorProps) {
-  const { discards, riichiIndex, hint, aside, onMarkRiichi, onToggleCalled, onRemove } = props;
+  const { discards, hint, aside, onMarkRiichi, onToggleCalled, onRemove } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const showToast = useShowToast();
@@ -73,12 +71,11 @@ export function PileEditor(props: PileEditorProps) {
   return (
     <AreaCard hint={hint} footer={actions} aside={aside} rowWidth={rowWidth}>
       {discards.map((discard, index) => (
-        <PileTile
+        <PileButton
           key={index}
           {...discard}
           index={index}
           width={tileWidth}
-          isRiichi={index === riichiIndex}
           isSelected={index === selectedIndex}
           onPress={toggleSelection}
         />
@@ -88,51 +85,37 @@ export function PileEditor(props: PileEditorProps) {
   );
 }
 
-type PileTileProps = OpponentDiscard & {
+type PileButtonProps = PileEntry & {
   index: number;
   width: number;
-  isRiichi: boolean;
   isSelected: boolean;
   onPress: (index: number) => void;
 };
 
-const PileTile = memo(function PileTile({
-  tile,
-  isCalled,
+const PileButton = memo(function PileButton({
   index,
   width,
-  isRiichi,
   isSelected,
   onPress,
-}: PileTileProps) {
+  ...entry
+}: PileButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const marks = [isRiichi && t('hand.pile.riichiTile'), isCalled && t('hand.pile.called')];
   return (
     <Pressable
-      accessibilityLabel={joinFacts([`${index + 1}: ${getTileName(t, tile)}`, ...marks], ', ')}
+      accessibilityLabel={`${index + 1}: ${formatPileEntry(t, entry)}`}
       accessibilityState={{ selected: isSelected }}
       isRepeatable={false}
-      style={[
-        styles.tileButton,
-        isRiichi && { width: width * TILE_HEIGHT_RATIO },
-        isSelected && styles.raised,
-      ]}
+      style={[styles.tileButton, isSelected && styles.raised]}
       onPress={() => onPress(index)}
     >
-      <Tile
-        tile={tile}
-        width={width}
-        isDimmed={isCalled}
-        style={[isRiichi && styles.sideways, isSelected && styles.selected]}
-      />
+      <PileTile {...entry} width={width} style={isSelected && styles.selected} />
     </Pressable>
   );
 });
 
 const useStyles = createStylesHook((colors) => ({
-  tileButton: { minWidth: 0, minHeight: 0, alignItems: 'center' },
-  sideways: { transform: [{ rotate: '-90deg' }] },
+  tileButton: { minWidth: 0, minHeight: 0 },
   raised: { zIndex: 1, transform: [{ scale: 1.12 }] },
   selected: { outlineWidth: 3, outlineStyle: 'solid', outlineColor: colors.primary },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

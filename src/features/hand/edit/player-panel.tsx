@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { range } from 'remeda';
 
+import { listOwnPile } from '@/components/pile-tile';
 import { TileSlot } from '@/components/tile';
 import { setHandStatus } from '@/domain/situation/commands/calculator';
 import { removeFromHand, toggleOwnDiscardCalled } from '@/domain/situation/commands/hand-edits';
@@ -63,11 +64,7 @@ export const PlayerPanel = observer(function PlayerPanel({ area }: { area: HandA
         <>
           <RiichiSwitch />
           <PileEditor
-            discards={hand.discardedTiles.map((tile, index) => ({
-              tile,
-              isCalled: hand.calledDiscardIndexes?.includes(index) ?? false,
-            }))}
-            riichiIndex={null}
+            discards={listOwnPile(hand)}
             hint={t('hand.areaHints.discardedTiles')}
             onToggleCalled={(index) => draft.applyCommand(toggleOwnDiscardCalled, index)}
             onRemove={removeEntry}

@@ -23,11 +23,5 @@ export const review = {
     knownTable: 'Known at the time',
     previous: 'Previous',
     next: 'Next',
-    areas: {
-      passed: 'Passed since riichi',
-      melds: 'Melds',
-      discards: 'My discards',
-      seen: 'Seen',
-    },
   },
 } as const;

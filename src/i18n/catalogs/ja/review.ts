@@ -25,11 +25,5 @@ export const review: Translated<typeof source> = {
     knownTable: 'その時点の場況',
     previous: '前の打牌',
     next: '次の打牌',
-    areas: {
-      passed: 'リーチ後に通った牌',
-      melds: '副露',
-      discards: '自分の捨て牌',
-      seen: '見えている牌',
-    },
   },
 };

@@ -25,11 +25,5 @@ export const review: Translated<typeof source> = {
     knownTable: '당시의 정보',
     previous: '이전 타패',
     next: '다음 타패',
-    areas: {
-      passed: '리치 후 통과한 패',
-      melds: '후로',
-      discards: '내 버림패',
-      seen: '보이는 패',
-    },
   },
 };

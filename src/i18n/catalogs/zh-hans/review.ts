@@ -25,11 +25,5 @@ export const review: Translated<typeof source> = {
     knownTable: '当时的场况',
     previous: '上一巡',
     next: '下一巡',
-    areas: {
-      passed: '立直后通过的牌',
-      melds: '副露',
-      discards: '我的舍牌',
-      seen: '已见的牌',
-    },
   },
 };

@@ -25,11 +25,5 @@ export const review: Translated<typeof source> = {
     knownTable: '當時的場況',
     previous: '上一巡',
     next: '下一巡',
-    areas: {
-      passed: '立直後通過的牌',
-      melds: '副露',
-      discards: '我的捨牌',
-      seen: '已見的牌',
-    },
   },
 };
