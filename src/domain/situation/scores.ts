@@ -31,6 +31,10 @@ export function isValidScore(score: number): boolean {
   return isIntegerInRange(score, INPUT_RANGES.score) && score % SCORE_UNIT === 0;
 }
 
+export function hasEnteredScores({ scores }: Round): boolean {
+  return TABLE_POSITIONS.some((position) => scores[position] !== null);
+}
+
 function listRiichiPositions({ opponents, riichi }: ScoreFields): TablePosition[] {
   return TABLE_POSITIONS.filter((position) =>
     position === 'player' ? riichi !== null : opponents[position].state === 'riichi',

@@ -41,6 +41,8 @@ export type Situation = {
   pendingStep: PendingStep | null;
   opponents: Record<OpponentPosition, Opponent>;
   round: Round;
+  /** `round.scores` are those of an earlier round, until the player edits or confirms them. */
+  hasOutdatedScores: boolean;
   /** `null`, or a plan that the hand does not offer, selects the best plan. */
   selectedPlan: PlanKey | null;
 };
@@ -60,5 +62,6 @@ export const DEFAULT_SITUATION: Situation = {
   pendingStep: null,
   opponents: { left: DEFAULT_OPPONENT, across: DEFAULT_OPPONENT, right: DEFAULT_OPPONENT },
   round: DEFAULT_ROUND,
+  hasOutdatedScores: false,
   selectedPlan: null,
 };

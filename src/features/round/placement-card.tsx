@@ -50,14 +50,25 @@ function selectPlacement(situation: Situation, rules: GameRules) {
     round: { wind, number },
     scores: resolveScores(situation, rules),
     standing: describeStanding(situation, rules),
+    isOutdated: situation.hasOutdatedScores,
   };
 }
 
 /** Absent without scores. Its other states have one height, so that no control below it moves. */
 export const PlacementCard = observer(function PlacementCard() {
   const { t } = useTranslation();
-  const { round, scores, standing } = useSituationValue(selectPlacement);
+  const { round, scores, standing, isOutdated } = useSituationValue(selectPlacement);
   if (scores.status === 'empty') return null;
+
+  if (isOutdated) {
+    return (
+      <PlacementPanel
+        caption={formatRoundName(t, round)}
+        headline={t('round.placement.titles.outdated')}
+        footer={<MessageFooter message={t('round.placement.causes.outdated')} />}
+      />
+    );
+  }
 
   if (standing === null) {
     const missingInput = scores.status === 'valid' ? 'unknownSeat' : 'incomplete';

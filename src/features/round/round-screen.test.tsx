@@ -77,9 +77,10 @@ it('returns a manual wall count to Auto', async () => {
 
 describe('Next round', () => {
   const TEXT = '1234m; round E2; seat W; turn 9';
+  const RIICHI_TEXT = `${TEXT}; left riichi; scores 22400 24700 38100 13800`;
 
-  async function startNextRound(answer) {
-    const draft = await renderRound(TEXT);
+  async function startNextRound(answer, text = TEXT) {
+    const draft = await renderRound(text);
     await openSheet('Next round');
     await pressButton(answer);
     return draft;
@@ -92,6 +93,24 @@ describe('Next round', () => {
     const draft = await startNextRound(answer);
 
     expect(draft.situation).toEqual(parseTable(expected));
+  });
+
+  it('asks for new scores instead of reporting the stick that the winner took', async () => {
+    await startNextRound('The dealer won', RIICHI_TEXT);
+
+    await openSheet('Me: 22,400');
+
+    expect(screen.getByText('Update the scores', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.queryByText(/99,000/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the places again once a score is updated', async () => {
+    await startNextRound('The dealer won', RIICHI_TEXT);
+
+    await openSheet('Across: 38,100');
+    await pressKeys('3', '9', '1', 'Done');
+
+    expect(screen.getByText('2,300 behind 2nd')).toBeOnTheScreen();
   });
 
   it('can be undone', async () => {

@@ -31,7 +31,8 @@ export function ScoreSheet({ initialPosition, onDismiss }: ScoreSheetProps) {
     createScoreEntry(situation.round.scores, initialPosition),
   );
   const resolvedScores = resolveScores(setScores(situation, entry.scores), settings.modelSettings.gameRules);
-  const errorMessage = formatScoreError(t, resolvedScores);
+  const isOutdated = situation.hasOutdatedScores && entry.scores === situation.round.scores;
+  const errorMessage = isOutdated ? null : formatScoreError(t, resolvedScores);
   // The message keeps the height of its longest text, so that the keys do not move while typing.
   const messageHeight = Math.ceil(2 * textScale) * TEXT_SIZES.caption.lineHeight * textScale;
 

@@ -10,6 +10,7 @@ import { getDoraTile } from '@/domain/scoring/dora';
 import { calculateHandShanten } from '@/domain/situation/hand-phase';
 import { getModeTileCount } from '@/domain/situation/manual-counts';
 import { isHandSituation, type SavedSituation } from '@/domain/situation/saved-situation';
+import { hasEnteredScores } from '@/domain/situation/scores';
 import type { PlanKey, Situation } from '@/domain/situation/situation';
 import { createI18n } from '@/i18n/create-i18n';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
@@ -69,7 +70,7 @@ export function listContentFacts(t: TFunction, { situation, plan, turnCount }: S
     calls.length > 0 && t('saveForm.facts.calls', { count: calls.length }),
     hand.seenTiles.length > 0 && t('saveForm.facts.seen', { tileCount: hand.seenTiles.length }),
     unseenOverride !== null && t('saveForm.facts.unseen', { tileCount: unseenOverride }),
-    Object.values(round.scores).some((score) => score !== null) && t('round.scores.title'),
+    hasEnteredScores(round) && t('round.scores.title'),
     turnCount > 0 && t('saved.playedTurns', { count: turnCount }),
     situation.riichi === null
       ? planName && t('saveForm.facts.plan', { plan: planName })

@@ -74,6 +74,7 @@ export const situationFieldSchemas = {
     carriedStickCount: type('0 <= number.integer <= 20'),
     scores: { player: scoreSchema, left: scoreSchema, across: scoreSchema, right: scoreSchema },
   },
+  hasOutdatedScores: type('boolean'),
   selectedPlan: type({
     action: "'riichi' | 'dama' | 'push' | 'fold'",
     discardTile: tileSchema.or('null'),
@@ -135,6 +136,7 @@ export const DEFAULT_STORED_SITUATION: StoredSituation = {
     carriedStickCount: 0,
     scores: { player: null, left: null, across: null, right: null },
   },
+  hasOutdatedScores: false,
   selectedPlan: null,
 };
 

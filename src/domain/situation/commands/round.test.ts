@@ -38,6 +38,12 @@ it('rejects a score that is not a multiple of 100', () => {
   expect(setScores(DEFAULT_SITUATION, scores)).toBe(DEFAULT_SITUATION);
 });
 
+it('confirms outdated scores when the same scores are set', () => {
+  const expected = parseTable('scores 22400 25700 38100');
+
+  expect(setScores({ ...expected, hasOutdatedScores: true }, expected.round.scores)).toEqual(expected);
+});
+
 describe('startNextRound', () => {
   const OTHER_WIN = { isDealerRepeat: false, isDraw: false };
 
@@ -56,7 +62,10 @@ describe('startNextRound', () => {
       `1234m; round E2; seat W; turn 9; honba 1; sticks 1; wall 35; dora 1z; left riichi 9m; ${scores}`,
     );
 
-    expect(startNextRound(situation, result)).toEqual(parseTable(`${expected}; ${scores}`));
+    expect(startNextRound(situation, result)).toEqual({
+      ...parseTable(`${expected}; ${scores}`),
+      hasOutdatedScores: true,
+    });
   });
 
   it.each([

@@ -5,7 +5,7 @@ import { getSeatWind, rotateWind, type Wind } from '../../rules/seats';
 import type { Tile } from '../../tiles/tile';
 import { INPUT_RANGES } from '../input-ranges';
 import { DEFAULT_ROUND, type Round } from '../round';
-import { countTableSticks, getScoresAfterDeposits, isValidScore } from '../scores';
+import { countTableSticks, getScoresAfterDeposits, hasEnteredScores, isValidScore } from '../scores';
 import { DEFAULT_SITUATION, type Situation } from '../situation';
 
 /** `isDraw` is a round that nobody won. */
@@ -45,9 +45,11 @@ export function setCarriedStickCount(situation: Situation, carriedStickCount: nu
   return updateRound(situation, { carriedStickCount });
 }
 
+/** Also confirms outdated scores that are unchanged. */
 export function setScores(situation: Situation, scores: Round['scores']): Situation {
   const areValid = Object.values(scores).every((score) => score === null || isValidScore(score));
-  return areValid ? updateRound(situation, { scores }) : situation;
+  if (!areValid) return situation;
+  return applyChanges(situation, { round: { ...situation.round, scores }, hasOutdatedScores: false });
 }
 
 function advanceDealer({ wind, number }: Round): Pick<Round, 'wind' | 'number'> {
@@ -71,5 +73,6 @@ export function startNextRound(situation: Situation, { isDealerRepeat, isDraw }:
       carriedStickCount: isDraw ? clamp(countTableSticks(situation), INPUT_RANGES.carriedStickCount) : 0,
       scores: isDraw ? getScoresAfterDeposits(situation) : round.scores,
     },
+    hasOutdatedScores: hasEnteredScores(round),
   };
 }

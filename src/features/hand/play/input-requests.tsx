@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import { useHandTab } from '../hand-tab-state';
 
 const WIND_TILES = ['1z', '2z', '3z', '4z'] as const;
 
-/** The last row of a result card: asks for left-out melds, or else for a threat's discards. */
+/** The last row of a result card: asks for the first of left-out melds, a threat's discards and new scores. */
 export const InputRequest = observer(function InputRequest() {
   const { t } = useTranslation();
   const tab = useHandTab();
@@ -35,7 +36,8 @@ export const InputRequest = observer(function InputRequest() {
       />
     );
   }
-  if (position === null || tab.view === 'win') return null;
+  if (tab.view === 'win') return null;
+  if (position === null) return <ScoresRequest />;
   return (
     <CardLink
       label={t('hand.requests.discards', { opponent: t(`opponents.positions.${position}`) })}
@@ -45,15 +47,21 @@ export const InputRequest = observer(function InputRequest() {
   );
 });
 
-export function CardLink({
-  label,
-  caption,
-  onPress,
-}: {
-  label: string;
-  caption?: string;
-  onPress: () => void;
-}) {
+export const ScoresRequest = observer(function ScoresRequest() {
+  const { t } = useTranslation();
+  if (!useStores().draft.fields.hasOutdatedScores) return null;
+  return (
+    <CardLink
+      label={t('round.placement.titles.outdated')}
+      caption={t('hand.requests.scoresCaption')}
+      onPress={() => router.navigate('/round')}
+    />
+  );
+});
+
+type CardLinkProps = { label: string; caption?: string; onPress: () => void };
+
+export function CardLink({ label, caption, onPress }: CardLinkProps) {
   const styles = useStyles();
   return (
     <Pressable accessibilityLabel={label} accessibilityHint={caption} style={styles.link} onPress={onPress}>

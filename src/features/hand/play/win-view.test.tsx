@@ -58,6 +58,16 @@ describe('a winning hand', () => {
 
     expect(screen.getByRole('button', { name: 'East 2, My seat: South' })).toBeOnTheScreen();
   });
+
+  it('asks for the new scores in the next round', async () => {
+    await renderHandTab(`${WINNING_HAND}; scores 25000 25000 25000`);
+    await openSheet('Next round');
+    await pressButton(/non-dealer won/i);
+
+    await pressButton('Update the scores');
+
+    expect(screen.getByRole('button', { name: 'Me: 25,000' })).toBeOnTheScreen();
+  });
 });
 
 it('shows the discards of a complete hand without a yaku', async () => {

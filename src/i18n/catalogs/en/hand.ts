@@ -55,6 +55,7 @@ export const hand = {
       melds_one: 'Enter the meld you left out',
       melds_other: 'Enter the {{count}} melds you left out',
       meldsCaption: 'Until then, an open hand of {{han}} han is assumed',
+      scoresCaption: 'They are still those of the last round',
       seat: 'Your seat?',
       seatCaption: 'It can be a yaku',
     },

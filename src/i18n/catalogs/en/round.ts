@@ -52,12 +52,14 @@ export const round = {
         wrongTotal: 'Scores don’t add up',
         negativeScore: 'A score is negative',
         unknownSeat: 'Choose your seat',
+        outdated: 'Update the scores',
       },
       causes: {
         incomplete: 'Enter three scores, and the fourth is filled in.',
         wrongTotal: 'Scores and sticks ({{stickCount}}) total {{total}}, not {{expected}}.',
         negativeScore: '{{name}}: {{score}}. An online game ends below zero.',
         unknownSeat: 'Final places depend on who deals.',
+        outdated: 'These are from the last round. Tap one to change it.',
       },
     },
     next: {

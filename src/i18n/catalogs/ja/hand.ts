@@ -59,6 +59,7 @@ export const hand: Translated<typeof source> = {
       melds_one: '省略した副露を入力',
       melds_other: '省略した副露{{count}}組を入力',
       meldsCaption: 'それまでは鳴き{{han}}翻と仮定します',
+      scoresCaption: '前の局のままです',
       seat: '自風は？',
       seatCaption: '役になるかも',
     },

@@ -55,12 +55,14 @@ export const round: Translated<typeof source> = {
         wrongTotal: '合計が合いません',
         negativeScore: '持ち点がマイナス',
         unknownSeat: '自風を選択',
+        outdated: '持ち点を更新',
       },
       causes: {
         incomplete: '3人分を入力すると、残りは自動で埋まります。',
         wrongTotal: '供託{{stickCount}}本を含めて合計{{total}}点です。{{expected}}点になるはずです。',
         negativeScore: '{{name}}が{{score}}点です。ネット麻雀ではトビ終了になります。',
         unknownSeat: '着順は誰が親かで変わります。',
+        outdated: '前の局の持ち点です。タップして変更できます。',
       },
     },
     next: {

@@ -59,6 +59,7 @@ export const hand: Translated<typeof source> = {
       melds_one: '생략한 후로 입력',
       melds_other: '생략한 후로 {{count}}개 입력',
       meldsCaption: '그때까지 후로 {{han}}판으로 가정합니다',
+      scoresCaption: '아직 지난 국의 점수입니다',
       seat: '자풍은?',
       seatCaption: '역이 될 수 있습니다',
     },

@@ -55,12 +55,14 @@ export const round: Translated<typeof source> = {
         wrongTotal: '합계가 맞지 않습니다',
         negativeScore: '점수가 음수입니다',
         unknownSeat: '자풍을 고르세요',
+        outdated: '점수를 갱신하세요',
       },
       causes: {
         incomplete: '세 명의 점수를 입력하면 나머지는 자동으로 채웁니다.',
         wrongTotal: '리치봉 {{stickCount}}개를 포함해 {{total}}점입니다. {{expected}}점이어야 합니다.',
         negativeScore: '{{name}}: {{score}}점. 온라인 규칙에서는 토비로 끝납니다.',
         unknownSeat: '최종 순위는 누가 친인지에 따라 달라집니다.',
+        outdated: '지난 국의 점수입니다. 눌러서 바꾸세요.',
       },
     },
     next: {

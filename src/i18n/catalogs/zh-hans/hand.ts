@@ -58,6 +58,7 @@ export const hand: Translated<typeof source> = {
       melds_one: '输入省略的副露',
       melds_other: '输入省略的{{count}}组副露',
       meldsCaption: '暂按副露{{han}}番计算',
+      scoresCaption: '目前仍是上一局的点数',
       seat: '你的自风？',
       seatCaption: '可能是役牌',
     },

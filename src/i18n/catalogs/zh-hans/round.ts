@@ -55,12 +55,14 @@ export const round: Translated<typeof source> = {
         wrongTotal: '点数合计不对',
         negativeScore: '有人点数为负',
         unknownSeat: '请选择自风',
+        outdated: '请更新点数',
       },
       causes: {
         incomplete: '输入三家的点数，第四家会自动补上。',
         wrongTotal: '连同{{stickCount}}根立直棒共 {{total}} 点，应为 {{expected}} 点。',
         negativeScore: '{{name}}为 {{score}} 点，网麻规则下对局已结束。',
         unknownSeat: '最终顺位取决于谁是庄家。',
+        outdated: '这是上一局的点数，点按即可修改。',
       },
     },
     next: {

@@ -58,6 +58,7 @@ export const hand: Translated<typeof source> = {
       melds_one: '輸入省略的副露',
       melds_other: '輸入省略的{{count}}組副露',
       meldsCaption: '暫按副露{{han}}番計算',
+      scoresCaption: '目前仍是上一局的點數',
       seat: '你的自風？',
       seatCaption: '可能是役牌',
     },

@@ -55,12 +55,14 @@ export const round: Translated<typeof source> = {
         wrongTotal: '點數合計不對',
         negativeScore: '有人點數為負',
         unknownSeat: '請選擇自風',
+        outdated: '請更新點數',
       },
       causes: {
         incomplete: '輸入三家的點數，第四家會自動補上。',
         wrongTotal: '連同{{stickCount}}根立直棒共 {{total}} 點，應為 {{expected}} 點。',
         negativeScore: '{{name}}為 {{score}} 點，網麻規則下對局已結束。',
         unknownSeat: '最終順位取決於誰是莊家。',
+        outdated: '這是上一局的點數，點一下即可修改。',
       },
     },
     next: {
