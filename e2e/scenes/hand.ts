@@ -37,6 +37,11 @@ function openEditArea(area) {
 
 export const HAND_SCENES: Scenes = {
   'hand-empty': { path: '/hand', locateState: locateText('hand.start.example') },
+  'hand-outdated-scores': {
+    path: '/hand',
+    records: { draft: createDraftRecord({ round: { scores: { player: 25_000 } }, hasOutdatedScores: true }) },
+    locateState: locateText('hand.requests.scoresCaption'),
+  },
   'hand-incomplete': createHandScene('234m406p', {
     locateState: locateText('hand.missingTiles', { count: 7 }),
   }),

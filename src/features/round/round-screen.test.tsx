@@ -29,6 +29,8 @@ describe('the placement card', () => {
     ['Choose your seat', SCORES],
     ['3,300 behind 2nd', `seat W; ${SCORES}`],
     ['12,400 ahead of 2nd', 'seat W; scores 38100 25700 22400'],
+    ['Tied with Left', 'seat W; scores 25000 25000 38000'],
+    ['Even a yakuman doesn’t reach 1st.', 'round S4; seat W; scores 10000 80000 5000'],
   ])('says "%s"', async (message, text) => {
     await renderRound(text);
 
