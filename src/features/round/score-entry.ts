@@ -6,7 +6,12 @@ import { SCORE_UNIT } from '@/domain/situation/scores';
 const MAX_DIGIT_COUNT = 3;
 
 /** `digits` and `isNegative` are what was typed since `position` was selected. */
-type ScoreEntry = { scores: Round['scores']; position: TablePosition; digits: string; isNegative: boolean };
+export type ScoreEntry = {
+  scores: Round['scores'];
+  position: TablePosition;
+  digits: string;
+  isNegative: boolean;
+};
 
 export type ScoreAction =
   | { type: 'digit'; digit: string }
