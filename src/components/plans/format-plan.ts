@@ -7,7 +7,7 @@ import type { Plan } from '@/domain/advice/plan';
 import { OPPONENT_POSITIONS } from '@/domain/rules/seats';
 import type { HandScore } from '@/domain/scoring/hand-score';
 import { hasOpenHand } from '@/domain/situation/hand-phase';
-import type { Situation } from '@/domain/situation/situation';
+import type { PlanKey, Situation } from '@/domain/situation/situation';
 import { formatInteger, formatPoints, formatSignedPoints, roundPoints } from '@/i18n/format';
 
 import { formatRisk, formatWholePercent } from './format-risk';
@@ -34,6 +34,16 @@ export function formatPlanTitle(t: TFunction, { situation, advice, plan }: Advis
   return isNamedByShanten ? formatShanten(t, plan.shanten) : t(`plans.actions.${plan.action}`);
 }
 
+/** "Riichi, 7 pin". */
+export function formatPlanKey(t: TFunction, { action, discardTile }: PlanKey): string {
+  return joinFacts([t(`plans.actions.${action}`), discardTile && getTileName(t, discardTile)], ', ');
+}
+
+/** The magnitude of `rankPoints`: "0.4 pt". */
+export function formatRankPoints(t: TFunction, rankPoints: number): string {
+  return t('plans.rankPoints', { points: Math.abs(rankPoints).toFixed(1) });
+}
+
 /** The number that `formatPlanValue` shows. */
 export function roundPlanValue({ expectedPoints, placement }: Plan): number {
   return placement === null ? roundPoints(expectedPoints) : round(placement.expectedRankPoints, 1);
@@ -43,7 +53,7 @@ export function roundPlanValue({ expectedPoints, placement }: Plan): number {
 export function formatPlanValue(t: TFunction, plan: Plan): string {
   const value = roundPlanValue(plan);
   if (plan.placement === null) return formatSignedPoints(value);
-  return t('plans.rankPoints', { points: `${value < 0 ? '−' : '+'}${Math.abs(value).toFixed(1)}` });
+  return `${value < 0 ? '−' : '+'}${formatRankPoints(t, value)}`;
 }
 
 /** "Best", "Equally good", or the difference between the displayed values of the best plan and this one. */
@@ -54,8 +64,7 @@ export function formatPlanRank(t: TFunction, { advice, plan }: AdvisedPlan): str
 
   const margin = roundPlanValue(bestPlan) - roundPlanValue(plan);
   return t('plans.margin', {
-    margin:
-      plan.placement === null ? formatPoints(margin) : t('plans.rankPoints', { points: margin.toFixed(1) }),
+    margin: plan.placement === null ? formatPoints(margin) : formatRankPoints(t, margin),
   });
 }
 

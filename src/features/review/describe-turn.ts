@@ -2,7 +2,14 @@ import type { TFunction } from 'i18next';
 import { sumBy } from 'remeda';
 
 import { formatRoundName, formatWind } from '@/components/format-round';
-import { formatShanten, joinFacts, listTagLabels, roundPlanValue } from '@/components/plans/format-plan';
+import {
+  formatPlanKey,
+  formatRankPoints,
+  formatShanten,
+  joinFacts,
+  listTagLabels,
+  roundPlanValue,
+} from '@/components/plans/format-plan';
 import { formatRisk } from '@/components/plans/format-risk';
 import { getTileName } from '@/components/tile';
 import type { TurnReview } from '@/domain/advice/review-turn';
@@ -26,7 +33,7 @@ export function formatLoss(t: TFunction, reviews: TurnReview[], hasScores: boole
     return bestPlan.placement === null ? margin : margin * POINTS_PER_RANK_POINT;
   });
   if (!hasScores) return formatPoints(lostPoints);
-  return t('plans.rankPoints', { points: (lostPoints / POINTS_PER_RANK_POINT).toFixed(1) });
+  return formatRankPoints(t, lostPoints / POINTS_PER_RANK_POINT);
 }
 
 /** "Best" or "−600". */
@@ -65,11 +72,6 @@ export function formatTurnName(t: TFunction, { situation }: PlayedTurn): string 
   return t('review.turn', { discardCount: situation.discardCount });
 }
 
-function formatBestPlan(t: TFunction, { bestPlan: { action, discardTile } }: TurnReview): string {
-  const plan = joinFacts([t(`plans.actions.${action}`), discardTile && getTileName(t, discardTile)], ', ');
-  return `${t('plans.best')}: ${plan}`;
-}
-
 /** Everything that a turn's row shows, for screen readers. */
 export function formatTurnLabel(t: TFunction, reviewedTurn: ReviewedTurn): string {
   const { turn, review } = reviewedTurn;
@@ -80,7 +82,7 @@ export function formatTurnLabel(t: TFunction, reviewedTurn: ReviewedTurn): strin
       review && formatTurnTitle(t, reviewedTurn),
       formatTurnFacts(t, reviewedTurn),
       gradedReview && formatGrade(t, gradedReview),
-      gradedReview?.isBest === false && formatBestPlan(t, gradedReview),
+      gradedReview?.isBest === false && `${t('plans.best')}: ${formatPlanKey(t, gradedReview.bestPlan)}`,
     ],
     ', ',
   );

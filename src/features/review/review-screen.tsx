@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonRow } from '@/components/button-row';
 import { EmptyState } from '@/components/empty-state';
 import { isDecision } from '@/domain/advice/summarize-reviews';
 import { useStores } from '@/stores/stores-context';
@@ -10,7 +11,6 @@ import { Button } from '@/ui/controls/button';
 import { StackHeader } from '@/ui/layout/header';
 import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 
-import { ButtonRow } from './button-row';
 import { formatRoundAndSeat } from './describe-turn';
 import { SummaryCard } from './summary-card';
 import { TurnList } from './turn-list';

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonRow } from '@/components/button-row';
 import { DiscardTiles } from '@/components/plans/discard-tiles';
 import { AdviceCard, PlanPlaceholder, PlanSummary } from '@/components/plans/plan-card';
 import { PlanDetailsSheet } from '@/components/plans/plan-details-sheet';
@@ -16,7 +17,6 @@ import { StackHeader } from '@/ui/layout/header';
 import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 
-import { ButtonRow } from './button-row';
 import { formatRoundAndSeat, formatTurnLabel, formatTurnName } from './describe-turn';
 import { KnownTable } from './known-table';
 import { TURN_ROW_STYLE, TurnSummary } from './turn-summary';

@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { ButtonRow } from '@/components/button-row';
 import { NextRoundSheet } from '@/components/next-round-sheet';
 import { startNextRound } from '@/domain/situation/commands/round';
 import { useStores } from '@/stores/stores-context';
-import { Button } from '@/ui/controls/button';
 import { StackHeader } from '@/ui/layout/header';
 import { Screen, ScreenScrollView } from '@/ui/layout/screen';
-import { Row } from '@/ui/layout/stack';
-import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { PlacementCard } from './placement-card';
 import { RoundCounters } from './round-counters';
@@ -29,25 +26,22 @@ export function RoundScreen() {
         <ScoreSection />
         <RoundCounters />
       </ScreenScrollView>
-      <Row style={styles.actions}>
-        <NextRoundButton />
-        <Button label={t('common.done')} style={styles.button} onPress={() => router.back()} />
-      </Row>
+      <RoundActions />
     </Screen>
   );
 }
 
-function NextRoundButton() {
+function RoundActions() {
   const { t } = useTranslation();
   const { draft } = useStores();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Button
-        label={t('round.next.title')}
-        tone="secondary"
-        style={styles.button}
-        onPress={() => setIsSheetOpen(true)}
+      <ButtonRow
+        buttons={[
+          { label: t('round.next.title'), tone: 'secondary', onPress: () => setIsSheetOpen(true) },
+          { label: t('common.done'), onPress: () => router.back() },
+        ]}
       />
       {isSheetOpen && (
         <NextRoundSheet
@@ -58,8 +52,3 @@ function NextRoundButton() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { alignItems: 'stretch', paddingHorizontal: SCREEN_PADDING, paddingVertical: GAP },
-  button: { flex: 1 },
-});

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { isTruthy, keys } from 'remeda';
 
 import { formatRoundName, formatWind } from '@/components/format-round';
-import { formatShanten, joinFacts } from '@/components/plans/format-plan';
+import { formatPlanKey, formatShanten, joinFacts } from '@/components/plans/format-plan';
 import { getTileName } from '@/components/tile';
 import { formatTileNames } from '@/components/tile-row';
 import { OPPONENT_POSITIONS } from '@/domain/rules/seats';
@@ -57,12 +57,6 @@ type SavedContent = { situation: Situation; plan: PlanKey | null; turnCount: num
 export function listContentFacts(t: TFunction, { situation, plan, turnCount }: SavedContent): string[] {
   const { seat, round, calls, hand, unseenOverride } = situation;
   const doraTiles = round.doraIndicators.map(getDoraTile);
-  const planName =
-    plan &&
-    joinFacts(
-      [t(`plans.actions.${plan.action}`), plan.discardTile && getTileName(t, plan.discardTile)],
-      ', ',
-    );
   return [
     seat === null ? t('calculator.nonDealer') : t('saveForm.facts.seat', { seat: formatWind(t, seat) }),
     doraTiles.length > 0 && `${t('tiles.dora')} ${formatTileNames(t, doraTiles)}`,
@@ -73,7 +67,7 @@ export function listContentFacts(t: TFunction, { situation, plan, turnCount }: S
     hasEnteredScores(round) && t('round.scores.title'),
     turnCount > 0 && t('saved.playedTurns', { count: turnCount }),
     situation.riichi === null
-      ? planName && t('saveForm.facts.plan', { plan: planName })
+      ? plan && t('saveForm.facts.plan', { plan: formatPlanKey(t, plan) })
       : t('plans.inRiichi'),
   ].filter(isTruthy);
 }

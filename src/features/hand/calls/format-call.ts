@@ -1,6 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { formatShanten, formatWaitPoints, joinFacts, listTagLabels } from '@/components/plans/format-plan';
+import {
+  formatRankPoints,
+  formatShanten,
+  formatWaitPoints,
+  joinFacts,
+  listTagLabels,
+} from '@/components/plans/format-plan';
 import { getTileName } from '@/components/tile';
 import type { CallPlan } from '@/domain/advice/advise-calls';
 import { EQUAL_PLAN_MARGIN_POINTS } from '@/domain/advice/compare-plans';
@@ -44,9 +50,10 @@ export function createVerdictBadge(t: TFunction, { marginPoints, placement }: Ca
   if (Math.abs(marginPoints) <= EQUAL_PLAN_MARGIN_POINTS) {
     return { label: t('callOrPass.verdicts.close'), tone: 'muted' };
   }
-  const rankPoints = Math.abs(marginPoints / POINTS_PER_RANK_POINT).toFixed(1);
   const margin =
-    placement === null ? formatPoints(marginPoints) : t('plans.rankPoints', { points: rankPoints });
+    placement === null
+      ? formatPoints(marginPoints)
+      : formatRankPoints(t, marginPoints / POINTS_PER_RANK_POINT);
   return marginPoints > 0
     ? { label: t('callOrPass.verdicts.call', { margin }), tone: 'secondary' }
     : { label: t('callOrPass.verdicts.pass', { margin }), tone: 'danger' };
