@@ -1,7 +1,7 @@
 import { computedStruct, makeAutoObservable } from 'mobx';
 
 import type { PlanTag } from '@/domain/advice/hand-advice';
-import type { Plan, Verdict } from '@/domain/advice/plan';
+import type { Plan } from '@/domain/advice/plan';
 import { getPrimaryProbability, type Odds } from '@/domain/odds/calculate-odds';
 import { findZeroReason, type ZeroReason } from '@/domain/odds/find-zero-reason';
 import { countCalls, isReplacementDrawn } from '@/domain/situation/calls';
@@ -158,11 +158,6 @@ export class CalculatorStore {
   get pushPlan(): Plan | null {
     if (this.handLink === 'linked') return this.results.handPushPlan;
     return this.isResultShown ? (this.results.countsAdvice?.pushPlan ?? null) : null;
-  }
-
-  get verdict(): Verdict | null {
-    const advice = this.handLink === 'linked' ? this.results.handAdvice : this.results.countsAdvice;
-    return advice?.verdict ?? null;
   }
 
   get discardRisks(): Record<DiscardClass, number> | null {

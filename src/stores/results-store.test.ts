@@ -49,7 +49,15 @@ describe('ResultsStore', () => {
   it("starts the trend of an entered hand with the hand's verdict", () => {
     const { trend, handAdvice } = stores.results;
 
-    expect(trend.rows[0].verdict).toBe(handAdvice.verdict);
+    expect(trend.rows[0].verdict).toEqual(handAdvice.verdict);
+  });
+
+  it('compares the selected plan with Fold in the verdict', () => {
+    stores.draft.applyCommand(selectPlan, DAMA_PLAN);
+
+    const { handAdvice, selectedPlan, verdict } = stores.results;
+    const foldPlan = handAdvice.plans.find(({ action }) => action === 'fold');
+    expect(verdict.marginPoints).toBe(selectedPlan.expectedPoints - foldPlan.expectedPoints);
   });
 
   it('searches once for two edits within one frame', () => {

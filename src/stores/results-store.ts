@@ -8,6 +8,8 @@ import { findPushPlan } from '@/domain/advice/find-push-plan';
 import { findSelectedPlan } from '@/domain/advice/find-selected-plan';
 import type { HandAdvice, HandPlan } from '@/domain/advice/hand-advice';
 import type { ModelInputs } from '@/domain/advice/model-inputs';
+import type { Verdict } from '@/domain/advice/plan';
+import { selectPlanVerdict } from '@/domain/advice/select-plan-verdict';
 import { calculateOdds, type Odds } from '@/domain/odds/calculate-odds';
 import { hasTileCountConflict } from '@/domain/odds/odds-inputs';
 import { linkHand } from '@/domain/situation/commands/hand-edits';
@@ -72,10 +74,16 @@ export class ResultsStore {
     return this.modelInputs && adviseCounts(this.modelInputs, this.settings.modelSettings);
   }
 
+  /** For a linked hand, that of `handPushPlan`. */
+  get verdict(): Verdict | null {
+    if (this.source.situation.source === 'counts') return this.countsAdvice?.verdict ?? null;
+    return this.handAdvice && this.handPushPlan && selectPlanVerdict(this.handAdvice, this.handPushPlan);
+  }
+
   get trend(): TrendAdvice | null {
     const { modelInputs } = this;
     if (modelInputs === null) return null;
-    const handVerdict = modelInputs.source === 'hand' ? this.handAdvice?.verdict : null;
+    const handVerdict = modelInputs.source === 'hand' ? this.verdict : null;
     return adviseTrend(modelInputs, this.settings.modelSettings, handVerdict);
   }
 }

@@ -38,6 +38,5 @@ export function summarizeResults(t: TFunction, situation: Situation, results: Re
       value: formatPercent(getPrimaryProbability(odds)),
     });
   }
-  const advice = isFromHand ? results.handAdvice : results.countsAdvice;
-  return { stats, verdict: advice?.verdict ?? null };
+  return { stats, verdict: results.verdict };
 }

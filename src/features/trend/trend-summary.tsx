@@ -52,7 +52,7 @@ export const TrendSummary = observer(function TrendSummary({
 }: TrendSummaryProps) {
   const { t } = useTranslation();
   const { calculator, draft, results } = useStores();
-  const { verdict } = calculator;
+  const { verdict } = results;
   if (verdict === null) {
     return (
       <ResultPanel>

@@ -32,7 +32,8 @@ export function formatResultValue({ calculator, results }: Stores): { digits: st
 
 /** The large number and the verdict as one sentence, or `null` until they are calculated. */
 export function formatResultAnnouncement(t: TFunction, stores: Stores): string | null {
-  const { resultKind, verdict } = stores.calculator;
+  const { resultKind } = stores.calculator;
+  const { verdict } = stores.results;
   if (stores.results.hasConflict) return t('result.conflictTitle');
   const value = formatResultValue(stores);
   if (value === null) return null;

@@ -58,8 +58,8 @@ const CountsFooter = observer(function CountsFooter() {
 const HandFooter = observer(function HandFooter() {
   const { t } = useTranslation();
   const { draft, results } = useStores();
-  const { handAdvice: advice, handPushPlan: plan } = results;
-  if (!advice?.verdict || plan === null) return <ResultFooterMessage message={t('result.pending')} />;
+  const { handAdvice: advice, handPushPlan: plan, verdict } = results;
+  if (!advice || !plan || !verdict) return <ResultFooterMessage message={t('result.pending')} />;
 
   const tile = plan.discardTile;
   const message = t(tile ? 'result.tileRisk' : 'result.awaitingDraw');
@@ -68,9 +68,9 @@ const HandFooter = observer(function HandFooter() {
   const discardText = joinFacts([tile && getTileName(t, tile), message, risk], ' ');
   return (
     <VerdictFooter
-      verdict={advice.verdict}
+      verdict={verdict}
       icon={ChevronRight}
-      accessibilityLabel={`${t('calculator.fromHand')}: ${formatVerdict(t, advice.verdict)}. ${planTitle}. ${discardText}`}
+      accessibilityLabel={`${t('calculator.fromHand')}: ${formatVerdict(t, verdict)}. ${planTitle}. ${discardText}`}
       onPress={openHandTab}
     >
       <Row gap={6}>

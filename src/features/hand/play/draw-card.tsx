@@ -18,6 +18,7 @@ import { AdviceCard } from '@/components/plans/plan-card';
 import { getTileName, TILE_HEIGHT_RATIO } from '@/components/tile';
 import { TILE_GAP, TileRow } from '@/components/tile-row';
 import { formatVerdict } from '@/components/verdict-badge';
+import { selectPlanVerdict } from '@/domain/advice/select-plan-verdict';
 import { formatPercent, formatPercentNumber } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';
@@ -62,7 +63,8 @@ function describePlan(t: TFunction, { situation, advice, plan }: AdvisedPlan) {
     situation.riichi === null
       ? [formatShanten(t, plan.shanten), t(`hand.winRates.${plan.action === 'riichi' ? 'riichi' : 'push'}`)]
       : [t('plans.inRiichi'), t('hand.winRates.inRiichi')];
-  const foldLabels = advice.verdict?.kind === 'fold' ? [formatVerdict(t, advice.verdict)] : [];
+  const verdict = selectPlanVerdict(advice, plan);
+  const foldLabels = verdict.kind === 'fold' ? [formatVerdict(t, verdict)] : [];
   return {
     title: joinFacts(title),
     tilesTitle: t(plan.shanten === 0 ? 'plans.details.waits' : 'plans.details.accepts'),
