@@ -30,6 +30,12 @@ describe('Calculator with a linked hand', () => {
     expect(screen.queryAllByLabelText(/\d%/)).toEqual([]);
   });
 
+  it('gives no ron payment for a furiten win', async () => {
+    await renderTable('234678m45p23455s+3p; discards 6p');
+
+    expect(screen.getByLabelText('Ron: Furiten')).toBeOnTheScreen();
+  });
+
   it('opens the Hand tab from the verdict', async () => {
     await renderTable(TENPAI_TABLE);
 

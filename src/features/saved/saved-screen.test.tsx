@@ -51,6 +51,17 @@ describe('Saved list', () => {
     expect(screen.getByLabelText(/^2 man, 3 man, East, East, 1 pin/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['both payments of a winning hand', '234678m45p23455s+3p', /^Test A, Tsumo 2,700, Ron 2,000, Complete/],
+    ['no ron for a furiten win', '234678m45p23455s+3p; discards 6p', /^Test A, Tsumo 2,700, Complete/],
+    ['the win rate of a complete hand without a yaku', '234m789p99s [123s] [456p]', /^Test A, Win rate 0.0%/],
+  ])('shows %s', async (_name, table, expectedLabel) => {
+    await renderSaved([createSituationRecord({ situation: parseTable(table) })]);
+    await finishAnimations();
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('fills in the rates of a hand', async () => {
     await renderSaved([HAND_SITUATION]);
     await finishAnimations();

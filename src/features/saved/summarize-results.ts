@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Verdict } from '@/domain/advice/plan';
 import { getPrimaryProbability } from '@/domain/odds/calculate-odds';
+import type { WinType } from '@/domain/scoring/hand-score';
+import { isFuritenWin } from '@/domain/situation/furiten';
 import { isHandSituation } from '@/domain/situation/saved-situation';
 import type { Situation } from '@/domain/situation/situation';
 import { formatInteger, formatPercent } from '@/i18n/format';
@@ -22,11 +24,15 @@ export function summarizeResults(t: TFunction, situation: Situation, results: Re
   if (modelInputs === null || odds === null || results.hasConflict) return createPlaceholderSummary(t);
 
   const win = isFromHand && results.handAdvice?.win;
-  if (win)
-    return {
-      stats: [{ label: t('result.tsumo'), value: formatInteger(win.tsumo.totalPoints) }],
-      verdict: null,
-    };
+  if (win && win.tsumo.totalPoints > 0) {
+    const canRon = win.ron.totalPoints > 0 && !isFuritenWin(situation.hand);
+    const winTypes: WinType[] = canRon ? ['tsumo', 'ron'] : ['tsumo'];
+    const stats = winTypes.map((winType) => ({
+      label: t(`result.${winType}`),
+      value: formatInteger(win[winType].totalPoints),
+    }));
+    return { stats, verdict: null };
+  }
 
   const stats: ResultSummary['stats'] = [];
   const pushPlan = modelInputs.handPlan ?? results.countsAdvice?.pushPlan;

@@ -6,6 +6,7 @@ import { formatHanAndFu, formatPayments, formatYakuList } from '@/components/for
 import { OutcomeLegend } from '@/components/outcome-bar';
 import { PLACEHOLDER, ResultStat, ResultStatRow } from '@/components/result-panel';
 import type { HandScore } from '@/domain/scoring/hand-score';
+import { isFuritenWin } from '@/domain/situation/furiten';
 import { formatPercent } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Text } from '@/ui/content/text';
@@ -87,9 +88,10 @@ const DrawStats = observer(function DrawStats() {
 
 const WinStats = observer(function WinStats() {
   const { t } = useTranslation();
-  const win = useStores().results.handAdvice?.win;
+  const { draft, results } = useStores();
+  const win = results.handAdvice?.win;
 
-  function formatScore(score: HandScore | undefined): string {
+  function formatWinPayments(score: HandScore | undefined): string {
     if (score === undefined) return PLACEHOLDER;
     return score.totalPoints === 0 ? t('scoring.noYaku') : formatPayments(t, score.payments);
   }
@@ -98,8 +100,13 @@ const WinStats = observer(function WinStats() {
     <StatGroup label={win ? formatYakuList(t, win.tsumo) : PLACEHOLDER}>
       <ResultStatRow>
         <ResultStat label={t('result.handValue')} value={win ? formatHanAndFu(t, win.tsumo) : PLACEHOLDER} />
-        <ResultStat label={t('result.tsumo')} value={formatScore(win?.tsumo)} />
-        <ResultStat label={t('result.ron')} value={formatScore(win?.ron)} />
+        <ResultStat label={t('result.tsumo')} value={formatWinPayments(win?.tsumo)} />
+        <ResultStat
+          label={t('result.ron')}
+          value={
+            win && isFuritenWin(draft.fields.hand) ? t('plans.tags.furiten') : formatWinPayments(win?.ron)
+          }
+        />
       </ResultStatRow>
     </StatGroup>
   );

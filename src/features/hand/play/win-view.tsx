@@ -9,11 +9,9 @@ import { AdviceCard, PlanPlaceholder } from '@/components/plans/plan-card';
 import { findPlaceGain } from '@/domain/advice/place-gain';
 import type { HandScore, WinType } from '@/domain/scoring/hand-score';
 import { HONBA_POINTS } from '@/domain/scoring/payments';
-import { listWaitIndexes } from '@/domain/situation/legal-calls';
+import { isFuritenWin } from '@/domain/situation/furiten';
 import { countTableSticks, RIICHI_STICK_POINTS } from '@/domain/situation/scores';
 import type { Situation } from '@/domain/situation/situation';
-import type { Hand } from '@/domain/tiles/hand';
-import { getTileIndex } from '@/domain/tiles/tile';
 import { formatInteger } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Tag } from '@/ui/content/tag';
@@ -29,13 +27,6 @@ import { InputRequest } from './input-requests';
 import { useHandTab } from '../hand-tab-state';
 
 const WIN_TYPES: WinType[] = ['tsumo', 'ron'];
-
-/** Whether one of the player's discards would complete `hand` in place of its last tile. */
-function isFuriten(hand: Hand): boolean {
-  const waitingHand = { ...hand, concealedTiles: hand.concealedTiles.slice(0, -1) };
-  const waitIndexes = listWaitIndexes(waitingHand);
-  return hand.discardedTiles.some((tile) => waitIndexes.includes(getTileIndex(tile)));
-}
 
 /** The yaku, han, fu and payments of a complete hand. */
 export function WinCard() {
@@ -57,7 +48,7 @@ const WinSummary = observer(function WinSummary() {
 
   const win = results.handAdvice?.win;
   if (!win) return <PlanPlaceholder />;
-  const canRon = !isFuriten(situation.hand);
+  const canRon = !isFuritenWin(situation.hand);
   if (winType === 'ron' && !canRon) {
     return <WinMessage title={t('plans.tags.furiten')} message={t('hand.win.furiten')} />;
   }
