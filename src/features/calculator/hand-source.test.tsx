@@ -53,6 +53,15 @@ describe('Calculator with a linked hand', () => {
     expect(screen.getByRole('button', { name: /^Push or fold: / })).toBeOnTheScreen();
   });
 
+  it('keeps a hand with melds open when a step unlinks it', async () => {
+    await renderTable('222m44s66z [888p] [777s]; turn 9');
+
+    await pressButton('Increase Winning tiles');
+    await pressButton(/^Push or fold: /);
+
+    expect(screen.getByRole('radio', { name: 'Open' })).toBeChecked();
+  });
+
   it('links the hand again in one tap', async () => {
     await renderTable(TENPAI_TABLE);
     await pressButton('Tile target', 'radio');

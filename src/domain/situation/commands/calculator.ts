@@ -2,7 +2,7 @@ import { applyChanges, applyTurnChanges } from './apply-changes';
 import { type OpponentPosition, type Seat, SEAT_BY_DEALER_POSITION } from '../../rules/seats';
 import { type CallEvent, type CallKind, MAX_CALL_COUNT } from '../calls';
 import type { HandAssumptions, HandStatus } from '../hand-assumptions';
-import { countImpliedDiscards } from '../hand-phase';
+import { countImpliedDiscards, hasOpenHand } from '../hand-phase';
 import { isIntegerInRange } from '../input-ranges';
 import { type ManualCounts, type Mode, TILE_COUNT_FIELDS } from '../manual-counts';
 import { contradictsRiichi } from '../riichi';
@@ -10,9 +10,15 @@ import type { Situation } from '../situation';
 import { countUnseenTiles, getMinUnseenTileCount } from '../unseen-tiles';
 import { getDiscardCountRange } from '../wall';
 
-/** Selects the `counts` source and keeps the tiles. */
+/** Selects the `counts` source and keeps the tiles. The counts that continue from an open hand are open. */
 export function setCounts(situation: Situation, changes: Partial<ManualCounts>): Situation {
-  return applyChanges(situation, { source: 'counts', counts: { ...situation.counts, ...changes } });
+  const { source, counts, assumptions } = situation;
+  const isOpen = assumptions.isOpen || (source === 'hand' && hasOpenHand(situation));
+  return applyChanges(situation, {
+    source: 'counts',
+    counts: { ...counts, ...changes },
+    assumptions: { ...assumptions, isOpen },
+  });
 }
 
 export function setMode(situation: Situation, mode: Mode): Situation {
