@@ -42,6 +42,15 @@ describe('a winning hand', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['after a kan', '678m35p23455s+4p (2222m); turn 9'],
+    ['on the last draw', '234678m35p23455s+4p; turn 17'],
+  ])('names the yaku that it leaves out %s', async (_name, table) => {
+    await renderHandTab(table);
+
+    expect(screen.getByText('Rinshan, chankan, haitei or houtei adds 1 han.')).toBeOnTheScreen();
+  });
+
   it('offers its discards on request', async () => {
     await renderHandTab(WINNING_HAND);
 
@@ -73,7 +82,7 @@ describe('a winning hand', () => {
 it('shows the discards of a complete hand without a yaku', async () => {
   await renderHandTab('234m789p99s [123s] [456p]; turn 8');
 
-  expect(screen.getByText('No yaku: the hand is complete, but it can’t win.')).toBeOnTheScreen();
+  expect(screen.getByText('No yaku: it wins only on a kan’s tile or the last tile.')).toBeOnTheScreen();
   expect(getLargeTile('9 sou')).toBeEnabled();
 });
 

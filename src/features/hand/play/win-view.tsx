@@ -12,6 +12,7 @@ import { HONBA_POINTS } from '@/domain/scoring/payments';
 import { isFuritenWin } from '@/domain/situation/furiten';
 import { countTableSticks, RIICHI_STICK_POINTS } from '@/domain/situation/scores';
 import type { Situation } from '@/domain/situation/situation';
+import { countKans, countRemainingDraws } from '@/domain/situation/wall';
 import { formatInteger } from '@/i18n/format';
 import { useStores } from '@/stores/stores-context';
 import { Tag } from '@/ui/content/tag';
@@ -57,8 +58,10 @@ const WinSummary = observer(function WinSummary() {
   }
 
   const placeGain = findPlaceGain(situation, settings.modelSettings.gameRules, win);
+  const mayHaveTimingYaku = countKans(situation) > 0 || countRemainingDraws(situation) === 0;
   const notes = [
     situation.riichi !== null && t('hand.win.excluded'),
+    mayHaveTimingYaku && t('hand.win.excludedTiming'),
     placeGain && formatPlaceGain(t, canRon ? placeGain : { ...placeGain, byRonFrom: [] }),
   ];
   return (
