@@ -113,11 +113,8 @@ test('the toast after a load leaves the large number uncovered on the narrowest 
   await tapControl(page, 'Situation 0,');
 
   const toastBox = await page.getByTestId('toast').boundingBox();
-  const unitBox = await page
-    .getByLabel(/^Win rate if you push:/)
-    .getByText('%', { exact: true })
-    .boundingBox();
-  expect(unitBox.x + unitBox.width).toBeLessThan(toastBox.x);
+  const numberBox = await page.getByLabel(/^Win rate if you push:/).boundingBox();
+  expect(numberBox.x + numberBox.width).toBeLessThan(toastBox.x);
 });
 
 /** Runs in the page. Collects the text of `element` after every update in which its screen is shown. */
