@@ -70,7 +70,7 @@ export function OpponentChip({
   const labelParts = [
     positionName,
     isDealer && t('calculator.dealer'),
-    discardCount > 0 && t('counts.discards', { count: discardCount }),
+    discardCount > 0 && t('counts.discardedTiles', { count: discardCount }),
   ];
 
   return (

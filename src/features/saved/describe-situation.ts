@@ -42,7 +42,7 @@ function listOpponentFacts(t: TFunction, { opponents }: Situation): string[] {
     const facts = joinFacts(
       [
         state !== 'normal' && t(`opponents.states.${state}`),
-        discards.length > 0 && t('counts.discards', { count: discards.length }),
+        discards.length > 0 && t('counts.discardedTiles', { count: discards.length }),
         melds.length > 0 && t('saveForm.facts.melds', { count: melds.length }),
       ],
       ', ',

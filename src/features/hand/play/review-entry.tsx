@@ -22,7 +22,7 @@ export const ReviewEntry = observer(function ReviewEntry() {
   const { summary } = review;
   const caption =
     summary === null || summary.decisionCount === 0
-      ? t('counts.discards', { count: draft.playedTurns.length })
+      ? t('counts.discardedTiles', { count: draft.playedTurns.length })
       : t('hand.review.summary', { bestCount: summary.bestCount, count: summary.decisionCount });
   return (
     <Card>

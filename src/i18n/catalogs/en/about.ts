@@ -82,7 +82,7 @@ export const about = {
         nextDraw: { title: 'Next draw', text: 'The chance that your very next draw is one of your A tiles.' },
         winRate: {
           title: 'Win rate if you push',
-          text: 'This has no short formula: the round is followed turn by turn. Your wins by tsumo and by ron are what is left after your deal-ins, other players’ wins and draws.',
+          text: 'This has no short formula: the round is followed turn by turn. Your wins by tsumo and by ron are what is left after your deal-ins, others’ wins and drawn rounds.',
         },
       },
     },
@@ -179,7 +179,7 @@ export const about = {
       entries: [
         {
           title: 'Your opponents',
-          text: 'They are modelled on strong online players. The app doesn’t know who is at your table, how long they hesitated, or whether a discard came from their hand.',
+          text: 'They are modeled on strong online players. The app doesn’t know who is at your table, how long they hesitated, or whether a discard came from their hand.',
         },
         {
           title: 'Tiles you didn’t enter',

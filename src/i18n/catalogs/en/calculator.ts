@@ -1,8 +1,11 @@
 export const calculator = {
   modes: { tenpai: 'Tenpai', iishanten: 'Iishanten', target: 'Tile target' },
   counts: {
+    // Other languages translate `discards` as a turn number and `discardedTiles` as a quantity.
     discards_one: '{{count}} discard',
     discards_other: '{{count}} discards',
+    discardedTiles_one: '{{count}} discard',
+    discardedTiles_other: '{{count}} discards',
     tiles_one: '{{count}} tile',
     tiles_other: '{{count}} tiles',
     drawsLeft_one: '{{count}} draw left',

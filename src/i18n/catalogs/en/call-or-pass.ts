@@ -10,7 +10,7 @@ export const callOrPass = {
     verdicts: {
       call: 'Call by {{margin}}',
       pass: 'Pass by {{margin}}',
-      close: 'Close call',
+      close: 'About even',
       ron: 'Ron instead',
     },
     kanTitle: 'Declare a kan',

@@ -90,7 +90,7 @@ export const hand = {
       concealedTiles: 'Tap a tile to remove it. No turn is played.',
       melds: 'Tap the meld’s tile. Tap a meld to remove it.',
       chi: 'Tap the lowest tile of the run.',
-      fullHand: 'A meld takes three tiles’ room: remove them under Hand first.',
+      fullHand: 'A meld counts as three tiles. Remove some under Hand first.',
       discardedTiles: 'They decide furiten. Tap one to change it.',
       seenTiles: 'Visible tiles that you entered nowhere else. Tap one to remove it.',
       noDiscards: 'Enter their discards in order.',

@@ -24,7 +24,7 @@ export const notation = {
     clearOthersCaption: 'Discards, seen tiles, dora and opponents’ melds',
     fieldsTitle: 'After the hand, in any order',
     fields: {
-      round: 'Separate fields with semicolons or new lines. Turn counts your discards.',
+      round: 'Separate fields by semicolons or new lines. “turn” counts your discards.',
       dora: 'Dora indicators; or write “dora 5s”',
       counters: 'Honba, carried sticks and tiles left',
       player: 'Your discards, other seen tiles and your riichi',

@@ -83,7 +83,7 @@ export const pushFold = {
       },
       suji: {
         title: 'Suji',
-        text: 'Three away from a 4, 5 or 6 they discarded, so it can’t complete a two-sided wait. Other waits still can.',
+        text: 'Three away from a 4, 5 or 6 they discarded, so it can’t complete a two-sided wait. Other waits may hit.',
       },
       doubleSuji: {
         title: 'Suji 4·5·6',

@@ -9,7 +9,7 @@ export const round = {
     number: 'Round number',
     seat: 'My seat',
     wall: 'Tiles left',
-    wallCaption: 'After my last draw',
+    wallCaption: 'Just after my draw',
     returnWallToAuto: 'Manual: return tiles left to Auto',
     honba: 'Honba',
     sticks: 'Sticks carried over',

@@ -4,7 +4,7 @@ export const settings = {
     foldThresholdCaption: 'Trend marks where Net drops below it',
     coefficients: 'Opponent coefficients',
     coefficientsCaption:
-      'These set the formula rates on the result card, and shift the win rate and the verdict. Tap a value to change it.',
+      'These set the formula rates, and also shift the win rate and the verdict. Tap a value to change it.',
     coefficientInPercent: '{{name}} (%)',
     defaultValue: 'Default {{value}}',
     coefficientErrors: {
@@ -36,7 +36,7 @@ export const settings = {
       online:
         'A score below 0 ends the game. If nobody has 30,000, play goes on for up to one more wind. Ties go by starting seat.',
       tournament:
-        'Play goes on below 0 and ends with the last round, whatever the scores. Tied players share their places.',
+        'Play goes on below 0 and ends with the last round, whatever the scores. Ties split the rank points.',
     },
     redFives: 'Red fives',
     redFivesCaption: 'One in each suit',

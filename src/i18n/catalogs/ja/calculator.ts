@@ -4,8 +4,10 @@ import type { Translated } from '../translated';
 export const calculator: Translated<typeof source> = {
   modes: { tenpai: 'テンパイ', iishanten: '一向聴', target: '欲しい牌' },
   counts: {
-    discards_one: '{{count}}打目',
-    discards_other: '{{count}}打目',
+    discards_one: '{{count}}巡目',
+    discards_other: '{{count}}巡目',
+    discardedTiles_one: '{{count}}打',
+    discardedTiles_other: '{{count}}打',
     tiles_one: '{{count}}枚',
     tiles_other: '{{count}}枚',
     drawsLeft_one: '残りツモ{{count}}回',
@@ -39,8 +41,8 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '待つ牌が{{tileCount}}枚あります',
   },
   result: {
-    titles: { tenpai: '最終和了率', target: '{{required}}枚以上引く確率' },
-    shortTitles: { tenpai: '最終', iishanten: 'テンパイ率', target: '{{required}}枚以上' },
+    titles: { tenpai: '理論和了率', target: '{{required}}枚以上引く確率' },
+    shortTitles: { tenpai: '理論', iishanten: 'テンパイ率', target: '{{required}}枚以上' },
     drawsLeft: '残りツモ',
     tsumo: 'ツモ',
     ron: 'ロン',

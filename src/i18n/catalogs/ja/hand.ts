@@ -4,7 +4,7 @@ import type { Translated } from '../translated';
 export const hand: Translated<typeof source> = {
   hand: {
     header: {
-      roundHint: '場風・本場・点数を開きます',
+      roundHint: '場風・本場・持ち点を開きます',
       doraHint: 'ドラ表示牌を入力します',
       noDora: '未設定',
       discard: '{{discardCount}}巡目',
@@ -58,7 +58,7 @@ export const hand: Translated<typeof source> = {
       discardsCaption: '入力すると安全牌がわかります',
       melds_one: '省略した副露を入力',
       melds_other: '省略した副露{{count}}組を入力',
-      meldsCaption: 'それまでは鳴き{{han}}翻と仮定します',
+      meldsCaption: 'それまでは副露{{han}}翻と仮定します',
       scoresCaption: '前の局のままです',
       seat: '自風は？',
       seatCaption: '役になるかも',
@@ -102,7 +102,7 @@ export const hand: Translated<typeof source> = {
       passedTiles: 'リーチ後に他家が切って通った牌です。自分の打牌は自動で追加されます。',
     },
     meldKind: '副露の種類',
-    meldKinds: { chi: 'チー', pon: 'ポン', openKan: '明カン', closedKan: '暗カン' },
+    meldKinds: { chi: 'チー', pon: 'ポン', openKan: '明槓', closedKan: '暗槓' },
     ownRiichi: 'リーチしている',
     pile: {
       riichiTile: '宣言牌',

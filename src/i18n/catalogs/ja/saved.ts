@@ -35,7 +35,7 @@ export const saved: Translated<typeof source> = {
       melds_other: '{{count}}副露',
       calls_one: '鳴き{{count}}回',
       calls_other: '鳴き{{count}}回',
-      seen: '見えている牌{{tileCount}}枚',
+      seen: '場の牌{{tileCount}}枚',
       unseen: '見えていない牌{{tileCount}}枚',
     },
     emptyName: '名前を入力してください。',

@@ -4,10 +4,10 @@ import type { Translated } from '../translated';
 export const settings: Translated<typeof source> = {
   settings: {
     foldThreshold: 'オリ基準',
-    foldThresholdCaption: '最終和了率が下回る所を推移に表示',
+    foldThresholdCaption: '理論和了率が下回る所を推移に表示',
     coefficients: '相手の係数',
     coefficientsCaption:
-      '計算式による確率に使われ、変更すると押し引きの判定にも反映されます。タップして変更できます。',
+      '計算式の確率に使われ、和了率と押し引きの判定にも影響します。タップして変更できます。',
     coefficientInPercent: '{{name}}（%）',
     defaultValue: '初期値 {{value}}',
     coefficientErrors: {
@@ -47,7 +47,7 @@ export const settings: Translated<typeof source> = {
     openTanyaoCaption: '鳴いてもタンヤオが成立',
     rankPoints: '順位点',
     rankPointsCaption:
-      '局の画面で持ち点を入力すると、この順位点で打ち方を比較します。ネット麻雀のプリセットは半荘戦の値です。',
+      '局の画面で持ち点を入力すると、この順位点で方針を比較します。ネット麻雀のプリセットは半荘戦の値です。',
     placePoints: '{{place}}の順位点',
     errors: {
       notANumber: '{{place}}：−15 のような数値を入力してください。',
@@ -55,7 +55,7 @@ export const settings: Translated<typeof source> = {
       tooManyDecimals: '{{place}}：小数は1桁までです。',
     },
     scoreCounts: '素点を加算',
-    scoreCountsCaption: '1,000点を1ポイントとして加算',
+    scoreCountsCaption: '1,000点を順位点1として加算',
     presetList: 'プリセット',
     customRankPoints: 'カスタム順位点',
     presets: {

@@ -4,8 +4,10 @@ import type { Translated } from '../translated';
 export const calculator: Translated<typeof source> = {
   modes: { tenpai: '텐파이', iishanten: '1샹텐', target: '목표패' },
   counts: {
-    discards_one: '{{count}}타째',
-    discards_other: '{{count}}타째',
+    discards_one: '{{count}}순',
+    discards_other: '{{count}}순',
+    discardedTiles_one: '{{count}}타',
+    discardedTiles_other: '{{count}}타',
     tiles_one: '{{count}}장',
     tiles_other: '{{count}}장',
     drawsLeft_one: '남은 쯔모 {{count}}회',
@@ -39,8 +41,8 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '기다리는 패가 {{tileCount}}장',
   },
   result: {
-    titles: { tenpai: '최종 화료율', target: '{{required}}장 이상 뽑을 확률' },
-    shortTitles: { tenpai: '최종', iishanten: '텐파이 확률', target: '{{required}}장 이상' },
+    titles: { tenpai: '이론 화료율', target: '{{required}}장 이상 뽑을 확률' },
+    shortTitles: { tenpai: '이론', iishanten: '텐파이 확률', target: '{{required}}장 이상' },
     drawsLeft: '남은 쯔모',
     tsumo: '쯔모',
     ron: '론',

@@ -3,7 +3,7 @@ import type { Translated } from '../translated';
 
 export const notation: Translated<typeof source> = {
   notation: {
-    title: '손패를 글자로 입력',
+    title: '손패를 문자로 입력',
     field: '손패 표기',
     apply: '손패에 적용',
     formsTitle: '쓸 수 있는 표기',
@@ -19,9 +19,9 @@ export const notation: Translated<typeof source> = {
       meldList: '# 뒤에 후로, 대문자는 안깡',
       markedMelds: '방향 기호가 붙은 후로',
     },
-    applyTable: '국면에 적용',
+    applyTable: '상황에 적용',
     addTable: '국 상황 추가',
-    scopes: { hand: '손패만 바꿉니다', table: '국면 전체를 바꿉니다' },
+    scopes: { hand: '손패만 바꿉니다', table: '상황 전체를 바꿉니다' },
     previewPrompt: '입력한 패가 여기에 표시됩니다',
     clearOthers: '다른 패 지우기',
     clearOthersCaption: '버림패, 보인 패, 도라, 상대의 후로',
@@ -29,13 +29,13 @@ export const notation: Translated<typeof source> = {
     fields: {
       round: '항목은 세미콜론이나 줄바꿈으로 나눕니다. turn은 내 버림패 수입니다.',
       dora: '도라 표시패, “dora 5s”도 가능',
-      counters: '본장, 공탁, 남은 패',
+      counters: '본장·리치봉·남은 패',
       player: '내 버림패, 보인 패, 내 리치',
       riichi: '상대, * 앞이 리치 선언패',
       melds: '^ 앞이 울린 버림패',
       scores: '나, 상가, 대면, 하가',
     },
-    lists: { calls: '후로 기록', kans: '깡', indicators: '도라 표시패', melds: '후로', discards: '버림패' },
+    lists: { calls: '울기', kans: '깡', indicators: '도라 표시패', melds: '후로', discards: '버림패' },
     errors: {
       empty: '234m406p77z처럼 입력하세요.',
       tooLong: '너무 깁니다. {{maxLength}}자까지 가능합니다.',

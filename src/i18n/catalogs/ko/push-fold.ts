@@ -26,7 +26,7 @@ export const pushFold: Translated<typeof source> = {
   },
   pushFold: {
     title: '공수 판단',
-    outcomesTitle: '끝까지 밀었을 때',
+    outcomesTitle: '끝까지 밀 경우',
     outcomes: { win: '화료', dealIn: '방총', otherWin: '타가 화료', draw: '유국' },
     minPushHan: '{{han}}판부터 밀 만합니다',
     noPushHan: '몇 판이어도 밀 만하지 않습니다',
@@ -92,7 +92,7 @@ export const pushFold: Translated<typeof source> = {
       },
       points: {
         title: '기대 점수',
-        text: '각 방침에서 이번 국의 평균 수지입니다. 베타오리해도 상대의 쯔모와 노텐 벌부로 점수를 잃습니다. 점수를 입력하면 순위점(pt)으로 비교합니다.',
+        text: '각 방침에서 이번 국의 평균 수지입니다. 오리해도 상대의 쯔모와 노텐 벌부로 점수를 잃습니다. 점수를 입력하면 순위점(pt)으로 비교합니다.',
       },
       plans: {
         title: '각 방침',

@@ -6,7 +6,7 @@ export const review: Translated<typeof source> = {
     title: '복기',
     bestDiscards: '최선의 타패',
     ofTotal: '/ {{decisionCount}}',
-    summary: '{{decisionCount}}번 중 {{bestCount}}번이 최선',
+    summary: '{{decisionCount}}타 중 {{bestCount}}타가 최선',
     lostPoints: '기댓값 손실',
     lostRankPoints: '순위점 손실',
     pending: '복기 중…',

@@ -34,7 +34,7 @@ export const saved: Translated<typeof source> = {
       melds_other: '{{count}}후로',
       calls_one: '울기 {{count}}회',
       calls_other: '울기 {{count}}회',
-      seen: '보이는 패 {{tileCount}}장',
+      seen: '보인 패 {{tileCount}}장',
       unseen: '안 보이는 패 {{tileCount}}장',
     },
     emptyName: '이름을 입력하세요.',

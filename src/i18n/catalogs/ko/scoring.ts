@@ -25,7 +25,7 @@ export const scoring: Translated<typeof source> = {
     allPay: '{{points}} 올',
     dangerReasons: {
       theirDiscard: '현물',
-      passed: '통과된 패',
+      passed: '통과패',
       suji: '스지',
       halfSuji: '반스지',
       noChance: '노 찬스',

@@ -4,10 +4,10 @@ import type { Translated } from '../translated';
 export const settings: Translated<typeof source> = {
   settings: {
     foldThreshold: '오리 기준',
-    foldThresholdCaption: '최종 화료율이 밑도는 곳을 추이에 표시',
+    foldThresholdCaption: '이론 화료율이 밑도는 곳을 추이에 표시',
     coefficients: '상대 계수',
     coefficientsCaption:
-      '공식으로 구한 확률에 쓰이며, 바꾸면 공수 판단에도 반영됩니다. 값을 눌러 바꿀 수 있습니다.',
+      '공식의 확률에 쓰이며 화료율과 공수 판단에도 반영됩니다. 값을 눌러 바꿀 수 있습니다.',
     coefficientInPercent: '{{name}} (%)',
     defaultValue: '기본값 {{value}}',
     coefficientErrors: {
@@ -36,8 +36,7 @@ export const settings: Translated<typeof source> = {
     ending: '종국 조건',
     endings: { online: '온라인', tournament: '대회' },
     endingCaptions: {
-      online:
-        '점수가 0 미만이면 종료합니다. 30,000점이 없으면 다음 장까지 연장합니다. 동점은 시작 자리 순입니다.',
+      online: '0점 미만이면 종료, 전원 30,000점 미만이면 다음 장까지 연장합니다. 동점은 시작 자리 순입니다.',
       tournament: '0점 미만이어도 계속하며 점수와 관계없이 오라스에서 끝납니다. 동점은 순위점을 나눕니다.',
     },
     redFives: '적도라',
@@ -47,8 +46,7 @@ export const settings: Translated<typeof source> = {
     openTanyao: '쿠이탕',
     openTanyaoCaption: '울어도 탕야오 인정',
     rankPoints: '순위점',
-    rankPointsCaption:
-      '점수를 입력하면 이 순위점으로 선택지를 비교합니다. 온라인 프리셋은 반장전 기준입니다.',
+    rankPointsCaption: '점수를 입력하면 이 순위점으로 방침을 비교합니다. 온라인 프리셋은 반장전 기준입니다.',
     placePoints: '{{place}} 순위점',
     errors: {
       notANumber: '{{place}}: −15 같은 숫자를 입력하세요.',
@@ -56,7 +54,7 @@ export const settings: Translated<typeof source> = {
       tooManyDecimals: '{{place}}: 소수는 한 자리까지입니다.',
     },
     scoreCounts: '최종 점수 반영',
-    scoreCountsCaption: '1,000점당 1포인트',
+    scoreCountsCaption: '1,000점당 1 pt',
     presetList: '프리셋',
     customRankPoints: '사용자 순위점',
     presets: {

@@ -4,8 +4,10 @@ import type { Translated } from '../translated';
 export const calculator: Translated<typeof source> = {
   modes: { tenpai: '听牌', iishanten: '一向听', target: '目标牌' },
   counts: {
-    discards_one: '第{{count}}打',
-    discards_other: '第{{count}}打',
+    discards_one: '第{{count}}巡',
+    discards_other: '第{{count}}巡',
+    discardedTiles_one: '打{{count}}张',
+    discardedTiles_other: '打{{count}}张',
     tiles_one: '{{count}}张',
     tiles_other: '{{count}}张',
     drawsLeft_one: '还能摸{{count}}次',
@@ -39,8 +41,8 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '你在等{{tileCount}}张牌',
   },
   result: {
-    titles: { tenpai: '最终和牌率', target: '至少摸到{{required}}张' },
-    shortTitles: { tenpai: '最终', iishanten: '听牌率', target: '至少{{required}}张' },
+    titles: { tenpai: '理论和牌率', target: '至少摸到{{required}}张' },
+    shortTitles: { tenpai: '理论', iishanten: '听牌率', target: '至少{{required}}张' },
     drawsLeft: '剩余摸牌',
     tsumo: '自摸',
     ron: '荣和',

@@ -4,13 +4,13 @@ import type { Translated } from '../translated';
 export const callOrPass: Translated<typeof source> = {
   callOrPass: {
     title: '鸣牌判断',
-    pass: '跳过',
+    pass: '不鸣',
     passValue: '不鸣的期望值 {{value}}',
     prompt: '如果已经鸣牌，请点按那一行。',
     sections: { advancing: '向听数前进', other: '向听数不前进', kan: '杠不参与评估' },
     kinds: { chi: '吃', pon: '碰', openKan: '大明杠', closedKan: '暗杠', addedKan: '加杠' },
     keepsRedFive: '保留赤5',
-    verdicts: { call: '鸣 +{{margin}}', pass: '不鸣 +{{margin}}', close: '差不多', ron: '可以荣和' },
+    verdicts: { call: '鸣 +{{margin}}', pass: '不鸣 +{{margin}}', close: '很接近', ron: '可以荣和' },
     kanTitle: '开杠',
     discarderQuestion: '是谁打出的？',
     calledRedFive: '打出的是赤5',

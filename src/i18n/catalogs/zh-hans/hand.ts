@@ -26,7 +26,7 @@ export const hand: Translated<typeof source> = {
     },
     start: {
       title: '点选你的牌',
-      text: '13张显示进张，14张按得点比较每种打法。',
+      text: '13张显示听牌或进张，14张比较每种打法。',
       example: '试试示例',
       exampleCaption: '他家立直，你已听牌：该打哪张？',
     },
@@ -39,7 +39,7 @@ export const hand: Translated<typeof source> = {
       replacementDraw: '点你摸到的岭上牌',
       discard: '点你要打的牌',
       tenpaiDraw: '点你摸到的牌或和的牌',
-      riichiDraw: '立直中：点你摸到的牌或和的牌',
+      riichiDraw: '已立直：点你摸到的牌或和的牌',
     },
     actions: {
       edit: '编辑',
@@ -64,8 +64,8 @@ export const hand: Translated<typeof source> = {
     },
     review: {
       title: '复盘本局',
-      summary_one: '{{count}}次打牌中{{bestCount}}次最佳',
-      summary_other: '{{count}}次打牌中{{bestCount}}次最佳',
+      summary_one: '{{count}}次切牌中{{bestCount}}次最佳',
+      summary_other: '{{count}}次切牌中{{bestCount}}次最佳',
     },
     win: {
       type: '和牌方式',

@@ -6,7 +6,7 @@ export const pushFold: Translated<typeof source> = {
     keepTenpai: '保持听牌',
     safeDiscard: '先打现物',
     noThreat: '暂无威胁',
-    marginal: '相差不大',
+    marginal: '很接近',
     inRiichi: '已立直',
   },
   verdictMargins: { push: '进攻多{{margin}}', fold: '弃和多{{margin}}' },

@@ -14,7 +14,7 @@ export const review: Translated<typeof source> = {
     folded: '弃和',
     turn: '第{{discardCount}}巡',
     turnHint: '打开这个局面',
-    method: '每次切牌按当时已输入的信息评价，相差100点以内算作最佳。',
+    method: '每次切牌按当时已输入的信息评估，相差100点以内算作最佳。',
     save: '保存本局',
     emptyTitle: '还没有切牌记录',
     emptyMessage: '在手牌页切牌后，可以在这里与最佳打法比较。',

@@ -49,7 +49,7 @@ export const round: Translated<typeof source> = {
       unreachable: '不够',
       outOfReach: '即使役满也升不到{{place}}。',
       ranked: '按顺位点评估打法',
-      rules: '对局长度与顺位点',
+      rules: '赛制与顺位点',
       titles: {
         incomplete: '点数未填完',
         wrongTotal: '点数合计不对',

@@ -4,9 +4,9 @@ import type { Translated } from '../translated';
 export const settings: Translated<typeof source> = {
   settings: {
     foldThreshold: '弃和线',
-    foldThresholdCaption: '走势会标出最终和牌率低于它的位置',
+    foldThresholdCaption: '走势会标出理论和牌率低于它的位置',
     coefficients: '对手系数',
-    coefficientsCaption: '这些系数决定按公式算出的概率，修改后也会影响攻守判断。点数值即可修改。',
+    coefficientsCaption: '这些系数用于公式，也影响和牌率与攻守判断。点按数值即可修改。',
     coefficientInPercent: '{{name}}（%）',
     defaultValue: '默认值 {{value}}',
     coefficientErrors: {
@@ -30,13 +30,13 @@ export const settings: Translated<typeof source> = {
   },
   gameSettings: {
     title: '对局规则',
-    length: '场数',
+    length: '赛制',
     lengths: { east: '东风战', eastSouth: '半庄战' },
     ending: '终局条件',
     endings: { online: '网络麻将', tournament: '竞技比赛' },
     endingCaptions: {
-      online: '有人低于0分即终局。无人达到30,000分时最多延长一个场风。同分按起始座位排名。',
-      tournament: '低于0分仍继续，不论分数打完最后一局即终局。同分者平分顺位点。',
+      online: '有人低于0点即终局。无人达到30,000点时最多延长一个场风。同分按起始座位排名。',
+      tournament: '低于0点仍继续，不论点数打完最后一局即终局。同分者平分顺位点。',
     },
     redFives: '赤宝牌',
     redFivesCaption: '万、筒、索各一张',
@@ -49,11 +49,11 @@ export const settings: Translated<typeof source> = {
     placePoints: '{{place}}的顺位点',
     errors: {
       notANumber: '{{place}}：请输入数字，例如 −15。',
-      outOfRange: '{{place}}：请输入−9,999到9,999之间的数值。顺位马15,000分记为15。',
+      outOfRange: '{{place}}：请输入−9,999到9,999之间的数值。顺位马15,000点记为15。',
       tooManyDecimals: '{{place}}：最多一位小数。',
     },
     scoreCounts: '计入素点',
-    scoreCountsCaption: '每1,000分折合1点',
+    scoreCountsCaption: '1,000点折合1 pt',
     presetList: '预设',
     customRankPoints: '自定义顺位点',
     presets: {

@@ -4,8 +4,10 @@ import type { Translated } from '../translated';
 export const calculator: Translated<typeof source> = {
   modes: { tenpai: '聽牌', iishanten: '一向聽', target: '目標牌' },
   counts: {
-    discards_one: '第{{count}}打',
-    discards_other: '第{{count}}打',
+    discards_one: '第{{count}}巡',
+    discards_other: '第{{count}}巡',
+    discardedTiles_one: '打{{count}}張',
+    discardedTiles_other: '打{{count}}張',
     tiles_one: '{{count}}張',
     tiles_other: '{{count}}張',
     drawsLeft_one: '還能摸{{count}}次',
@@ -39,8 +41,8 @@ export const calculator: Translated<typeof source> = {
     unseenTileCountRejected: '你在等{{tileCount}}張牌',
   },
   result: {
-    titles: { tenpai: '最終和牌率', target: '至少摸到{{required}}張' },
-    shortTitles: { tenpai: '最終', iishanten: '聽牌率', target: '至少{{required}}張' },
+    titles: { tenpai: '理論和牌率', target: '至少摸到{{required}}張' },
+    shortTitles: { tenpai: '理論', iishanten: '聽牌率', target: '至少{{required}}張' },
     drawsLeft: '剩餘摸牌',
     tsumo: '自摸',
     ron: '榮和',
@@ -48,7 +50,7 @@ export const calculator: Translated<typeof source> = {
     dealIn: '平均放銃率',
     nextDraw: '下一次摸牌',
     prompt: '設好捨牌數，再點「計算」。',
-    promptCaption: '點按對手可切換狀態，長按查看詳情。',
+    promptCaption: '點選對手可切換狀態，長按查看詳情。',
     targetNote: '假設本局持續到流局。',
     conflictTitle: '張數對不上',
     conflictMessage: '你在等{{tileCount}}張牌，但未見牌只有{{unseenTileCount}}張。',

@@ -6,7 +6,7 @@ export const pushFold: Translated<typeof source> = {
     keepTenpai: '保持聽牌',
     safeDiscard: '先打現物',
     noThreat: '暫無威脅',
-    marginal: '相差不大',
+    marginal: '很接近',
     inRiichi: '已立直',
   },
   verdictMargins: { push: '進攻多{{margin}}', fold: '棄和多{{margin}}' },

@@ -14,7 +14,7 @@ export const review: Translated<typeof source> = {
     folded: '棄和',
     turn: '第{{discardCount}}巡',
     turnHint: '開啟這個局面',
-    method: '每次切牌依當時已輸入的資訊評價，相差100點以內算作最佳。',
+    method: '每次切牌依當時已輸入的資訊評估，相差100點以內算作最佳。',
     save: '儲存本局',
     emptyTitle: '還沒有切牌紀錄',
     emptyMessage: '在手牌頁切牌後，可以在這裡與最佳打法比較。',

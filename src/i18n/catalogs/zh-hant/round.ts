@@ -20,8 +20,8 @@ export const round: Translated<typeof source> = {
       title: '寶牌指示牌',
       edit: '編輯寶牌指示牌',
       pair: '指示牌{{indicator}}，寶牌{{dora}}',
-      prompt: '請點按王牌中翻開的那張牌。',
-      full: '5張都已輸入，點按可移除。',
+      prompt: '請點選王牌中翻開的那張牌。',
+      full: '5張都已輸入，點選可移除。',
     },
     scores: {
       title: '點數',
@@ -48,8 +48,8 @@ export const round: Translated<typeof source> = {
       tsumo: '自摸',
       unreachable: '不夠',
       outOfReach: '即使役滿也升不到{{place}}。',
-      ranked: '按順位點評估打法',
-      rules: '對局長度與順位點',
+      ranked: '依順位點評估打法',
+      rules: '賽制與順位點',
       titles: {
         incomplete: '點數未填完',
         wrongTotal: '點數合計不對',
