@@ -82,7 +82,7 @@ describe('a winning hand', () => {
 it('shows the discards of a complete hand without a yaku', async () => {
   await renderHandTab('234m789p99s [123s] [456p]; turn 8');
 
-  expect(screen.getByText('No yaku: it wins only on a kan’s tile or the last tile.')).toBeOnTheScreen();
+  expect(screen.getByText('No yaku, except on a kan or the last tile.')).toBeOnTheScreen();
   expect(getLargeTile('9 sou')).toBeEnabled();
 });
 

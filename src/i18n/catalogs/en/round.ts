@@ -59,7 +59,7 @@ export const round = {
         wrongTotal: 'Scores and sticks ({{stickCount}}) total {{total}}, not {{expected}}.',
         negativeScore: '{{name}}: {{score}}. An online game ends below zero.',
         unknownSeat: 'Final places depend on who deals.',
-        outdated: 'These are from the last round. Tap one to change it.',
+        outdated: 'Tap a score. These are from the round before.',
       },
     },
     next: {

@@ -62,7 +62,7 @@ export const round: Translated<typeof source> = {
         wrongTotal: '供託{{stickCount}}本を含めて合計{{total}}点です。{{expected}}点になるはずです。',
         negativeScore: '{{name}}が{{score}}点です。ネット麻雀ではトビ終了になります。',
         unknownSeat: '着順は誰が親かで変わります。',
-        outdated: '前の局の持ち点です。タップして変更できます。',
+        outdated: '前の局の持ち点です。タップして変更します。',
       },
     },
     next: {

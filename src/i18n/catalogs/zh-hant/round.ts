@@ -62,7 +62,7 @@ export const round: Translated<typeof source> = {
         wrongTotal: '連同{{stickCount}}根立直棒共 {{total}} 點，應為 {{expected}} 點。',
         negativeScore: '{{name}}為 {{score}} 點，網麻規則下對局已結束。',
         unknownSeat: '最終順位取決於誰是莊家。',
-        outdated: '這是上一局的點數，點一下即可修改。',
+        outdated: '這是上一局的點數，點選即可修改。',
       },
     },
     next: {
