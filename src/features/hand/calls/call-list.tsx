@@ -25,12 +25,14 @@ import {
 } from './format-call';
 import { MeldRow } from './meld-row';
 
-const SECTIONS = ['advancing', 'other', 'kan'] as const;
+const SECTIONS = ['winning', 'advancing', 'other', 'kan'] as const;
 
 /** The section needs no search, so a row stays where it is when its result arrives. */
 function getSection(hand: Hand, call: LegalCall): (typeof SECTIONS)[number] {
   if (call.kind === 'openKan') return 'kan';
-  return calculateShantenAfterCall(hand, call) < calculateHandShanten(hand) ? 'advancing' : 'other';
+  const shanten = calculateShantenAfterCall(hand, call);
+  if (shanten < 0) return 'winning';
+  return shanten < calculateHandShanten(hand) ? 'advancing' : 'other';
 }
 
 /** Whether `call` uses a plain five although the hand holds the red one. */

@@ -45,6 +45,14 @@ it.each([
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
+it('lists a call of the winning tile apart, as a furiten tenpai', async () => {
+  await openCalls('234678m35p23455s; seat S; turn 5');
+
+  expect(within(screen.getByTestId('winning-calls')).getByRole('button')).toHaveAccessibleName(
+    /^Chi 4 pin, Ron instead, Tenpai · Furiten/,
+  );
+});
+
 it('makes a chi with one tap', async () => {
   const draft = await openCalls(ONE_SHANTEN);
   await pressButton(/^Chi 2 man/);

@@ -29,7 +29,7 @@ export function formatCallTitle(t: TFunction, { kind, calledTile }: Call): strin
 export function formatCallFacts(t: TFunction, plan: HandPlan, minShanten: number): string {
   const { shanten } = plan;
   const shantenText =
-    shanten > minShanten ? t('plans.backToShanten', { shanten }) : formatShanten(t, shanten);
+    shanten > Math.max(0, minShanten) ? t('plans.backToShanten', { shanten }) : formatShanten(t, shanten);
   const tagLabels = listTagLabels(t, plan);
   const facts =
     tagLabels.length > 0

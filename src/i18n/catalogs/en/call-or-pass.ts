@@ -4,7 +4,12 @@ export const callOrPass = {
     pass: 'Pass',
     passValue: 'Passing is worth {{value}}',
     prompt: 'Tap a call if you made it.',
-    sections: { advancing: 'Closer to tenpai', other: 'No closer to tenpai', kan: 'Kans are not ranked' },
+    sections: {
+      winning: 'Completes the hand',
+      advancing: 'Closer to tenpai',
+      other: 'No closer to tenpai',
+      kan: 'Kans are not ranked',
+    },
     kinds: { chi: 'Chi', pon: 'Pon', openKan: 'Open kan', closedKan: 'Closed kan', addedKan: 'Added kan' },
     keepsRedFive: 'keeps red five',
     verdicts: {

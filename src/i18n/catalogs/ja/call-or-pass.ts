@@ -7,7 +7,12 @@ export const callOrPass: Translated<typeof source> = {
     pass: 'スルー',
     passValue: 'スルーの期待値 {{value}}',
     prompt: '鳴いた場合はその行をタップしてください。',
-    sections: { advancing: '向聴数が進む', other: '向聴数は進まない', kan: 'カンは評価しません' },
+    sections: {
+      winning: '和了形になる牌',
+      advancing: '向聴数が進む',
+      other: '向聴数は進まない',
+      kan: 'カンは評価しません',
+    },
     kinds: { chi: 'チー', pon: 'ポン', openKan: '大明槓', closedKan: '暗槓', addedKan: '加槓' },
     keepsRedFive: '赤5を残す',
     verdicts: { call: '鳴き +{{margin}}', pass: 'スルー +{{margin}}', close: '微妙', ron: 'ロンできます' },

@@ -7,7 +7,12 @@ export const callOrPass: Translated<typeof source> = {
     pass: '패스',
     passValue: '패스 기댓값 {{value}}',
     prompt: '울었다면 그 줄을 누르세요.',
-    sections: { advancing: '샹텐이 줄어듦', other: '샹텐이 줄지 않음', kan: '깡은 평가하지 않습니다' },
+    sections: {
+      winning: '화료형이 되는 패',
+      advancing: '샹텐이 줄어듦',
+      other: '샹텐이 줄지 않음',
+      kan: '깡은 평가하지 않습니다',
+    },
     kinds: { chi: '치', pon: '퐁', openKan: '대명깡', closedKan: '안깡', addedKan: '가깡' },
     keepsRedFive: '적5 남김',
     verdicts: { call: '후로 +{{margin}}', pass: '패스 +{{margin}}', close: '박빙', ron: '론 가능' },

@@ -7,7 +7,7 @@ export const callOrPass: Translated<typeof source> = {
     pass: '不鸣',
     passValue: '不鸣的期望值 {{value}}',
     prompt: '如果已经鸣牌，请点按那一行。',
-    sections: { advancing: '向听数前进', other: '向听数不前进', kan: '杠不参与评估' },
+    sections: { winning: '可成和牌形', advancing: '向听数前进', other: '向听数不前进', kan: '杠不参与评估' },
     kinds: { chi: '吃', pon: '碰', openKan: '大明杠', closedKan: '暗杠', addedKan: '加杠' },
     keepsRedFive: '保留赤5',
     verdicts: { call: '鸣 +{{margin}}', pass: '不鸣 +{{margin}}', close: '很接近', ron: '可以荣和' },

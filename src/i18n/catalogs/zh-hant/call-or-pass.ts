@@ -7,7 +7,7 @@ export const callOrPass: Translated<typeof source> = {
     pass: '不鳴',
     passValue: '不鳴的期望值 {{value}}',
     prompt: '如果已經鳴牌，請點選那一列。',
-    sections: { advancing: '向聽數前進', other: '向聽數不前進', kan: '槓不參與評估' },
+    sections: { winning: '可成和牌形', advancing: '向聽數前進', other: '向聽數不前進', kan: '槓不參與評估' },
     kinds: { chi: '吃', pon: '碰', openKan: '大明槓', closedKan: '暗槓', addedKan: '加槓' },
     keepsRedFive: '保留赤5',
     verdicts: { call: '鳴 +{{margin}}', pass: '不鳴 +{{margin}}', close: '很接近', ron: '可以榮和' },
