@@ -60,6 +60,9 @@ export const HAND_SCENES: Scenes = {
   'hand-furiten': createHandScene('234m78p99s [123s] [456p]; turn 8; discards 9p; left riichi', {
     locateState: locateText('plans.tags.furiten'),
   }),
+  'hand-no-draws': createHandScene('34m678p234s99s177z; seat W; turn 17', {
+    locateState: locateText('hints.noDraws'),
+  }),
   'hand-discard': createHandScene(RIICHI_DECISION, { isDense: true, locateState: locatePlan }),
   'hand-seat-question': createHandScene('1348m2569p377s337z; turn 2', { locateState: locatePlan }),
   'hand-fold': createHandScene('23578m23456p5689s; turn 10; across riichi', {

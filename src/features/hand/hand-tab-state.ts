@@ -16,7 +16,7 @@ import {
   getHandPhase,
   isWinningHand,
 } from '@/domain/situation/hand-phase';
-import { listOwnKans } from '@/domain/situation/legal-calls';
+import { listLegalCalls, listOwnKans } from '@/domain/situation/legal-calls';
 import type { OpponentState } from '@/domain/situation/opponents';
 import { contradictsRiichi } from '@/domain/situation/riichi';
 import type { Situation } from '@/domain/situation/situation';
@@ -148,6 +148,11 @@ export class HandTabState {
 
   get hasDrawsLeft(): boolean {
     return countRemainingDraws(this.situation) > 0;
+  }
+
+  /** The opponents may still discard after the player's last draw. */
+  get canCallAfterLastDraw(): boolean {
+    return !this.hasDrawsLeft && listLegalCalls(this.situation).length > 0;
   }
 
   get canDeclareKan(): boolean {

@@ -53,6 +53,12 @@ it('lists a call of the winning tile apart, as a furiten tenpai', async () => {
   );
 });
 
+it('offers a call for tenpai after the last draw', async () => {
+  await openCalls('34m678p234s99s177z; seat W; turn 17');
+
+  expect(screen.getByRole('button', { name: /^Pon 9 sou, Call by/ })).toBeOnTheScreen();
+});
+
 it('makes a chi with one tap', async () => {
   const draft = await openCalls(ONE_SHANTEN);
   await pressButton(/^Chi 2 man/);

@@ -16,7 +16,7 @@ function formatDrawPrompt(t: TFunction, tab: HandTabState): string {
   return t(tab.isWaiting ? 'hand.prompts.tenpaiDraw' : 'hand.prompts.draw');
 }
 
-/** Names the next tap. Before a discard, it also offers a possible kan. */
+/** Names the next tap. It also offers a kan, or a call while the main button is Next round. */
 export const TurnPrompt = observer(function TurnPrompt({ view }: { view: Exclude<PlayView, 'win'> }) {
   const { t } = useTranslation();
   const tab = useHandTab();
@@ -30,11 +30,11 @@ export const TurnPrompt = observer(function TurnPrompt({ view }: { view: Exclude
           {t('plans.risk')}
         </Text>
       )}
-      {tab.canDeclareKan && (
+      {(tab.canDeclareKan || tab.canCallAfterLastDraw) && (
         <Button
-          label={t('hand.actions.kan')}
+          label={t(tab.canDeclareKan ? 'hand.actions.kan' : 'hand.actions.call')}
           tone="secondary"
-          style={styles.kanButton}
+          style={styles.callButton}
           onPress={() => tab.showSheet('calls')}
         />
       )}
@@ -45,5 +45,5 @@ export const TurnPrompt = observer(function TurnPrompt({ view }: { view: Exclude
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
   prompt: { flexGrow: 1 },
-  kanButton: { minHeight: MIN_TOUCH_SIZE, minWidth: 76, borderRadius: RADII.control },
+  callButton: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, minWidth: 76, borderRadius: RADII.control },
 });
