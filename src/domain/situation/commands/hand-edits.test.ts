@@ -96,7 +96,14 @@ describe('adding a meld', () => {
     expect(addHandMeld(parseTable('[123m]'), DRAGON_PON).hand).toEqual(createHand('[123m] [777z]'));
   });
 
+  it('takes its tiles from a full hand', () => {
+    expect(addHandMeld(parseTable('234678m35p55s777z'), DRAGON_PON).hand).toEqual(
+      createHand('234678m35p55s [777z]'),
+    );
+  });
+
   it.each([
+    ['a pon of which a full hand holds only a pair', '234678m35p55s177z', DRAGON_PON],
     ['a chi of honors', '123m', { kind: 'chi', tile: '1z', hasRedFive: false }],
     [
       'a fifth kan on the table',

@@ -1,13 +1,20 @@
 import { differenceWith, isDeepEqual, mapValues } from 'remeda';
 
 import { applyChanges } from './apply-changes';
-import { type HandArea, removeHandEntry, type TileArea, toggleCalledDiscard } from '../../tiles/edit-hand';
+import {
+  type HandArea,
+  removeConcealedTiles,
+  removeHandEntry,
+  type TileArea,
+  toggleCalledDiscard,
+} from '../../tiles/edit-hand';
 import {
   countHandTiles,
   countImpliedMelds,
   EMPTY_HAND,
   type Hand,
   MAX_HAND_TILE_COUNT,
+  TILES_PER_SET,
 } from '../../tiles/hand';
 import { createMeld, type MeldDescription } from '../../tiles/meld';
 import { isSameKind, type Tile } from '../../tiles/tile';
@@ -73,12 +80,26 @@ export function addHandTile(situation: Situation, area: TileArea, tile: Tile): S
   return editHand(situation, { ...hand, [area]: [...hand[area], tile] });
 }
 
-/** The meld replaces an implied meld, if there is one. */
+/** Whether a meld fits beside the concealed tiles, or replaces an implied meld. */
+export function canAppendMeld({
+  hand,
+  impliedMeldCount,
+}: Pick<Situation, 'hand' | 'impliedMeldCount'>): boolean {
+  return impliedMeldCount > 0 || countHandTiles(hand) + TILES_PER_SET <= MAX_HAND_TILE_COUNT;
+}
+
+/** The meld replaces an implied meld, if there is one. In a full hand, it replaces its concealed tiles. */
 export function addHandMeld(situation: Situation, description: MeldDescription): Situation {
   const { hand, impliedMeldCount } = situation;
   const meld = createMeld(description);
   if (meld === null) return situation;
-  return editHand(situation, { ...hand, melds: [...hand.melds, meld] }, Math.max(0, impliedMeldCount - 1));
+  const extendedHand = { ...hand, melds: [...hand.melds, meld] };
+  if (canAppendMeld(situation)) return editHand(situation, extendedHand, Math.max(0, impliedMeldCount - 1));
+
+  const regroupedHand = removeConcealedTiles(extendedHand, meld.tiles);
+  return countHandTiles(regroupedHand) > countHandTiles(hand)
+    ? situation
+    : editHand(situation, regroupedHand);
 }
 
 /** Removes the entry at `index` of `hand[area]`. A kind that leaves the pile is no longer marked as passed. */

@@ -13,7 +13,7 @@ import { useHandTab } from '../hand-tab-state';
 
 type MeldEditorProps = {
   melds: Meld[];
-  /** Another meld would exceed the size of a hand. */
+  /** A new meld must come from the concealed tiles. */
   isHandFull?: boolean;
   onRemove: (index: number) => void;
 };
@@ -38,7 +38,7 @@ export const MeldEditor = observer(function MeldEditor({ melds, isHandFull, onRe
             </View>
           </RemoveButton>
         ))}
-        <TileSlot width={tileWidth} variant={isHandFull ? 'empty' : 'next'} />
+        <TileSlot width={tileWidth} variant="next" />
       </AreaCard>
       <MeldKindControl />
     </>

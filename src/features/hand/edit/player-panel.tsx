@@ -6,9 +6,13 @@ import { range } from 'remeda';
 import { listOwnPile } from '@/components/pile-tile';
 import { TileSlot } from '@/components/tile';
 import { setHandStatus } from '@/domain/situation/commands/calculator';
-import { removeFromHand, toggleOwnDiscardCalled } from '@/domain/situation/commands/hand-edits';
+import {
+  canAppendMeld,
+  removeFromHand,
+  toggleOwnDiscardCalled,
+} from '@/domain/situation/commands/hand-edits';
 import type { HandArea } from '@/domain/tiles/edit-hand';
-import { countHandTiles, MAX_HAND_TILE_COUNT, TILES_PER_SET } from '@/domain/tiles/hand';
+import { countHandTiles, MAX_HAND_TILE_COUNT } from '@/domain/tiles/hand';
 import { useStores } from '@/stores/stores-context';
 import { SegmentedControl } from '@/ui/controls/segmented-control';
 import { SwitchRow } from '@/ui/controls/switch-row';
@@ -53,11 +57,7 @@ export const PlayerPanel = observer(function PlayerPanel({ area }: { area: HandA
       return <ConcealedTiles />;
     case 'melds':
       return (
-        <MeldEditor
-          melds={hand.melds}
-          isHandFull={countHandTiles(hand) + TILES_PER_SET > MAX_HAND_TILE_COUNT}
-          onRemove={removeEntry}
-        />
+        <MeldEditor melds={hand.melds} isHandFull={!canAppendMeld(draft.fields)} onRemove={removeEntry} />
       );
     case 'discardedTiles':
       return (

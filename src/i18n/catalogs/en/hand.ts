@@ -90,7 +90,7 @@ export const hand = {
       concealedTiles: 'Tap a tile to remove it. No turn is played.',
       melds: 'Tap the meld’s tile. Tap a meld to remove it.',
       chi: 'Tap the lowest tile of the run.',
-      fullHand: 'A meld counts as three tiles. Remove some under Hand first.',
+      fullHand: 'Tap a set’s lowest tile to move that set out of your hand.',
       discardedTiles: 'They decide furiten. Tap one to change it.',
       seenTiles: 'Visible tiles that you entered nowhere else. Tap one to remove it.',
       noDiscards: 'Enter their discards in order.',

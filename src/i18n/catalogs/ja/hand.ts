@@ -94,7 +94,7 @@ export const hand: Translated<typeof source> = {
       concealedTiles: '牌をタップすると外せます。巡目は進みません。',
       melds: '鳴いた牌をタップ。副露をタップすると外せます。',
       chi: '順子の一番小さい牌をタップします。',
-      fullHand: '副露は3枚分です。先に「手牌」から外してください。',
+      fullHand: '面子の最小の牌をタップすると、手牌から副露に移ります。',
       discardedTiles: 'フリテンの判定に使います。タップで変更できます。',
       seenTiles: 'ほかに入力していない、見えている牌です。タップで外せます。',
       noDiscards: '捨て牌を順番に入力します。',

@@ -94,7 +94,7 @@ export const hand: Translated<typeof source> = {
       concealedTiles: '패를 누르면 빠집니다. 순은 진행되지 않습니다.',
       melds: '후로한 패를 누르세요. 후로를 누르면 빠집니다.',
       chi: '슌쯔에서 가장 작은 패를 누르세요.',
-      fullHand: '후로는 3장을 차지합니다. 먼저 손패에서 빼세요.',
+      fullHand: '몸통의 가장 낮은 패를 누르면 손패에서 후로로 옮깁니다.',
       discardedTiles: '후리텐 판정에 씁니다. 누르면 바꿀 수 있습니다.',
       seenTiles: '다른 곳에 입력하지 않은 보이는 패입니다. 누르면 빠집니다.',
       noDiscards: '버림패를 순서대로 입력하세요.',

@@ -93,7 +93,7 @@ export const hand: Translated<typeof source> = {
       concealedTiles: '点牌可以移除，不会推进巡目。',
       melds: '点副露的牌来添加，点副露可以移除。',
       chi: '点顺子中最小的一张。',
-      fullHand: '副露占3张，请先在“手牌”中移除。',
+      fullHand: '点按面子中最小的牌，把它从手牌移到副露。',
       discardedTiles: '用于判断振听。点牌可以修改。',
       seenTiles: '未在别处输入的可见牌。点牌可以移除。',
       noDiscards: '按顺序输入他的舍牌。',

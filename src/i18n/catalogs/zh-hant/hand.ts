@@ -93,7 +93,7 @@ export const hand: Translated<typeof source> = {
       concealedTiles: '點牌可以移除，不會推進巡目。',
       melds: '點副露的牌來加入，點副露可以移除。',
       chi: '點順子中最小的一張。',
-      fullHand: '副露佔3張，請先在「手牌」中移除。',
+      fullHand: '點選面子中最小的牌，把它從手牌移到副露。',
       discardedTiles: '用於判斷振聽。點牌可以修改。',
       seenTiles: '未在別處輸入的可見牌。點牌可以移除。',
       noDiscards: '依序輸入他的捨牌。',
