@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { useSectionGap } from '@/components/use-section-gap';
 import { useStores } from '@/stores/stores-context';
 import { Screen } from '@/ui/layout/screen';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
-import { GAP, SCREEN_PADDING } from '@/ui/theme/theme';
+import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { ActionRow } from './action-row';
 import { ModeSwitch, OpponentsOrRequiredCount } from './inputs/mode-controls';
@@ -19,7 +20,6 @@ import { usePulse } from './use-pulse';
 
 /** Centers the calculator on a tablet instead of stretching the card. */
 const MAX_TABLET_HEIGHT = 730;
-const COMPACT_GAP = 6;
 
 export function CalculatorScreen() {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function CalculatorScreen() {
   const { canPinPanels, isCompact, isTablet, textScale } = useWindowLayout();
   const { pulseStyle, startPulse } = usePulse();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const gap = isCompact ? COMPACT_GAP : GAP;
+  const gap = useSectionGap();
 
   function calculateResult() {
     // A result that is already shown does not change, so `ResultAnnouncer` would stay silent.

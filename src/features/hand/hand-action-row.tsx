@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { doNothing } from 'remeda';
 
 import { getTileName, Tile, TileSlot } from '@/components/tile';
+import { useSectionGap } from '@/components/use-section-gap';
 import { useStores } from '@/stores/stores-context';
 import { Button } from '@/ui/controls/button';
 import { IconButton } from '@/ui/controls/icon-button';
@@ -16,7 +17,7 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { SCREEN_PADDING } from '@/ui/theme/theme';
 
 import { HAND_TARGET } from './edit/tile-target';
-import { useIsNarrow, useSectionGap } from './hand-layout';
+import { useIsNarrow } from './hand-layout';
 import { useHandTab } from './hand-tab-state';
 
 const TILE_WIDTH = 24;

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { formatRoundName, formatWind } from '@/components/format-round';
 import { Tile, TileSlot } from '@/components/tile';
 import { formatTileNames } from '@/components/tile-row';
+import { useSectionGap } from '@/components/use-section-gap';
 import { getDoraTile } from '@/domain/scoring/dora';
 import { useStores } from '@/stores/stores-context';
 import { Icon } from '@/ui/content/icon';
@@ -18,7 +19,7 @@ import { useWindowLayout } from '@/ui/layout/use-window-layout';
 import { RADII, SCREEN_PADDING } from '@/ui/theme/theme';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
-import { useIsNarrow, useSectionGap } from './hand-layout';
+import { useIsNarrow } from './hand-layout';
 import { useHandTab } from './hand-tab-state';
 
 /** The `contentWidth` from which the three buttons fit at the body text size. */

@@ -1,10 +1,9 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
+import { useSectionGap } from '@/components/use-section-gap';
 import { useWindowLayout } from '@/ui/layout/use-window-layout';
-import { GAP, RADII, SCREEN_PADDING } from '@/ui/theme/theme';
-
-const COMPACT_GAP = 6;
+import { RADII, SCREEN_PADDING } from '@/ui/theme/theme';
 
 /** The `contentWidth` of a phone that is 360 points wide. */
 const MIN_FULL_LABEL_WIDTH = 332;
@@ -12,10 +11,6 @@ const MIN_FULL_LABEL_WIDTH = 332;
 /** Whether the tab must use its short labels. */
 export function useIsNarrow(): boolean {
   return useWindowLayout().contentWidth < MIN_FULL_LABEL_WIDTH;
-}
-
-export function useSectionGap(): number {
-  return useWindowLayout().isCompact ? COMPACT_GAP : GAP;
 }
 
 type ScrollSectionProps = {
