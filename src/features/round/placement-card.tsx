@@ -19,7 +19,7 @@ import { StackedBar } from '@/ui/chart/stacked-bar';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Pressable } from '@/ui/controls/pressable';
-import { Column } from '@/ui/layout/stack';
+import { Column, Row } from '@/ui/layout/stack';
 import { createStylesHook } from '@/ui/theme/themed-styles';
 
 import { formatPositionName, formatScore, formatScoreError } from './format-scores';
@@ -153,16 +153,19 @@ function StandingFooter({ standing: { requirements, rival } }: { standing: Stand
   const formatWin = (win: Payments | null) =>
     win ? formatPayments(t, win.payments) : t('round.placement.unreachable');
   return (
-    <View style={[styles.footer, styles.wrapping]}>
-      <Text size="caption" weight="bold" color="resultAccent">
-        {t('round.placement.target', { place })}
-      </Text>
-      <ResultStat label={t('round.placement.anyRon')} value={formatWin(requirements.anyRon)} />
-      <ResultStat
-        label={t('round.placement.directHit', { name: formatPositionName(t, rival.position) })}
-        value={formatWin(requirements.directHit)}
-      />
-      <ResultStat label={t('round.placement.tsumo')} value={formatWin(requirements.tsumo)} />
+    <View style={styles.footer}>
+      {/* Yoga includes a parent's padding in the base of ResultStat's percentage `minWidth`. */}
+      <Row isFlexible canWrap gap={6} justify="space-between">
+        <Text size="caption" weight="bold" color="resultAccent">
+          {t('round.placement.target', { place })}
+        </Text>
+        <ResultStat label={t('round.placement.anyRon')} value={formatWin(requirements.anyRon)} />
+        <ResultStat
+          label={t('round.placement.directHit', { name: formatPositionName(t, rival.position) })}
+          value={formatWin(requirements.directHit)}
+        />
+        <ResultStat label={t('round.placement.tsumo')} value={formatWin(requirements.tsumo)} />
+      </Row>
     </View>
   );
 }
@@ -199,5 +202,4 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 8,
     backgroundColor: colors.resultFooter,
   },
-  wrapping: { flexWrap: 'wrap' },
 }));
