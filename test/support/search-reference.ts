@@ -153,15 +153,16 @@ export function searchExhaustively(situation, discardTile, { hasImprovingDraws }
   }
 
   /** Returns the expected points of a hand before each turn, as a memoized function. `waits` is `null` short of tenpai. */
-  function createValuation({ isRiichi = false, waits = null, draws = [] }) {
+  function createValuation({ isRiichi = false, isFormal = false, waits = null, draws = [] }) {
     const { turns, finalPhase, tenpaiDraw, notenDraw } = getTimeline(model, isRiichi);
     const wins = createWinChances(model, waits ?? [], { isRiichi });
+    const isCareful = isFormal || waits === null || (waits.length > 0 && waits.every(({ tsumo }) => !tsumo));
     const pointsByTurn = [];
 
     function valueOwnTurn(turn) {
       const laterPoints = getPoints(turn + 1);
       const loss =
-        (laterPoints - applyEvent(turns[turn].averageDealIn, laterPoints)) * (waits ? 1 : notenFactor);
+        (laterPoints - applyEvent(turns[turn].averageDealIn, laterPoints)) * (isCareful ? notenFactor : 1);
       const pushOrFold = (danger) =>
         Math.max(laterPoints - danger * loss, isRiichi ? -Infinity : foldPoints[turn]);
       const uselessPoints = 0.3 * pushOrFold(0) + 0.35 * pushOrFold(0.8) + 0.35 * pushOrFold(0.72 / 0.35);
@@ -226,7 +227,7 @@ export function searchExhaustively(situation, discardTile, { hasImprovingDraws }
       return (turn) => Math.max(...valuations.map((getPoints) => getPoints(turn)));
     }
 
-    const factor = analysis.shanten === 1 ? 1.2 : 1;
+    const factor = analysis.shanten === 1 && hand.melds.length < 2 ? 1.2 : 1;
     const ponKinds = acceptedKinds.filter(
       (kind) => valueHonors.includes(kind) && countKind(hand.concealedTiles, kind) === 2,
     );
@@ -238,7 +239,7 @@ export function searchExhaustively(situation, discardTile, { hasImprovingDraws }
     if (analysis.shanten === 1 && !isOpenHand(hand)) {
       draws.push({
         copyCount: sumBy(acceptedKinds, (kind) => countDrawable(kind) * factor * getOtherCallRate(kind)),
-        options: [createOption(createAverageRisk(model), createValuation({ waits: [] }))],
+        options: [createOption(createAverageRisk(model), createValuation({ waits: [], isFormal: true }))],
       });
     }
     return createValuation({ draws });

@@ -72,6 +72,14 @@ describe('later draws and calls', () => {
     expect(findBestPlan('1134m3467p568s [345s]; seat S; turn 4').discardTile).toBe('1m');
   });
 
+  it('keeps a tenpai without a yaku rather than go back for nothing', () => {
+    expect(formatPlanKey(findBestPlan('234m78p99s4z [123s] [456p]; turn 8'))).toBe('dama 4z');
+  });
+
+  it('keeps an open hand with a yaku at two-shanten', () => {
+    expect(findBestPlan('2335m258p3567s [777z]; seat W; turn 1').shanten).toBe(2);
+  });
+
   it('finds the flush of an open hand whose nearest complete hands have no yaku', () => {
     expect(findPlan('234m4578s334z [123s]; seat S; turn 4', 'push').winProbability).toBeGreaterThan(0.05);
   });

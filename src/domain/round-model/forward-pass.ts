@@ -1,6 +1,6 @@
 import { traceFold } from './fold';
 import type { HandNode, PlanStart } from './hand-graph';
-import { type Induction, solveNode } from './induction';
+import { getDangerFactor, type Induction, solveNode } from './induction';
 import { type EventVisitor, passEvent } from './round-event';
 import { getTimeline } from './round-model';
 import type { Timeline } from './timeline';
@@ -67,7 +67,7 @@ function passNode(pass: Pass, node: HandNode, arrivals: number[]): void {
   const turnTotals = isRiichi ? pass.totalsWithRiichi : pass.totalsWithoutRiichi;
   const { utilities, uselessUtilities, draws, tsumoProbability } = solveNode(induction, node);
   const ronProbability = calculateRonProbability(wins);
-  const dangerFactor = wins ? 1 : induction.notenDangerFactor;
+  const dangerFactor = getDangerFactor(induction, node);
   const foldUtilities = isRiichi ? null : induction.foldUtilities;
   let ronReach = 0;
   let tsumoReach = 0;

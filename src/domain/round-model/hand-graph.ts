@@ -12,6 +12,8 @@ export type HandNode = {
   isRiichi: boolean;
   /** `null` short of tenpai. */
   wins: WinChances | null;
+  /** A tenpai without any yaku, which is played as carefully as a hand short of tenpai. */
+  isFormalTenpai?: boolean;
   /** Empty in riichi. */
   draws: readonly Draw[];
 };

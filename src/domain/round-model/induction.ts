@@ -51,6 +51,14 @@ export function createInduction(model: RoundModel, foldTiles?: readonly FoldTile
   return { ...withoutFolding, foldUtilities, withoutFolding, solutions: new Map() };
 }
 
+/** The factor on the danger of the useless draws of `node`. */
+export function getDangerFactor(
+  { notenDangerFactor }: Induction,
+  { wins, isFormalTenpai }: HandNode,
+): number {
+  return wins === null || isFormalTenpai ? notenDangerFactor : 1;
+}
+
 function solveDraw(induction: Induction, draw: Draw, copyProbability: number): DrawSolution {
   const { drawCount } = induction.model.inputs;
   const options = new Array<DiscardOption | null>(drawCount).fill(null);
@@ -92,7 +100,7 @@ function calculateSolution(induction: Induction, node: HandNode): NodeSolution {
   const tsumoUtility = wins?.tsumo.weightedUtility ?? 0;
   const ronProbability = calculateRonProbability(wins);
   const ronUtility = wins?.ron.weightedUtility ?? 0;
-  const dangerFactor = wins ? 1 : induction.notenDangerFactor;
+  const dangerFactor = getDangerFactor(induction, node);
 
   const finalRonProbability = calculateRonProbability(wins, finalPhase.ronFactor);
   const finalUtility = (wins ? tenpaiDraw : notenDraw).weightedUtility;

@@ -15,7 +15,7 @@ export type Graph = {
   search: HandSearch;
   limits: GraphLimits;
   nodesByState: Map<number, HandNode[]>;
-  /** The graph aims only at complete hands with a yaku, so a tenpai may have waits beyond them. */
+  /** The graph aims at only some of the complete hands, so a tenpai may have waits beyond them. */
   isDetour: boolean;
 };
 
@@ -77,7 +77,12 @@ export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount
   const { state, hands } = hand;
   const isOpen = isOpenState(search, state);
   const isOneShanten = getShanten(hand) === 1;
-  const copyFactor = search.liveShare * (isOneShanten ? ONE_SHANTEN_DRAW_FACTOR : 1);
+  const {
+    hand: { melds },
+    impliedMeldCount,
+  } = search.situation;
+  const hasRoomToImprove = melds.length + impliedMeldCount + state.ponIndexes.length < 2;
+  const copyFactor = search.liveShare * (isOneShanten && hasRoomToImprove ? ONE_SHANTEN_DRAW_FACTOR : 1);
   const draws: Draw[] = [];
   function addDraw(tileIndex: number, copyCount: number, nextState: HandState): void {
     const options = listDiscardOptions(graph, { state: nextState, hands: narrowByDraw(hands, tileIndex) });

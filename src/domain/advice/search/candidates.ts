@@ -2,10 +2,12 @@ import { sumBy } from 'remeda';
 
 import type { HandSearch } from './hand-search';
 import { applyDiscard, type HandState } from './hand-state';
+import { MAX_SEARCHED_SHANTEN } from './search-limits';
 import { listAcceptedTiles } from '../../shanten/accepted-tiles';
-import type { HandProduct } from '../../shanten/complete-hand';
+import { expandProduct, type HandProduct } from '../../shanten/complete-hand';
 import { getHandPhase } from '../../situation/hand-phase';
 import { listLegalDiscards } from '../../situation/legal-discards';
+import { TILES_PER_SET } from '../../tiles/hand';
 import { getTileIndex, getTileKind, isRedFive, sortTiles, type Tile } from '../../tiles/tile';
 
 /** A 13-tile hand that the player can hold after this turn. `discardTile` is `null` if they hold it now. */
@@ -23,8 +25,8 @@ type AnalyzedDiscard = Pick<Candidate, 'discardTile' | 'state' | 'shanten'> & {
   listProducts: () => HandProduct[];
 };
 
-/** A discard that raises shanten above this is valued only on request. An open hand may need a yaku. */
-const MAX_SHANTEN_AFTER_GOING_BACK = { closed: 2, open: 3 };
+/** A discard that raises shanten above this is valued only on request, or if a yaku is in doubt. */
+const MAX_SHANTEN_AFTER_GOING_BACK = 2;
 
 function analyzeDiscard(search: HandSearch, discardTile: Tile | null): AnalyzedDiscard {
   const state =
@@ -46,6 +48,25 @@ export function createCandidate(search: HandSearch, discardTile: Tile | null): C
   return addAcceptance(analyzeDiscard(search, discardTile));
 }
 
+/** Whether the hand is open, with its melds entered, and has no triplet of a value honor. */
+function canLackYaku(
+  { isOpen, situation, valueHonorIndexes, meldCounts }: HandSearch,
+  state: HandState,
+): boolean {
+  const holdsTriplet = (tileIndex: number) =>
+    (state.concealedCounts[tileIndex] ?? 0) + (meldCounts[tileIndex] ?? 0) >= TILES_PER_SET;
+  return isOpen && situation.impliedMeldCount === 0 && !valueHonorIndexes.some(holdsTriplet);
+}
+
+/** Whether no nearest complete hand of `candidate` has a yaku. Those of a distant hand are not examined. */
+export function needsYaku(search: HandSearch, { state, shanten, products }: Candidate): boolean {
+  if (!canLackYaku(search, state)) return false;
+  return (
+    shanten > MAX_SEARCHED_SHANTEN ||
+    products.flatMap(expandProduct).every((hand) => search.winValuer.getYakuHan(state, hand) === 0)
+  );
+}
+
 /** The legal discards in tile order, without a red five whose plain copy is among them. */
 export function listDistinctDiscards({ situation }: HandSearch): Tile[] {
   const tiles = sortTiles(listLegalDiscards(situation));
@@ -58,7 +79,9 @@ export function listCandidates(search: HandSearch): Candidate[] {
 
   const discards = listDistinctDiscards(search).map((tile) => analyzeDiscard(search, tile));
   const minShanten = Math.min(...discards.map(({ shanten }) => shanten));
-  const goingBackShanten = MAX_SHANTEN_AFTER_GOING_BACK[search.isOpen ? 'open' : 'closed'];
+  const goingBackShanten = canLackYaku(search, search.root)
+    ? MAX_SEARCHED_SHANTEN
+    : MAX_SHANTEN_AFTER_GOING_BACK;
   const maxShanten = search.model.inputs.isInRiichi ? 0 : Math.max(minShanten, goingBackShanten);
   return discards.filter(({ shanten }) => shanten <= maxShanten).map(addAcceptance);
 }

@@ -93,7 +93,12 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
     liveShare: unseenShare ** LIVE_SHARE_EXPONENT,
     winValuer: new WinValuer(situation, rules, model, root),
     formalTenpai: {
-      node: { isRiichi: false, wins: createWinChances(model, [], { isRiichi: false }), draws: [] },
+      node: {
+        isRiichi: false,
+        isFormalTenpai: true,
+        wins: createWinChances(model, [], { isRiichi: false }),
+        draws: [],
+      },
       risk: createAverageRisk(model),
     },
     getRisk,

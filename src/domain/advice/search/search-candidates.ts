@@ -6,7 +6,8 @@ import { mapValues, partition } from 'remeda';
 
 import { createNotenNode, type Graph, listAcceptedDraws } from './build-graph';
 import { type CandidateStart, createStart, selectContenders } from './candidate-starts';
-import { type Candidate, listCandidates } from './candidates';
+import { type Candidate, listCandidates, needsYaku } from './candidates';
+import { findDetour } from './detours';
 import { createDistantNode } from './distant-hand';
 import type { HandSearch } from './hand-search';
 import { listScoredHands } from './hand-weights';
@@ -24,7 +25,6 @@ import {
   MAX_SEARCHED_SHANTEN,
 } from './search-limits';
 import { createTenpaiNodes } from './tenpai-nodes';
-import { findYakuDetour, needsYaku } from './yaku-detours';
 import type { Draw, HandNode } from '../../round-model/hand-graph';
 
 type Graphs = Record<keyof typeof GRAPH_LIMITS, Graph>;
@@ -95,13 +95,11 @@ function addEstimatedImprovements(search: HandSearch, starts: CandidateStart[]):
   });
 }
 
-/** Aims each hand that needs a yaku at a more distant one, where that is worth more. */
-function addYakuDetours(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
+/** Replaces each start by its detour, if it has one that is worth more. */
+function addDetours(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
   // The same hand has other complete hands on a detour, so it cannot share the ordinary graphs' nodes.
   const graphs = createGraphs(search, { isDetour: true });
-  const detours = starts.map(({ candidate }) =>
-    needsYaku(search, candidate) ? findYakuDetour(search, candidate) : null,
-  );
+  const detours = starts.map(({ candidate }) => findDetour(search, candidate));
   const minShanten = Math.min(...detours.map((detour) => detour?.shanten ?? Infinity));
 
   return starts.map((start, index) => {
@@ -155,5 +153,5 @@ export function searchCandidates(search: HandSearch, candidates = listCandidates
   );
   const keepingStarts = searchKeepingCandidates(search, graphs, keepingCandidates);
   const goingBackStarts = searchGoingBackCandidates(search, graphs, goingBackCandidates, keepingStarts);
-  return addYakuDetours(search, keepingStarts.concat(goingBackStarts));
+  return addDetours(search, keepingStarts.concat(goingBackStarts));
 }

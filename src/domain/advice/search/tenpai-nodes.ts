@@ -75,6 +75,7 @@ export function createTenpaiNodes(search: HandSearch, tenpai: Tenpai): HandNode[
       tsumo: values[action].tsumo,
     }));
     const wins = createWinChances(model, waits, { isRiichi });
+    if (waits.length > 0 && wins.tsumoCopyCount === 0) return search.formalTenpai.node;
     return getOrCreate(search.tenpaiNodes, createNodeKey(action, wins), () => ({
       isRiichi,
       wins,

@@ -1,12 +1,12 @@
-/* An open hand needs a yaku. If its nearest complete hands have none, it must aim at more distant ones. */
+/* A detour aims a hand at complete hands that are more distant than its nearest ones. */
 import { sum, unique } from 'remeda';
 
-import { addAcceptance, type Candidate } from './candidates';
+import { addAcceptance, type Candidate, needsYaku } from './candidates';
 import type { HandSearch } from './hand-search';
 import type { HandState } from './hand-state';
 import { MAX_SEARCHED_SHANTEN } from './search-limits';
 import { isHonor, isSimple } from '../../scoring/tile-classes';
-import { createCompleteHand, expandProduct, type NearestHands } from '../../shanten/complete-hand';
+import { createCompleteHand, type NearestHands } from '../../shanten/complete-hand';
 import { findRegularHands } from '../../shanten/regular-hands';
 import { TILES_PER_SET } from '../../tiles/hand';
 import { COPIES_PER_KIND, RANKS_PER_SUIT, TILE_KINDS } from '../../tiles/tile';
@@ -42,20 +42,8 @@ function findRestrictedHands(
   };
 }
 
-/** Whether `candidate` is open and has no yaku in its nearest complete hands, or none certain if distant. */
-export function needsYaku(search: HandSearch, { state, shanten, products }: Candidate): boolean {
-  const { isOpen, situation, valueHonorIndexes, meldCounts, winValuer } = search;
-  const holdsTriplet = (tileIndex: number) =>
-    (state.concealedCounts[tileIndex] ?? 0) + (meldCounts[tileIndex] ?? 0) >= TILES_PER_SET;
-  if (!isOpen || situation.impliedMeldCount > 0 || valueHonorIndexes.some(holdsTriplet)) return false;
-  return (
-    shanten > MAX_SEARCHED_SHANTEN ||
-    products.flatMap(expandProduct).every((hand) => winValuer.getYakuHan(state, hand) === 0)
-  );
-}
-
 /** `candidate` as measured against the complete hands with tanyao, a flush or a value honor, if it has any. */
-export function findYakuDetour(search: HandSearch, { discardTile, state }: Candidate): Candidate | null {
+function findYakuDetour(search: HandSearch, { discardTile, state }: Candidate): Candidate | null {
   const filters = (search.rules.allowsOpenTanyao ? [isSimple, ...FLUSH_FILTERS] : FLUSH_FILTERS).filter(
     (isAllowed) => search.meldCounts.every((count, tileIndex) => count === 0 || isAllowed(tileIndex)),
   );
@@ -75,4 +63,13 @@ export function findYakuDetour(search: HandSearch, { discardTile, state }: Candi
   const listProducts = () =>
     detours.flatMap((detour) => (detour.distance === distance ? detour.listProducts() : []));
   return addAcceptance({ discardTile, state, shanten: distance - 1, listProducts });
+}
+
+/** An open hand may need a yaku. A distant hand that is nearest to a special form may prefer the regular one. */
+export function findDetour(search: HandSearch, candidate: Candidate): Candidate | null {
+  if (needsYaku(search, candidate)) return findYakuDetour(search, candidate);
+  if (candidate.shanten < MAX_SEARCHED_SHANTEN) return null;
+  const { distance, listProducts } = search.findRegularHands(candidate.state.concealedCounts);
+  const shanten = distance - 1;
+  return shanten > candidate.shanten ? addAcceptance({ ...candidate, shanten, listProducts }) : null;
 }
