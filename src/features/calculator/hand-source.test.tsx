@@ -36,6 +36,12 @@ describe('Calculator with a linked hand', () => {
     expect(screen.getByLabelText('Ron: Furiten')).toBeOnTheScreen();
   });
 
+  it('names a plan short of tenpai by its shanten under a threat', async () => {
+    await renderTable('234m406p1278s11z5z; turn 15; left riichi');
+
+    expect(screen.getByText('From hand · 1-shanten')).toBeOnTheScreen();
+  });
+
   it('opens the Hand tab from the verdict', async () => {
     await renderTable(TENPAI_TABLE);
 

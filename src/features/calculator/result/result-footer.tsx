@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatAssumptions } from '@/components/format-assumptions';
-import { formatPlanTitle, joinFacts } from '@/components/plans/format-plan';
+import { formatPlanTitle, formatShanten, joinFacts } from '@/components/plans/format-plan';
 import { formatRisk } from '@/components/plans/format-risk';
 import { ResultFooterButton, ResultFooterMessage } from '@/components/result-panel';
 import { getTileName, Tile } from '@/components/tile';
@@ -64,7 +64,10 @@ const HandFooter = observer(function HandFooter() {
   const tile = plan.discardTile;
   const message = t(tile ? 'result.tileRisk' : 'result.awaitingDraw');
   const risk = tile && formatRisk(plan.discardRisk);
-  const planTitle = formatPlanTitle(t, { situation: draft.situation, advice, plan });
+  const planTitle =
+    plan.action === 'push'
+      ? formatShanten(t, plan.shanten)
+      : formatPlanTitle(t, { situation: draft.situation, advice, plan });
   const discardText = joinFacts([tile && getTileName(t, tile), message, risk], ' ');
   return (
     <VerdictFooter
