@@ -3,7 +3,6 @@ import { isTruthy, keys } from 'remeda';
 
 import { formatRoundName, formatWind } from '@/components/format-round';
 import { formatPlanKey, formatShanten, joinFacts } from '@/components/plans/format-plan';
-import { getTileName } from '@/components/tile';
 import { formatTileNames } from '@/components/tile-row';
 import { OPPONENT_POSITIONS } from '@/domain/rules/seats';
 import { getDoraTile } from '@/domain/scoring/dora';
