@@ -12,7 +12,9 @@ function deriveInputs(text, overrides = {}) {
 describe('deriveModelInputs', () => {
   it.each([
     [PINFU_TABLE, { mode: 'tenpai', shanten: 0, tileCount: 8, isTsumoOnly: false }],
-    ['234678m23p5578s1z', { mode: 'iishanten', shanten: 1, tileCount: 16 }],
+    ['234678m23p5578s1z', { mode: 'iishanten', shanten: 1, tileCount: 16, finalWaitTileCount: 8 }],
+    ['234678m23p23455s; turn 8; riichi', { round: { isInRiichi: true } }],
+    ['234678m23p55s [777z]', { assumptions: { isOpen: true, hasYaku: true } }],
     ['23478m23p5578s12z', { mode: 'target', shanten: 2, tileCount: 24 }],
   ])('takes the counts from the hand %s', (text, expected) => {
     expect(deriveInputs(text)).toMatchObject({ source: 'hand', ...expected });

@@ -26,6 +26,8 @@ describe('selectVerdict', () => {
     ['marginal', { margin: 0, discardRisk: 0, hasPresentDiscard: false }],
     ['keepTenpai', { margin: 201, winProbability: 0 }],
     ['fold', { margin: 0, shanten: 1, winProbability: 0, hasThreat: false }],
+    ['noThreat', { margin: 100, shanten: 1, winProbability: 0, hasThreat: false }],
+    ['noThreat', { margin: 0, shanten: 1, hasThreat: false }],
   ])('returns %s for %j', (expected, inputs) => {
     expect(selectKind(inputs)).toBe(expected);
   });

@@ -23,6 +23,15 @@ describe('adviseTrend', () => {
     expect(rows[3]).toMatchObject({ discardCount: 12, winProbability: pushPlan.winProbability, verdict });
   });
 
+  it('follows dama for a hand that gains nothing from a riichi', () => {
+    const overrides = { discardCount: 9, assumptions: { han: 13 } };
+    const { plans } = adviseCounts(createModelInputs(overrides), DEFAULT_SETTINGS);
+
+    expect(adviseDefaultTrend(overrides).rows[0].winProbability).toBe(
+      plans.find(({ action }) => action === 'dama').winProbability,
+    );
+  });
+
   it('has no win rate or verdict for a tile target', () => {
     expect(adviseDefaultTrend({ mode: 'target', discardCount: 17 })).toMatchObject({
       rows: [{ winProbability: null, verdict: null }],
@@ -32,6 +41,7 @@ describe('adviseTrend', () => {
 
   it.each([
     [{ kind: 'toEnd' }, { winningTileCount: 8 }],
+    [{ kind: 'toEnd' }, { winningTileCount: 0, discardCount: 16 }],
     [{ kind: 'notNow' }, { mode: 'iishanten', opponents: LEFT_RIICHI }],
     [null, { isInRiichi: true }],
   ])('has the push limit %j for %j', (expected, overrides) => {
@@ -64,6 +74,25 @@ describe('adviseTrend for an entered hand', () => {
     const { rows } = adviseTrend(deriveHandInputs('234678m234p1155z9s; turn 8'), DEFAULT_SETTINGS);
 
     expect(rows[1].winProbability).toBeCloseTo(rows[0].winProbability, 1);
+  });
+
+  it('ends with a win rate near 0', () => {
+    const { rows } = adviseTrend(deriveHandInputs('234678m357p23455s; turn 8'), DEFAULT_SETTINGS);
+
+    expect(rows.at(-1).winProbability).toBeLessThan(0.1);
+  });
+
+  it.each([
+    ['points', { marginPoints: 12_000, marginRankPoints: null }],
+    ['rank points', { marginPoints: 0, marginRankPoints: 12 }],
+  ])('continues from a large margin in %s with a smaller one', (_unit, margins) => {
+    const inputs = deriveHandInputs('234678m357p23455s; turn 8');
+
+    const { marginPoints } = adviseTrend(inputs, DEFAULT_SETTINGS, { kind: 'push', ...margins }).rows[3]
+      .verdict;
+
+    expect(marginPoints).toBeGreaterThan(6000);
+    expect(marginPoints).toBeLessThan(12_000);
   });
 
   it('keeps the value of a yakuman in later turns', () => {
