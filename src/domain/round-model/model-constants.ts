@@ -23,10 +23,15 @@ export const USELESS_DRAW_DANGERS = [
 
 /**
  * Assumed: the share of that danger that a hand short of tenpai runs against an opponent who is no threat.
- * Most of that opponent's later tenpai is a riichi, which the player sees before discarding. The same share
- * applies to the growth of a held tile's danger.
+ * Most of that opponent's later tenpai is a riichi, which the player sees before discarding.
  */
 export const NOTEN_DANGER_FACTOR = 0.5;
+
+/**
+ * Chosen with published problems in view: the share of such an opponent's later tenpai that adds to a held
+ * tile's danger. A higher share discards useful middle tiles early, only to avoid holding them later.
+ */
+export const HELD_DANGER_GROWTH_SHARE = 0.25;
 
 /** Assumed: the share of a tile's risk that remains per turn of folding, as safe tiles appear. */
 export const FOLD_RISK_DECAY = 0.5;

@@ -1,7 +1,7 @@
 import { once, range, sum } from 'remeda';
 
 import type { EndPayoffs } from './end-payoffs';
-import { AVERAGE_DANGER_WEIGHT, NOTEN_DANGER_FACTOR } from './model-constants';
+import { AVERAGE_DANGER_WEIGHT, HELD_DANGER_GROWTH_SHARE } from './model-constants';
 import { listTenpaiRates, listTypicalReleaseRates, type RateContext } from './opponent-rates';
 import { createRoundEvent, type RoundEvent } from './round-event';
 import type { OpponentInputs } from './round-inputs';
@@ -58,7 +58,7 @@ function describeWinRates(context: RateContext, opponent: OpponentInputs) {
     tsumoRates: shiftRates(hazard),
     otherRonRates: rates,
     dealInRates: shiftRates(dealIn),
-    heldGrowthShare: opponent.isThreat ? 1 : NOTEN_DANGER_FACTOR,
+    heldGrowthShare: opponent.isThreat ? 1 : HELD_DANGER_GROWTH_SHARE,
   };
 }
 
