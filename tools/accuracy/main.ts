@@ -1,6 +1,11 @@
-/** Compares the models with published figures of real games. `--fit` refits the round model instead. */
+/**
+ * Compares the models with published figures of real games. Instead, `--fit` refits the round model, and
+ * `--problems FILE` grades the advice on a JSON file of decision problems.
+ */
+import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { formatProblemReport } from './decision-problems';
 import { createCrossValidatedPredictor, fitConstants, PARTITION_COUNT } from './fit-constants';
 import { formatOutcomeReport } from './outcome-report';
 import { createPredictor, predictFoldCost, predictOutcomes } from './predict-outcomes';
@@ -27,6 +32,9 @@ function printFit(): void {
   );
 }
 
-const { values: options } = parseArgs({ options: { fit: { type: 'boolean' } } });
+const { values: options } = parseArgs({
+  options: { fit: { type: 'boolean' }, problems: { type: 'string' } },
+});
 if (options.fit) printFit();
-else printAccuracy();
+else if (options.problems === undefined) printAccuracy();
+else printSection('Decision problems', formatProblemReport(readFileSync(options.problems, 'utf8')));
