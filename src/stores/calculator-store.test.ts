@@ -29,6 +29,35 @@ describe('resultKind', () => {
   });
 });
 
+describe('probability', () => {
+  it('is null for counts before the first Calculate', () => {
+    const { calculator } = createSettledStores({}, { hasCalculated: false });
+
+    calculator.changeTileCount(6);
+
+    expect(calculator.probability).toBeNull();
+  });
+
+  it('is the chance of tenpai for Iishanten', () => {
+    // Of the two draws left, one must remain for the win.
+    const situation = { discardCount: 15, counts: { mode: 'iishanten', acceptanceTileCount: 31 } };
+
+    expect(createSettledStores(situation).calculator.probability).toBe(31 / 62);
+  });
+});
+
+describe('callSummary', () => {
+  it('gains no draw from a kan of an earlier turn', () => {
+    const situation = parseTable('turn 9; calls kan 5 kan extra skipped');
+
+    expect(createSettledStores(situation).calculator.callSummary).toEqual({
+      gainedDrawCount: 2,
+      lostDrawCount: 1,
+      kanCount: 2,
+    });
+  });
+});
+
 describe('hint', () => {
   it.each([
     [null, {}],
@@ -111,6 +140,17 @@ describe('a linked hand', () => {
     calculator.changeMode('iishanten');
 
     expect(draft.situation).toMatchObject({ source: 'counts', hand: TENPAI_TABLE.hand });
+  });
+
+  it.each([
+    ['234678m345p2355s4s', { mode: 'tenpai', winningTileCount: 7 }],
+    ['2348m2567p3477s1z', { mode: 'target', targetTileCount: 7 }],
+  ])('of %s continues as %j when a tile count unlinks it', (hand, expectedCounts) => {
+    const { calculator, draft } = createSettledStores(parseTable(`${hand}; turn 16`));
+
+    calculator.changeTileCount(7);
+
+    expect(draft.situation.counts).toMatchObject(expectedCounts);
   });
 
   it('needs no Calculate, also after it is unlinked', () => {
