@@ -103,6 +103,16 @@ describe('tileCountRange', () => {
 describe('a conflict', () => {
   const CONFLICT = { discardCount: 16, counts: { mode: 'iishanten', acceptanceTileCount: 70 } };
 
+  it.each([
+    ['hides the trend and the verdict', false, CONFLICT],
+    ['ends when the unseen tiles equal the tile count', true, { ...CONFLICT, discardCount: 13 }],
+  ])('%s', (_title, expected, situation) => {
+    expect(createSettledStores(situation).calculator).toMatchObject({
+      hasTrend: expected,
+      hasCountsVerdict: expected,
+    });
+  });
+
   it('accepts a lower tile count that is still too high', () => {
     expect(createSettledStores(CONFLICT).calculator.changeTileCount(69)).toBe(true);
   });

@@ -16,6 +16,14 @@ describe('after a restart', () => {
     expect(createTestStores(storage).draft).toMatchObject({ ...ROUND, savedSituationId: 'first' });
   });
 
+  it('has no backup of a valid draft', () => {
+    const storage = createMemoryStorage({ draft: ROUND_RECORD });
+
+    createTestStores(storage);
+
+    expect(storage.getBackupTexts()).toEqual([]);
+  });
+
   it('has a pasted table with calls', () => {
     const storage = createMemoryStorage();
     const situation = parseTable('turn 9; calls extra kan 8');

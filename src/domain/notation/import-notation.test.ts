@@ -43,6 +43,13 @@ describe('text with fields', () => {
   });
 });
 
+it.each([
+  ['2345p', 'hand'],
+  ['2345p; turn 4', 'table'],
+])('accepts "%s" with the scope %s', (text, scope) => {
+  expect(importNotation(createSituation(), text)).toMatchObject({ ok: true, scope });
+});
+
 it('returns the error of text that cannot be parsed', () => {
   expect(importNotation(createSituation(), '123')).toEqual({
     ok: false,

@@ -107,6 +107,18 @@ it.each([
   expect(findAddCallLimit(parseTable(text), kind)).toBe(expected);
 });
 
+describe('setMode', () => {
+  it.each([
+    ['an open hand', true, '123456789m1p [777z]'],
+    ['a closed hand', false, '123456789m2399p'],
+  ])('unlinks %s with isOpen %s', (_name, isOpen, text) => {
+    expect(setMode(parseTable(text), 'iishanten')).toMatchObject({
+      counts: { mode: 'iishanten' },
+      assumptions: { isOpen },
+    });
+  });
+});
+
 describe('tile counts', () => {
   it('selects the counts source and keeps the tiles', () => {
     expect(setTileCount(parseTable('1234m'), 'iishanten', 12)).toMatchObject({
