@@ -66,13 +66,15 @@ function solveDraw(induction: Induction, draw: Draw, copyProbability: number): D
 
   draw.options.forEach((option) => {
     const laterUtilities = solveNode(induction, option.node).utilities;
+    const dealIns = option.risk.later;
     // A riichi needs a draw after its declaration.
     const turnCount = option.node.isRiichi ? drawCount - 1 : drawCount;
     for (let turnIndex = 0; turnIndex < turnCount; turnIndex += 1) {
-      const dealIn = option.risk.later[turnIndex];
+      const dealIn = dealIns[turnIndex];
       if (dealIn === undefined) break;
-      const utility = prependEvent(dealIn, laterUtilities[turnIndex + 1] ?? 0);
-      if (utility <= (utilities[turnIndex] ?? 0)) continue;
+      const utility =
+        dealIn.weightedUtility + (1 - dealIn.probability) * (laterUtilities[turnIndex + 1] ?? 0);
+      if (options[turnIndex] !== null && utility <= (utilities[turnIndex] ?? 0)) continue;
       options[turnIndex] = option;
       utilities[turnIndex] = utility;
     }

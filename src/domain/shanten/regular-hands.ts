@@ -61,7 +61,9 @@ export function findRegularHands(
     for (let pairs = isLastSuit ? remainingPairCount : 0; pairs <= remainingPairCount; pairs += 1) {
       const pairCount = pairs === 0 ? 0 : 1;
       for (let setCount = isLastSuit ? remainingSetCount : 0; setCount <= remainingSetCount; setCount += 1) {
-        // The later suits must draw at least the tiles by which their blocks outnumber their held tiles.
+        // Suits must draw at least the tiles by which their blocks outnumber their held tiles.
+        const blockSize = TILES_PER_SET * setCount + TILES_PER_PAIR * pairCount;
+        if (distance + blockSize - search.tileCount > minDistance) break;
         const laterBlockSize =
           TILES_PER_SET * (remainingSetCount - setCount) + TILES_PER_PAIR * (remainingPairCount - pairCount);
         const minLaterDistance = laterBlockSize > laterTileCount ? laterBlockSize - laterTileCount : 0;

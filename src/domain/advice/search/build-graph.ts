@@ -71,6 +71,13 @@ function getShanten({ hands }: AnalyzedHand): number {
   return hands[0]?.unusedTiles.length ?? 0;
 }
 
+function haveSameOptions(first: Draw['options'], second: Draw['options']): boolean {
+  return (
+    first.length === second.length &&
+    first.every(({ node, risk }, index) => node === second[index]?.node && risk === second[index].risk)
+  );
+}
+
 /** The draws and calls that lower the shanten of a 13-tile hand short of tenpai. */
 export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount: number): Draw[] {
   const { search } = graph;
@@ -86,7 +93,9 @@ export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount
   const draws: Draw[] = [];
   function addDraw(tileIndex: number, copyCount: number, nextState: HandState): void {
     const options = listDiscardOptions(graph, { state: nextState, hands: narrowByDraw(hands, tileIndex) });
-    draws.push({ copyCount, options });
+    const sameDraw = isOneShanten && draws.find((draw) => haveSameOptions(draw.options, options));
+    if (sameDraw) sameDraw.copyCount += copyCount;
+    else draws.push({ copyCount, options });
   }
 
   const ordinaryDraws: WeightedDraw[] = [];

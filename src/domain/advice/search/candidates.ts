@@ -3,7 +3,7 @@ import { sumBy } from 'remeda';
 import type { HandSearch } from './hand-search';
 import { applyDiscard, type HandState } from './hand-state';
 import { MAX_SEARCHED_SHANTEN } from './search-limits';
-import { listAcceptedTiles } from '../../shanten/accepted-tiles';
+import { listAcceptedTiles, listDiscards } from '../../shanten/accepted-tiles';
 import { expandProduct, type HandProduct } from '../../shanten/complete-hand';
 import { getHandPhase } from '../../situation/hand-phase';
 import { listLegalDiscards } from '../../situation/legal-discards';
@@ -73,11 +73,22 @@ export function listDistinctDiscards({ situation }: HandSearch): Tile[] {
   return tiles.filter((tile) => !isRedFive(tile) || !tiles.includes(getTileKind(getTileIndex(tile))));
 }
 
+/** A closed hand at two-shanten or beyond never goes back, and its own analysis names the other discards. */
+function listDiscardsToAnalyze(search: HandSearch): Tile[] {
+  const { isOpen, shanten, root } = search;
+  const tiles = listDistinctDiscards(search);
+  if (isOpen || shanten < MAX_SHANTEN_AFTER_GOING_BACK) return tiles;
+  const keepingDiscards = listDiscards(
+    search.findNearestHands(root.concealedCounts, shanten + 1).listProducts(),
+  );
+  return tiles.filter((tile) => keepingDiscards.some(({ tileIndex }) => tileIndex === getTileIndex(tile)));
+}
+
 /** A 13-tile hand itself, or the discards that keep shanten and those that do not go back too far. */
 export function listCandidates(search: HandSearch): Candidate[] {
   if (getHandPhase(search.situation) === 'draw') return [createCandidate(search, null)];
 
-  const discards = listDistinctDiscards(search).map((tile) => analyzeDiscard(search, tile));
+  const discards = listDiscardsToAnalyze(search).map((tile) => analyzeDiscard(search, tile));
   const minShanten = Math.min(...discards.map(({ shanten }) => shanten));
   const goingBackShanten = canLackYaku(search, search.root)
     ? MAX_SEARCHED_SHANTEN
