@@ -31,7 +31,7 @@ const DISCARD_COUNTS = unique([...OUTCOME_ROWS, ...FOLD_COST_ROWS].map((row) => 
   (first, second) => first - second,
 );
 
-function dampenError(error: number): number {
+function applyRobustLoss(error: number): number {
   return error / (1 + (error / LOSS_TRANSITION_ERROR) ** 2) ** 0.25;
 }
 
@@ -40,11 +40,11 @@ function listResiduals(predictor: Predictor, isIncluded: RowFilter): number[] {
     const predictedRates = predictor.predictOutcomes(row);
     return RATE_NAMES.flatMap((name) => {
       const rate = row.rates[name];
-      return rate === undefined ? [] : [RATE_WEIGHTS[name] * dampenError(predictedRates[name] - rate)];
+      return rate === undefined ? [] : [RATE_WEIGHTS[name] * applyRobustLoss(predictedRates[name] - rate)];
     });
   });
   const foldResiduals = FOLD_COST_ROWS.filter(isIncluded).map((row) =>
-    dampenError(RATE_PER_FOLD_POINT * (predictor.predictFoldCost(row) - row.points)),
+    applyRobustLoss(RATE_PER_FOLD_POINT * (predictor.predictFoldCost(row) - row.points)),
   );
   return [...outcomeResiduals, ...foldResiduals];
 }

@@ -12,7 +12,7 @@ export type HandNode = {
   isRiichi: boolean;
   /** `null` short of tenpai. */
   wins: WinChances | null;
-  /** A tenpai without any yaku, which is played as carefully as a hand short of tenpai. */
+  /** A tenpai without any yaku, whose useless draws have the danger of a hand short of tenpai. */
   isFormalTenpai?: boolean;
   /** Empty in riichi. */
   draws: readonly Draw[];

@@ -16,7 +16,7 @@ export type Graph = {
   limits: GraphLimits;
   nodesByState: Map<number, HandNode[]>;
   /** The graph aims at only some of the complete hands, so a tenpai may have waits beyond them. */
-  isDetour: boolean;
+  hasAlternativeGoal: boolean;
 };
 
 /** A hand with its nearest complete hands. */
@@ -88,8 +88,8 @@ export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount
     hand: { melds },
     impliedMeldCount,
   } = search.situation;
-  const hasRoomToImprove = melds.length + impliedMeldCount + state.ponIndexes.length < 2;
-  const copyFactor = search.liveShare * (isOneShanten && hasRoomToImprove ? ONE_SHANTEN_DRAW_FACTOR : 1);
+  const canImprove = melds.length + impliedMeldCount + state.ponIndexes.length < 2;
+  const copyFactor = search.liveShare * (isOneShanten && canImprove ? ONE_SHANTEN_DRAW_FACTOR : 1);
   const draws: Draw[] = [];
   function addDraw(tileIndex: number, copyCount: number, nextState: HandState): void {
     const options = listDiscardOptions(graph, { state: nextState, hands: narrowByDraw(hands, tileIndex) });
@@ -128,12 +128,12 @@ export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount
 }
 
 function createNodes(graph: Graph, hand: AnalyzedHand): HandNode[] {
-  const { search, limits, isDetour } = graph;
+  const { search, limits, hasAlternativeGoal } = graph;
   if (getShanten(hand) > 0)
     return [createNotenNode(listAcceptedDraws(graph, hand, limits.maxLaterDrawCount))];
 
   const { state, hands } = hand;
-  const waitIndexes = isDetour
+  const waitIndexes = hasAlternativeGoal
     ? listAcceptedTiles(search.findNearestHands(state.concealedCounts, 1).listProducts())
     : listKinds(hands, 'missingTiles');
   return createTenpaiNodes(search, { state, waitIndexes, isCandidate: false });

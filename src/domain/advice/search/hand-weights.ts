@@ -1,5 +1,5 @@
 /*
- * A weight is a quick measure of a hand's prospects: the number of ways to draw each of its nearest complete
+ * A weight is a heuristic estimate of a hand's value: the number of ways to draw each of its nearest complete
  * hands, scaled by dora and yaku. Weights compare hands of equal shanten, and decide which are searched.
  */
 import type { NearestHand } from './complete-hands';

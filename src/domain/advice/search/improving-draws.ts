@@ -77,7 +77,7 @@ export function listImprovingDraws(graph: Graph, candidate: Candidate, maxDrawCo
   }));
 }
 
-/** `node` with `draws` added. They are scaled down if they would crowd out its own among the unseen tiles. */
+/** `node` with `draws` added. They are scaled down if the total copy count would exceed `unseenTileCount`. */
 export function appendDraws({ model }: HandSearch, node: HandNode, draws: Draw[]): HandNode {
   const countCopies = (list: readonly Draw[]) => sumBy(list, ({ copyCount }) => copyCount);
   const freeCount = model.inputs.unseenTileCount - countCopies(node.draws) - (node.wins?.tsumoCopyCount ?? 0);

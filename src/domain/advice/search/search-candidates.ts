@@ -1,13 +1,13 @@
 /*
- * Every candidate is first valued by its accepted draws. Only the contenders then get improving draws or,
+ * Every candidate is first valued by its accepted draws. Only those in the beam then get improving draws or,
  * if they go back in shanten, a wider graph.
  */
 import { mapValues, partition } from 'remeda';
 
+import { findAlternativeGoal } from './alternative-goals';
 import { createNotenNode, type Graph, listAcceptedDraws } from './build-graph';
-import { type CandidateStart, createStart, selectContenders } from './candidate-starts';
+import { type CandidateStart, createStart, selectBeam } from './candidate-starts';
 import { type Candidate, listCandidates, needsYaku } from './candidates';
-import { findDetour } from './detours';
 import { createDistantNode } from './distant-hand';
 import type { HandSearch } from './hand-search';
 import { listScoredHands } from './hand-weights';
@@ -18,22 +18,22 @@ import {
   listImprovingDraws,
   scaleDraws,
 } from './improving-draws';
-import {
-  CONTENDER_LIMITS,
-  GRAPH_LIMITS,
-  MAX_IMPROVING_DRAW_COUNT,
-  MAX_SEARCHED_SHANTEN,
-} from './search-limits';
+import { BEAM_LIMITS, GRAPH_LIMITS, MAX_IMPROVING_DRAW_COUNT, MAX_SEARCHED_SHANTEN } from './search-limits';
 import { createTenpaiNodes } from './tenpai-nodes';
 import type { Draw, HandNode } from '../../round-model/hand-graph';
 
 type Graphs = Record<keyof typeof GRAPH_LIMITS, Graph>;
 
-function createGraphs(search: HandSearch, { isDetour }: { isDetour: boolean }): Graphs {
-  return mapValues(GRAPH_LIMITS, (limits): Graph => ({ search, limits, nodesByState: new Map(), isDetour }));
+function createGraphs(search: HandSearch, { hasAlternativeGoal }: { hasAlternativeGoal: boolean }): Graphs {
+  return mapValues(GRAPH_LIMITS, (limits): Graph => ({
+    search,
+    limits,
+    nodesByState: new Map(),
+    hasAlternativeGoal,
+  }));
 }
 
-/** The widest graph that a hand of `shanten` can afford. */
+/** The graph whose limits apply to a hand of `shanten`. */
 function selectGraph(graphs: Graphs, shanten: number): Graph {
   if (shanten <= 1) return graphs.full;
   return shanten === 2 ? graphs.wide : graphs.narrow;
@@ -60,20 +60,15 @@ function createStarts(graph: Graph, candidate: Candidate): CandidateStart[] {
   return createNodes(graph, candidate).map((node) => createStart(graph.search, candidate, node));
 }
 
-/** At tenpai or one-shanten, gives each contender the graphs of its improved hands. */
+/** At tenpai or one-shanten, gives each candidate in the beam the graphs of its improved hands. */
 function addImprovingDraws(search: HandSearch, graphs: Graphs, starts: CandidateStart[]): CandidateStart[] {
   const isTenpai = search.shanten <= 0;
   const unlockedStarts = starts.filter(({ node }) => !node.isRiichi);
-  const contenders = selectContenders(
-    search,
-    unlockedStarts,
-    starts,
-    CONTENDER_LIMITS[isTenpai ? 'tenpai' : 'oneShanten'],
-  );
+  const beam = selectBeam(search, unlockedStarts, starts, BEAM_LIMITS[isTenpai ? 'tenpai' : 'oneShanten']);
   const graph = isTenpai ? graphs.full : graphs.wide;
-  const maxDrawCount = isTenpai ? Infinity : Math.ceil(MAX_IMPROVING_DRAW_COUNT / contenders.length);
+  const maxDrawCount = isTenpai ? Infinity : Math.ceil(MAX_IMPROVING_DRAW_COUNT / beam.length);
   return starts.map((start) => {
-    if (!contenders.includes(start)) return start;
+    if (!beam.includes(start)) return start;
     const draws = listImprovingDraws(graph, start.candidate, maxDrawCount);
     return createStart(search, start.candidate, appendDraws(search, start.node, draws));
   });
@@ -83,10 +78,10 @@ function addImprovingDraws(search: HandSearch, graphs: Graphs, starts: Candidate
 function addEstimatedImprovements(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
   const formFactors = starts.map(({ candidate }) => estimateRegularFormFactor(search, candidate));
   const regularStarts = starts.filter((_start, index) => formFactors[index] === null);
-  const contenders = selectContenders(search, regularStarts, starts, CONTENDER_LIMITS.distant);
+  const beam = selectBeam(search, regularStarts, starts, BEAM_LIMITS.distant);
   return starts.map((start, index) => {
     const { candidate, node } = start;
-    const factor = contenders.includes(start)
+    const factor = beam.includes(start)
       ? estimateImprovementFactor(search, candidate)
       : (formFactors[index] ?? 1);
     return factor === 1
@@ -95,23 +90,23 @@ function addEstimatedImprovements(search: HandSearch, starts: CandidateStart[]):
   });
 }
 
-/** Replaces each start by its detour, if it has one that is worth more. */
-function addDetours(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
-  // The same hand has other complete hands on a detour, so it cannot share the ordinary graphs' nodes.
-  const graphs = createGraphs(search, { isDetour: true });
-  const detours = starts.map(({ candidate }) => findDetour(search, candidate));
-  const minShanten = Math.min(...detours.map((detour) => detour?.shanten ?? Infinity));
+/** Replaces each start by that of its alternative goal, if the latter has the higher utility. */
+function applyAlternativeGoals(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
+  // The same hand has other complete hands under an alternative goal, so it needs separate nodes.
+  const graphs = createGraphs(search, { hasAlternativeGoal: true });
+  const goals = starts.map(({ candidate }) => findAlternativeGoal(search, candidate));
+  const minShanten = Math.min(...goals.map((goal) => goal?.shanten ?? Infinity));
 
   return starts.map((start, index) => {
-    const detour = detours[index];
-    if (!detour) return start;
-    const graph = detour.shanten === minShanten && minShanten <= 2 ? graphs.wide : graphs.screening;
+    const goal = goals[index];
+    if (!goal) return start;
+    const graph = goal.shanten === minShanten && minShanten <= 2 ? graphs.wide : graphs.screening;
     const draws =
-      detour.shanten > MAX_SEARCHED_SHANTEN
-        ? createDistantNode(search, detour).draws
-        : listFirstDraws(graph, detour);
-    const detourStart = createStart(search, start.candidate, { ...start.node, draws });
-    return detourStart.utility > start.utility ? detourStart : start;
+      goal.shanten > MAX_SEARCHED_SHANTEN
+        ? createDistantNode(search, goal).draws
+        : listFirstDraws(graph, goal);
+    const alternativeStart = createStart(search, start.candidate, { ...start.node, draws });
+    return alternativeStart.utility > start.utility ? alternativeStart : start;
   });
 }
 
@@ -131,14 +126,14 @@ function searchGoingBackCandidates(
   search: HandSearch,
   graphs: Graphs,
   candidates: Candidate[],
-  rivals: CandidateStart[],
+  referenceStarts: CandidateStart[],
 ): CandidateStart[] {
   const starts = candidates.flatMap((candidate) =>
     createStarts(candidate.shanten === 1 ? graphs.full : graphs.screening, candidate),
   );
-  const contenders = selectContenders(search, starts, rivals, CONTENDER_LIMITS.goingBack);
+  const beam = selectBeam(search, starts, referenceStarts, BEAM_LIMITS.goingBack);
   return starts.flatMap((start) =>
-    contenders.includes(start)
+    beam.includes(start)
       ? createStarts(selectGraph(graphs, start.candidate.shanten), start.candidate)
       : [start],
   );
@@ -146,12 +141,12 @@ function searchGoingBackCandidates(
 
 /** The root of each candidate's hand graph; at tenpai, one for dama and one for riichi. */
 export function searchCandidates(search: HandSearch, candidates = listCandidates(search)): CandidateStart[] {
-  const graphs = createGraphs(search, { isDetour: false });
+  const graphs = createGraphs(search, { hasAlternativeGoal: false });
   const [keepingCandidates, goingBackCandidates] = partition(
     candidates,
     ({ shanten }) => shanten <= Math.max(0, search.shanten),
   );
   const keepingStarts = searchKeepingCandidates(search, graphs, keepingCandidates);
   const goingBackStarts = searchGoingBackCandidates(search, graphs, goingBackCandidates, keepingStarts);
-  return addDetours(search, keepingStarts.concat(goingBackStarts));
+  return applyAlternativeGoals(search, keepingStarts.concat(goingBackStarts));
 }

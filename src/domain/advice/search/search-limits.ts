@@ -8,8 +8,8 @@ export type GraphLimits = {
   maxDiscardCount: number;
 };
 
-/** A contender is a candidate close enough to the best to be searched further. */
-export type ContenderLimits = {
+/** The beam is the set of candidates that are close enough to the best to be searched further. */
+export type BeamLimits = {
   maxCount: number;
   /** The share by which its gain, over a hand that never advances, may fall short of the best one's. */
   maxGainShortfall: number;
@@ -24,11 +24,11 @@ export const MIN_DISCARD_WEIGHT_RATIO = 0.58;
 /** A draw improves a hand if it multiplies the hand's weight by more than this. */
 export const MIN_IMPROVEMENT_RATIO = 1.09;
 
-/** The improving draws followed at one-shanten, which the contenders share equally. */
+/** The improving draws followed at one-shanten, divided equally among the beam's candidates. */
 export const MAX_IMPROVING_DRAW_COUNT = 24;
 
 /** A candidate within this many points of the best is never too far behind. */
-export const MIN_CONTENDER_MARGIN_POINTS = 50;
+export const MIN_BEAM_MARGIN_POINTS = 50;
 
 export const GRAPH_LIMITS = {
   full: { maxFirstDrawCount: Infinity, maxLaterDrawCount: Infinity, maxDiscardCount: 2 },
@@ -37,9 +37,9 @@ export const GRAPH_LIMITS = {
   screening: { maxFirstDrawCount: 3, maxLaterDrawCount: 1, maxDiscardCount: 1 },
 } satisfies Record<string, GraphLimits>;
 
-export const CONTENDER_LIMITS = {
+export const BEAM_LIMITS = {
   tenpai: { maxCount: 8, maxGainShortfall: 2 },
   oneShanten: { maxCount: 4, maxGainShortfall: 0.6 },
   distant: { maxCount: 3, maxGainShortfall: 0.25 },
   goingBack: { maxCount: 2, maxGainShortfall: 0.2 },
-} satisfies Record<string, ContenderLimits>;
+} satisfies Record<string, BeamLimits>;

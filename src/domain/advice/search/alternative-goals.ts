@@ -1,4 +1,4 @@
-/* A detour aims a hand at complete hands that are more distant than its nearest ones. */
+/* The goal of a search is a set of complete hands. An alternative goal is more distant than the nearest set. */
 import { sum, unique } from 'remeda';
 
 import { addAcceptance, type Candidate, needsYaku } from './candidates';
@@ -43,7 +43,7 @@ function findRestrictedHands(
 }
 
 /** `candidate` as measured against the complete hands with tanyao, a flush or a value honor, if it has any. */
-function findYakuDetour(search: HandSearch, { discardTile, state }: Candidate): Candidate | null {
+function findYakuGoal(search: HandSearch, { discardTile, state }: Candidate): Candidate | null {
   const filters = (search.rules.allowsOpenTanyao ? [isSimple, ...FLUSH_FILTERS] : FLUSH_FILTERS).filter(
     (isAllowed) => search.meldCounts.every((count, tileIndex) => count === 0 || isAllowed(tileIndex)),
   );
@@ -52,22 +52,21 @@ function findYakuDetour(search: HandSearch, { discardTile, state }: Candidate): 
     const heldCount = state.concealedCounts[tileIndex] ?? 0;
     return canFormSet && heldCount > 0 && heldCount + (state.liveCounts[tileIndex] ?? 0) >= TILES_PER_SET;
   });
-  const detours = [
+  const goals = [
     ...filters.map((isAllowed) => findRestrictedHands(search, state, isAllowed)),
     ...tripletIndexes.map((tripletIndex) =>
       findRestrictedHands(search, state, (tileIndex) => tileIndex !== tripletIndex, tripletIndex),
     ),
   ];
-  const distance = Math.min(...detours.map((detour) => detour.distance));
+  const distance = Math.min(...goals.map((goal) => goal.distance));
   if (distance === Infinity) return null;
-  const listProducts = () =>
-    detours.flatMap((detour) => (detour.distance === distance ? detour.listProducts() : []));
+  const listProducts = () => goals.flatMap((goal) => (goal.distance === distance ? goal.listProducts() : []));
   return addAcceptance({ discardTile, state, shanten: distance - 1, listProducts });
 }
 
 /** An open hand may need a yaku. A distant hand that is nearest to a special form may prefer the regular one. */
-export function findDetour(search: HandSearch, candidate: Candidate): Candidate | null {
-  if (needsYaku(search, candidate)) return findYakuDetour(search, candidate);
+export function findAlternativeGoal(search: HandSearch, candidate: Candidate): Candidate | null {
+  if (needsYaku(search, candidate)) return findYakuGoal(search, candidate);
   if (candidate.shanten < MAX_SEARCHED_SHANTEN) return null;
   const { distance, listProducts } = search.findRegularHands(candidate.state.concealedCounts);
   const shanten = distance - 1;
