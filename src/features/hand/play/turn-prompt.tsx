@@ -44,6 +44,7 @@ export const TurnPrompt = observer(function TurnPrompt({ view }: { view: Exclude
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
-  prompt: { flexGrow: 1 },
+  // Yoga would shrink a shrinkable prompt instead of wrapping the button.
+  prompt: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   callButton: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, minWidth: 76, borderRadius: RADII.control },
 });
