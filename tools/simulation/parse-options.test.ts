@@ -4,14 +4,14 @@ describe('parseOptions', () => {
   it('defaults to the full run', () => {
     expect(parseOptions([])).toMatchObject({
       isMatch: false,
-      roundCount: 100_000,
+      roundCount: 20_000,
       trialCount: 1_000_000,
-      seed: 1,
+      seed: 100,
     });
   });
 
   it('defaults to fewer rounds for a match', () => {
-    expect(parseOptions(['--match']).roundCount).toBe(10_000);
+    expect(parseOptions(['--match']).roundCount).toBe(12_000);
   });
 
   it('reads every option', () => {

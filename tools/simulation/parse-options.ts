@@ -35,7 +35,7 @@ export function parseOptions(args: string[]): SimulationOptions {
       workers: { type: 'string', default: String(Math.min(availableParallelism(), MAX_WORKER_COUNT)) },
       rounds: { type: 'string' },
       trials: { type: 'string', default: '1000000' },
-      seed: { type: 'string', default: '1' },
+      seed: { type: 'string', default: '100' },
     },
   });
   return {
@@ -43,8 +43,8 @@ export function parseOptions(args: string[]): SimulationOptions {
     workerCount: parseInteger('workers', values.workers, { min: 1, max: MAX_WORKER_COUNT }),
     // A match keeps every wall's result in memory.
     roundCount: values.match
-      ? parseInteger('rounds', values.rounds ?? '10000', { min: 1, max: 500_000 })
-      : parseInteger('rounds', values.rounds ?? '100000', { min: 1, max: 10_000_000 }),
+      ? parseInteger('rounds', values.rounds ?? '12000', { min: 1, max: 500_000 })
+      : parseInteger('rounds', values.rounds ?? '20000', { min: 1, max: 10_000_000 }),
     // Below the minimum, the normal approximation of the formula check does not hold.
     trialCount: parseInteger('trials', values.trials, { min: 1000, max: 100_000_000 }),
     seed: parseInteger('seed', values.seed, { min: 0, max: 2 ** 32 - 1 }),

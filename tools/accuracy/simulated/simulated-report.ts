@@ -10,7 +10,7 @@ import { omitTableTiles, sampleHands, type ShantenRow } from './sample-hands';
 import { formatTable } from '../../format-table';
 import { formatPercent } from '../format-rates';
 
-const SEED = 1;
+const SEED = 100;
 const DANGER_ROUND_COUNT = 3000;
 const MIN_TILE_COUNT = 100;
 const SHANTEN_ROUND_COUNT = 6000;
