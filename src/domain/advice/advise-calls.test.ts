@@ -55,6 +55,14 @@ describe('evaluateCall', () => {
     expect(evaluateNamedCall(text, callText).marginPoints).toBeLessThan(0);
   });
 
+  it('favors passing for a closed hand that is already tenpai', () => {
+    expect(evaluateNamedCall('234678m34p23455s; turn 6', 'chi 3m 2m4m').marginPoints).toBeLessThan(0);
+  });
+
+  it('takes the wider wait after the call', () => {
+    expect(evaluateNamedCall('123m568p99s77z [678s]; turn 9', 'pon 7z 7z7z').discardTile).toBe('8p');
+  });
+
   it('never discards the called tile or its suji swap', () => {
     expect(evaluateNamedCall('234m9p [777z] [678s] [123p]; turn 9', 'chi 1m 2m3m').discardTile).toBe('9p');
   });

@@ -36,6 +36,10 @@ describe('a 14-tile hand', () => {
     ]);
   });
 
+  it('is neither a win nor of assumed value', () => {
+    expect(adviseTable(TENPAI)).toMatchObject({ win: null, isValueAssumed: false });
+  });
+
   it('lists a discard that goes back to one-shanten', () => {
     expect(findPlan(TENPAI, 'push 5p').shanten).toBe(1);
   });
@@ -72,6 +76,10 @@ describe('a complete hand', () => {
       ron: { totalPoints: 1300 },
       tsumo: { totalPoints: 2000 },
     });
+  });
+
+  it('is scored with its riichi', () => {
+    expect(adviseTable('234678m35p23455s+4p; turn 9; riichi').win.ron.totalPoints).toBe(2600);
   });
 
   it('scores nothing without a yaku', () => {

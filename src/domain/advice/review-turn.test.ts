@@ -30,6 +30,10 @@ it('values a red five that the advice does not list', () => {
   expect([formatPlanKey(playedPlan), playedPlan.waits[0].ron.totalPoints]).toEqual(['riichi 0p', 2000]);
 });
 
+it('values an unlisted discard without a declaration as dama', () => {
+  expect(formatPlanKey(reviewDiscard(TENPAI, '0p').playedPlan)).toBe('dama 0p');
+});
+
 it('values a discard that goes back to three-shanten', () => {
   expect(reviewDiscard('12378m45p3499s134z; turn 5', '2m')).toMatchObject({
     playedPlan: { shanten: 3 },
@@ -42,6 +46,13 @@ it('takes a safe tile that breaks up the hand as a fold', () => {
     playedPlan: { action: 'fold', discardTile: '7s' },
     isBest: true,
   });
+});
+
+it.each([
+  ['keeps a good tenpai', 'dama 5p', `${TENPAI}; left riichi 5p`, '5p'],
+  ['breaks a tenpai without a threat', 'push 3m', '234678m405p23499s; seat W; turn 17', '3m'],
+])('takes a safe tile that %s as %s', (_effect, expected, text, tile) => {
+  expect(formatPlanKey(reviewDiscard(text, tile).playedPlan)).toBe(expected);
 });
 
 it('takes a dangerous tile as a push', () => {
