@@ -23,6 +23,15 @@ describe('describeStanding', () => {
     });
   });
 
+  it('names no win that is cheaper than a real hand', () => {
+    const situation = createLastRound([24000, 24100, 38100, 13800]);
+
+    expect(describeStanding(situation, DEFAULT_GAME_RULES).requirements).toMatchObject({
+      anyRon: { totalPoints: 1000 },
+      tsumo: { totalPoints: 1100 },
+    });
+  });
+
   it('names the runner-up from first place', () => {
     expect(describeStanding(createLastRound([40000, 15000, 20000, 25000]), DEFAULT_GAME_RULES)).toMatchObject(
       {

@@ -21,7 +21,7 @@ describe('estimateOpenHandTenpaiRate', () => {
     expect(estimateOpenHandTenpaiRate(createTable(discardCount, opponent), 'left')).toBeCloseTo(expected, 12);
   });
 
-  it.each(['normal', 'normal (7777z)', 'folded [777z]'])('is null for "%s"', (opponent) => {
+  it.each(['normal', 'normal (7777z)', 'folded [777z]', 'riichi [777z]'])('is null for "%s"', (opponent) => {
     expect(estimateOpenHandTenpaiRate(createTable(9, opponent), 'left')).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import { createOutcomeEvaluator, estimatePresentPlacement, findPlace } from './evaluate-outcome';
-import { isLastRound } from './game-state';
+import { isLastRound, rankPositions } from './game-state';
 import { DEFAULT_GAME_RULES } from '../rules/game-rules';
 
 /** South 4. From West, the player had the second starting seat: Left the first, Right the third. */
@@ -42,6 +42,7 @@ describe('findPlace', () => {
     ['without a change', undefined, 3],
     ['after a direct hit', [2600, -2600, 0, 0], 2],
     ['after the same ron from Across', [2600, 0, -2600, 0], 3],
+    ['after a haneman from Across', [12000, 0, -12000, 0], 1],
     ['level with Left', [2000, -2000, 0, 0], 3],
     ['level with Right', [-4000, 0, 0, 4000], 3],
     ['behind Right', [-5200, 0, 0, 5200], 4],
@@ -61,6 +62,14 @@ describe('estimatePresentPlacement', () => {
     const weights = [0.38 + 4000 / 4500, -0.12 + 16000 / 3700, -(0.38 + 8000 / 4500)].map(Math.exp);
 
     expect(estimatePresentPlacement(GAME)[0]).toBeCloseTo(1 / (1 + weights[0] + weights[1] + weights[2]), 12);
+  });
+});
+
+describe('rankPositions', () => {
+  it('orders by score, and equal scores by starting seat', () => {
+    const scores = { player: 20000, left: 20000, across: 40000, right: 20000 };
+
+    expect(rankPositions({ ...GAME, scores })).toEqual(['across', 'left', 'player', 'right']);
   });
 });
 

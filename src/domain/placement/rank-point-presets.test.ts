@@ -1,5 +1,11 @@
-import { findRankPointPreset } from './rank-point-presets';
+import { findRankPointPreset, RANK_POINT_PRESETS } from './rank-point-presets';
 import { DEFAULT_GAME_RULES } from '../rules/game-rules';
+
+it.each(RANK_POINT_PRESETS)('gives fewer rank points for each lower place in $id', ({ rankPoints }) => {
+  const [first, second, third, fourth] = rankPoints;
+
+  expect(Math.min(first - second, second - third, third - fourth)).toBeGreaterThan(0);
+});
 
 describe('findRankPointPreset', () => {
   it('recognizes the default rules', () => {

@@ -51,8 +51,8 @@ describe('scoreHand', () => {
 
   it.each([
     ['a tile that does not complete the hand', PINFU_HAND, '5s'],
-    ['a sequence across two suits', '12345689m234s11z', '1p'],
-    ['a sequence of honors', '123456m789p99s12z', '3z'],
+    ['a sequence across two suits', '12345689m1p23s11z', '4s'],
+    ['a sequence of honors', '123456m78p99s123z', '9p'],
     ['four copies as two of seven pairs', '1111m2255p3377s1z', '1z'],
     ['a hand with melds left out', '234m46p22s', '5p'],
   ])('gives nothing for %s', (_title, notation, winningTile) => {
@@ -130,6 +130,26 @@ describe('timing', () => {
   ])('gives %j', (expected, overrides) => {
     expect(listYakuIds('111456m789p2399s', '4s', overrides)).toEqual(expected);
   });
+
+  it('pays 7,700 for double riichi, ippatsu and pinfu', () => {
+    const timing = { isDoubleRiichi: true, isIppatsu: true };
+
+    expect(scoreNotation(PINFU_HAND, '4s', { isRiichi: true, timing }).totalPoints).toBe(7700);
+  });
+
+  it.each([
+    ['ron', 'lastTile', 1000],
+    ['tsumo', 'lastTile', 1100],
+    ['ron', 'kan', 1000],
+    ['tsumo', 'kan', 1100],
+  ])(
+    'pays an open hand whose only yaku is a %s from the source %s %i points',
+    (winType, tileSource, expected) => {
+      expect(scoreNotation(NO_YAKU_HAND, '9p', { winType, timing: { tileSource } }).totalPoints).toBe(
+        expected,
+      );
+    },
+  );
 });
 
 describe('yakuman', () => {
