@@ -33,6 +33,6 @@ describe('findAlternativeGoal', () => {
   });
 });
 
-it('gives a distant open hand with a pon of dora a chance to win by tanyao', () => {
-  expect(findPlan('258m2589p8s34z [222s]; turn 1; dora 2s', 'push').winProbability).toBeGreaterThan(0);
+it('gives a distant open hand a chance to win by tanyao', () => {
+  expect(findPlan('258m2589p8s34z [234s]; turn 1', 'push').winProbability).toBeGreaterThan(0);
 });

@@ -6,7 +6,7 @@ import { mapValues, partition } from 'remeda';
 
 import { findAlternativeGoal } from './alternative-goals';
 import { createNotenNode, type Graph, listAcceptedDraws } from './build-graph';
-import { type CandidateStart, createStart, selectBeam } from './candidate-starts';
+import { type CandidateStart, createStart, selectBeam, UTILITY_TOLERANCE } from './candidate-starts';
 import { type Candidate, listCandidates, needsYaku } from './candidates';
 import { createDistantNode } from './distant-hand';
 import type { HandSearch } from './hand-search';
@@ -90,7 +90,7 @@ function addEstimatedImprovements(search: HandSearch, starts: CandidateStart[]):
   });
 }
 
-/** Replaces each start by that of its alternative goal, if the latter has the higher utility. */
+/** Replaces each start by that of its alternative goal, unless the latter has the lower utility. */
 function applyAlternativeGoals(search: HandSearch, starts: CandidateStart[]): CandidateStart[] {
   // The same hand has other complete hands under an alternative goal, so it needs separate nodes.
   const graphs = createGraphs(search, { hasAlternativeGoal: true });
@@ -106,7 +106,8 @@ function applyAlternativeGoals(search: HandSearch, starts: CandidateStart[]): Ca
         ? createDistantNode(search, goal).draws
         : listFirstDraws(graph, goal);
     const alternativeStart = createStart(search, start.candidate, { ...start.node, draws });
-    return alternativeStart.utility > start.utility ? alternativeStart : start;
+    // They tie if both are best folded at once. Pushing to the end then needs the goal to win.
+    return alternativeStart.utility > start.utility - UTILITY_TOLERANCE ? alternativeStart : start;
   });
 }
 
