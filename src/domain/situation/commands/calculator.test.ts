@@ -117,6 +117,13 @@ describe('setMode', () => {
       assumptions: { isOpen },
     });
   });
+
+  it('unlinks a closed hand as closed after an earlier open one', () => {
+    const situation = setHandStatus(createSituation(), 'open');
+    const linkedSituation = { ...parseTable('123456789m2399p'), assumptions: situation.assumptions };
+
+    expect(setMode(linkedSituation, 'iishanten').assumptions.isOpen).toBe(false);
+  });
 });
 
 describe('tile counts', () => {

@@ -10,10 +10,10 @@ import type { Situation } from '../situation';
 import { countUnseenTiles, getMinUnseenTileCount } from '../unseen-tiles';
 import { getDiscardCountRange } from '../wall';
 
-/** Selects the `counts` source and keeps the tiles. The counts that continue from an open hand are open. */
+/** Selects the `counts` source and keeps the tiles. Counts that continue from a hand are as open as it is. */
 export function setCounts(situation: Situation, changes: Partial<ManualCounts>): Situation {
   const { source, counts, assumptions } = situation;
-  const isOpen = assumptions.isOpen || (source === 'hand' && hasOpenHand(situation));
+  const isOpen = source === 'hand' ? hasOpenHand(situation) : assumptions.isOpen;
   return applyChanges(situation, {
     source: 'counts',
     counts: { ...counts, ...changes },
