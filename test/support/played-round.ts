@@ -3,7 +3,7 @@ import { discardTile, drawTile } from '@/domain/situation/commands/turns';
 
 import { parseTable } from './create-situation';
 
-/** Left declares riichi before the eighth discard, and the player with the ninth. */
+/** The eighth discard is a red dora against Left's riichi. The player declares riichi with the ninth. */
 const TURNS = [
   { leftDiscard: '4z', draw: '7m', discard: '9p' },
   { leftDiscard: '9m', draw: '5p', discard: '3z' },
@@ -11,8 +11,8 @@ const TURNS = [
   { leftDiscard: '6z', draw: '4s', discard: '7z' },
   { leftDiscard: '2m', draw: '1p', discard: '9s' },
   { leftDiscard: '9s', draw: '5s', discard: '2z' },
-  { leftDiscard: '7p', draw: '6s', discard: '1p' },
-  { leftDiscard: '1z', leftState: 'riichi', draw: '7p', discard: '6s' },
+  { leftDiscard: '7p', draw: '0s', discard: '1p' },
+  { leftDiscard: '1z', leftState: 'riichi', draw: '7p', discard: '0s' },
   { leftDiscard: '8s', draw: '8m', discard: '7p', declaresRiichi: true },
   { leftDiscard: '9p', draw: '5z', discard: '5z' },
 ];
