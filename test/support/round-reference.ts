@@ -96,13 +96,13 @@ function runStrategy(table, firstHand, strategy) {
     path.probability *= 1 - rate;
   }
 
-  function win(path, winType, rate) {
+  function applyWin(path, winType, rate) {
     const stickCount = [...table.opponents, path.hand].filter((state) => state === 'riichi').length;
     if (path.hand in WIN_POINTS)
       endRound(path, winType, rate, WIN_POINTS[path.hand][winType] + 1000 * stickCount);
   }
 
-  function discard(path, weight, nextHand) {
+  function applyDiscard(path, weight, nextHand) {
     for (const { tenpai, ronPoints } of describeOpponents(table, path.hand, path.turn)) {
       endRound(path, 'dealIn', (tenpai * weight) / unseenCount, -ronPoints);
     }
@@ -133,29 +133,29 @@ function runStrategy(table, firstHand, strategy) {
     playTurn({ ...path, probability, turn: path.turn + 1 });
   }
 
-  function fold(path) {
+  function applyFold(path) {
     const startedLater = path.turn > path.foldedCount;
     const unsafeShare =
       path.foldedCount < 2 ? 0 : 0.5 ** (path.foldedCount + Number(startedLater && !hasThreat));
     const next = { ...path, foldedCount: path.foldedCount + 1 };
-    discard({ ...next, probability: path.probability * (1 - unsafeShare) }, 0, 'fold');
+    applyDiscard({ ...next, probability: path.probability * (1 - unsafeShare) }, 0, 'fold');
     if (unsafeShare > 0)
-      discard({ ...next, probability: path.probability * unsafeShare }, AVERAGE_WEIGHT, 'fold');
+      applyDiscard({ ...next, probability: path.probability * unsafeShare }, AVERAGE_WEIGHT, 'fold');
   }
 
   function playOwnTurn(path) {
-    win(path, 'tsumo', winRate);
-    if (path.hand === 'fold') return fold(path);
-    if (path.hand === 'riichi') return discard(path, AVERAGE_WEIGHT, 'riichi');
+    applyWin(path, 'tsumo', winRate);
+    if (path.hand === 'fold') return applyFold(path);
+    if (path.hand === 'riichi') return applyDiscard(path, AVERAGE_WEIGHT, 'riichi');
 
     const { onAccept, [path.hand]: pushedLevelCount } = strategy[path.turn - 1];
     const acceptRate = path.hand === 'iishanten' && onAccept ? table.acceptanceTileCount / unseenCount : 0;
     if (acceptRate > 0)
-      discard({ ...path, probability: path.probability * acceptRate }, AVERAGE_WEIGHT, onAccept);
+      applyDiscard({ ...path, probability: path.probability * acceptRate }, AVERAGE_WEIGHT, onAccept);
     USELESS_DRAWS.forEach(([share, relativeDanger], level) => {
       const branch = { ...path, probability: path.probability * (1 - acceptRate) * share };
       if (level < pushedLevelCount) discardUselessDraw(branch, relativeDanger);
-      else fold(branch);
+      else applyFold(branch);
     });
   }
 
@@ -164,7 +164,7 @@ function runStrategy(table, firstHand, strategy) {
     for (const { tenpai, tsumoPayment } of describeOpponents(table, path.hand, path.turn - 1)) {
       endRound(path, 'opponentTsumo', (tenpai * AVERAGE_WEIGHT) / unseenCount, -tsumoPayment);
     }
-    win(path, 'ron', 1 - Math.exp(-winRate * sumBy(opponents, (opponent) => opponent.playerRelease)));
+    applyWin(path, 'ron', 1 - Math.exp(-winRate * sumBy(opponents, (opponent) => opponent.playerRelease)));
     for (const winner of opponents) {
       const release = sumBy(opponents, (other) => (other === winner ? 0 : other.otherRelease));
       endRound(path, 'otherRon', (release * winner.tenpai * AVERAGE_WEIGHT) / unseenCount, 0);
@@ -174,8 +174,8 @@ function runStrategy(table, firstHand, strategy) {
   }
 
   const start = { hand: 'undeclared', turn: 0, foldedCount: 0, probability: 1 };
-  if (firstHand === 'fold') fold(start);
-  else discard(start, 7.8, firstHand);
+  if (firstHand === 'fold') applyFold(start);
+  else applyDiscard(start, 7.8, firstHand);
   return { expectedPoints, outcomes };
 }
 

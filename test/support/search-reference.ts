@@ -56,7 +56,7 @@ function getCallRate({ concealedTiles }, kind) {
   return Math.max(countHeld([-2, -1]), countHeld([-1, 1]), countHeld([1, 2])) === 2 ? 0.3 : 0;
 }
 
-function convolve(first, second) {
+function convolveDistributions(first, second) {
   return range(0, first.length + second.length - 1).map((han) =>
     sumBy(first, (probability, firstHan) => probability * (second[han - firstHan] ?? 0)),
   );
@@ -119,7 +119,7 @@ export function searchExhaustively(situation, discardTile, { hasImprovingDraws }
     const uraDora = [0, 0, 0, 0, 0];
     for (const [kind, share] of uraDoraOptions) uraDora[countKind(tiles, kind)] += share;
     const riichiBonuses = [[0.8, 0.2], uraDora, ...doraKinds.slice(1).map(() => uraDora)];
-    return [...redFives, ...(isRiichi ? riichiBonuses : [])].reduce(convolve, [1]);
+    return [...redFives, ...(isRiichi ? riichiBonuses : [])].reduce(convolveDistributions, [1]);
   }
 
   function describeWins(hand, waits, isRiichi) {
@@ -156,13 +156,15 @@ export function searchExhaustively(situation, discardTile, { hasImprovingDraws }
   function createValuation({ isRiichi = false, isFormal = false, waits = null, draws = [] }) {
     const { turns, finalPhase, tenpaiDraw, notenDraw } = getTimeline(model, isRiichi);
     const wins = createWinChances(model, waits ?? [], { isRiichi });
-    const isCareful = isFormal || waits === null || (waits.length > 0 && waits.every(({ tsumo }) => !tsumo));
+    const usesNotenDanger =
+      isFormal || waits === null || (waits.length > 0 && waits.every(({ tsumo }) => !tsumo));
     const pointsByTurn = [];
 
     function valueOwnTurn(turn) {
       const laterPoints = getPoints(turn + 1);
       const loss =
-        (laterPoints - applyEvent(turns[turn].averageDealIn, laterPoints)) * (isCareful ? notenFactor : 1);
+        (laterPoints - applyEvent(turns[turn].averageDealIn, laterPoints)) *
+        (usesNotenDanger ? notenFactor : 1);
       const pushOrFold = (danger) =>
         Math.max(laterPoints - danger * loss, isRiichi ? -Infinity : foldPoints[turn]);
       const uselessPoints = 0.3 * pushOrFold(0) + 0.35 * pushOrFold(0.8) + 0.35 * pushOrFold(0.72 / 0.35);

@@ -100,7 +100,7 @@ describe('verdict', () => {
       { discardCount: 17, counts: { mode: 'iishanten' }, opponents: NO_THREAT },
     ],
     [
-      'a hopeless iishanten',
+      'an iishanten that cannot win',
       /Not worth pushing at any han$/,
       { discardCount: 14, counts: { mode: 'iishanten', acceptanceTileCount: 1, finalWaitTileCount: 1 } },
     ],

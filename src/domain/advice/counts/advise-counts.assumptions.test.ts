@@ -3,12 +3,13 @@ import { createModelInputs } from '@test/support/model-inputs';
 import { adviseCounts } from './advise-counts';
 import { DEFAULT_SETTINGS } from '../../settings/settings';
 
-function advise(overrides) {
+function getAdvice(overrides) {
   return adviseCounts(createModelInputs({ discardCount: 9, ...overrides }), DEFAULT_SETTINGS);
 }
 
 function getRiichiWinRate(waitKind) {
-  return advise({ winningTileCount: 6, isInRiichi: true, assumptions: { waitKind } }).pushPlan.winProbability;
+  return getAdvice({ winningTileCount: 6, isInRiichi: true, assumptions: { waitKind } }).pushPlan
+    .winProbability;
 }
 
 describe('with the same number of winning tiles', () => {
@@ -22,12 +23,14 @@ describe('with the same number of winning tiles', () => {
 });
 
 it('gives a hand without a yaku points only in riichi', () => {
-  expect(advise({ assumptions: { han: 1, fu: 40, hasYaku: false } }).handPoints).toEqual({
+  expect(getAdvice({ assumptions: { han: 1, fu: 40, hasYaku: false } }).handPoints).toEqual({
     dama: 0,
     riichi: 2600,
   });
 });
 
 it('offers Fold for Iishanten, even if a riichi is still set', () => {
-  expect(advise({ mode: 'iishanten', isInRiichi: true }).plans.map(({ action }) => action)).toContain('fold');
+  expect(getAdvice({ mode: 'iishanten', isInRiichi: true }).plans.map(({ action }) => action)).toContain(
+    'fold',
+  );
 });

@@ -14,7 +14,7 @@ import { DEFAULT_SETTINGS } from '../../settings/settings';
 const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 150 };
 const ROUNDING_TOLERANCE = 1e-6;
 
-function advise(inputs, assumptions = {}) {
+function getAdvice(inputs, assumptions = {}) {
   return adviseCounts(
     { ...inputs, assumptions: { ...inputs.assumptions, ...assumptions } },
     DEFAULT_SETTINGS,
@@ -49,7 +49,10 @@ describe('the plans of typed counts', () => {
 
   it('never lose points with one more han', () => {
     const property = fc.property(planInputsArbitrary, (inputs) => {
-      const gain = findSmallestGain(advise(inputs), advise(inputs, { han: inputs.assumptions.han + 1 }));
+      const gain = findSmallestGain(
+        getAdvice(inputs),
+        getAdvice(inputs, { han: inputs.assumptions.han + 1 }),
+      );
 
       expect(gain).toBeGreaterThanOrEqual(-ROUNDING_TOLERANCE);
     });
@@ -62,8 +65,8 @@ describe('the plans of typed counts', () => {
     const classPairArbitrary = fc.subarray(classesByDanger, { minLength: 2, maxLength: 2 });
     const property = fc.property(planInputsArbitrary, classPairArbitrary, (inputs, [safer, riskier]) => {
       const gain = findSmallestGain(
-        advise(inputs, { discardClass: riskier }),
-        advise(inputs, { discardClass: safer }),
+        getAdvice(inputs, { discardClass: riskier }),
+        getAdvice(inputs, { discardClass: safer }),
       );
 
       expect(gain).toBeGreaterThanOrEqual(-ROUNDING_TOLERANCE);
@@ -87,7 +90,7 @@ describe('the plans of typed counts', () => {
 
   it('are worth pushing exactly from minPushHan on', () => {
     const property = fc.property(planInputsArbitrary, (inputs) => {
-      const { verdict, minPushHan } = advise(inputs);
+      const { verdict, minPushHan } = getAdvice(inputs);
 
       const isPush = ['push', 'keepTenpai'].includes(verdict.kind);
       expect(isPush).toBe([minPushHan !== null, inputs.assumptions.han >= minPushHan].every(Boolean));
@@ -100,7 +103,7 @@ describe('the plans of typed counts', () => {
 describe('the plans of typed counts with scores', () => {
   it('have place probabilities that sum to 1', () => {
     const property = fc.property(scoredInputsArbitrary, (inputs) => {
-      const { plans } = advise(inputs);
+      const { plans } = getAdvice(inputs);
 
       expect(plans.map((plan) => sum(plan.placement.placeProbabilities))).toEqual(
         plans.map(() => expect.closeTo(1, 9)),

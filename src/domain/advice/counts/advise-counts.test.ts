@@ -9,16 +9,16 @@ const ALL_FOLDED = ['folded', 'folded', 'folded'];
 const LONE_RIICHI = ['riichi', 'folded', 'folded'];
 const AGAINST_RIICHI = { discardCount: 9, winningTileCount: 6, opponents: LEFT_RIICHI };
 
-function advise(overrides, coefficients = {}) {
+function getAdvice(overrides, coefficients = {}) {
   return adviseCounts(createModelInputs(overrides), mergeDeep(DEFAULT_SETTINGS, { coefficients }));
 }
 
 function listActions(overrides) {
-  return advise(overrides).plans.map((plan) => plan.action);
+  return getAdvice(overrides).plans.map((plan) => plan.action);
 }
 
 function findPlan(action, overrides, coefficients) {
-  return advise(overrides, coefficients).plans.find((plan) => plan.action === action);
+  return getAdvice(overrides, coefficients).plans.find((plan) => plan.action === action);
 }
 
 describe('the plans', () => {
@@ -31,7 +31,7 @@ describe('the plans', () => {
   });
 
   it('do not exist for a tile target', () => {
-    expect(advise({ mode: 'target' })).toBeNull();
+    expect(getAdvice({ mode: 'target' })).toBeNull();
   });
 
   it.each([
@@ -44,7 +44,7 @@ describe('the plans', () => {
   });
 
   it('give six tiles at discard 9 about a 40% win rate against a riichi', () => {
-    expect(advise(AGAINST_RIICHI).pushPlan.winProbability).toBeCloseTo(0.41, 1);
+    expect(getAdvice(AGAINST_RIICHI).pushPlan.winProbability).toBeCloseTo(0.41, 1);
   });
 
   it('win over 15 points more often on honors than on as many middle tiles', () => {
@@ -78,7 +78,7 @@ describe('the plans', () => {
 });
 
 describe('a player in riichi', () => {
-  const hopelessRiichi = {
+  const unfavorableRiichi = {
     isInRiichi: true,
     discardCount: 9,
     winningTileCount: 1,
@@ -87,7 +87,7 @@ describe('a player in riichi', () => {
   };
 
   it('is never told to fold', () => {
-    expect(advise(hopelessRiichi)).toMatchObject({
+    expect(getAdvice(unfavorableRiichi)).toMatchObject({
       plans: [{ action: 'riichi' }],
       verdict: { kind: 'inRiichi' },
       minPushHan: null,
@@ -103,15 +103,15 @@ describe('a player in riichi', () => {
 
 describe('the assumed hand', () => {
   it('counts the han of a riichi once', () => {
-    expect(advise({ assumptions: { han: 1 } }).handPoints).toEqual({ dama: 1000, riichi: 2000 });
+    expect(getAdvice({ assumptions: { han: 1 } }).handPoints).toEqual({ dama: 1000, riichi: 2000 });
   });
 
   it('scores seven pairs with 25 fu', () => {
-    expect(advise({ assumptions: { fu: 25 } }).handPoints).toEqual({ dama: 1600, riichi: 3200 });
+    expect(getAdvice({ assumptions: { fu: 25 } }).handPoints).toEqual({ dama: 1600, riichi: 3200 });
   });
 
   it('has no riichi value if it is open', () => {
-    expect(advise({ seat: 'east', assumptions: { isOpen: true } }).handPoints).toEqual({
+    expect(getAdvice({ seat: 'east', assumptions: { isOpen: true } }).handPoints).toEqual({
       dama: 2900,
       riichi: null,
     });
@@ -139,7 +139,7 @@ describe('the verdict', () => {
     'folds iishanten without draws and with a %s tile',
     (discardClass) => {
       expect(
-        advise({ mode: 'iishanten', discardCount: 17, assumptions: { discardClass } }).verdict.kind,
+        getAdvice({ mode: 'iishanten', discardCount: 17, assumptions: { discardClass } }).verdict.kind,
       ).toBe('fold');
     },
   );
@@ -152,17 +152,17 @@ describe('the verdict', () => {
       assumptions: { han: 1, discardClass: 'nonSuji456' },
     };
 
-    expect(advise(overrides).verdict.kind).toBe('fold');
+    expect(getAdvice(overrides).verdict.kind).toBe('fold');
   });
 
   it('keeps a tenpai that cannot win near the draw', () => {
-    expect(advise({ discardCount: 16, winningTileCount: 0 }).verdict.kind).toBe('keepTenpai');
+    expect(getAdvice({ discardCount: 16, winningTileCount: 0 }).verdict.kind).toBe('keepTenpai');
   });
 });
 
 describe('the risk of the present discard', () => {
   it('is the danger weight over the unseen tiles against one riichi', () => {
-    expect(advise({ discardCount: 9, opponents: LONE_RIICHI }).discardRisks).toMatchObject({
+    expect(getAdvice({ discardCount: 9, opponents: LONE_RIICHI }).discardRisks).toMatchObject({
       safe: 0,
       suji19: expect.closeTo(1.6 / 86, 12),
       nonSuji456: expect.closeTo(11.2 / 86, 12),
@@ -170,13 +170,13 @@ describe('the risk of the present discard', () => {
   });
 
   it('ignores a manual unseen count', () => {
-    const { pushPlan } = advise({ discardCount: 9, opponents: LONE_RIICHI, unseenOverride: 20 });
+    const { pushPlan } = getAdvice({ discardCount: 9, opponents: LONE_RIICHI, unseenOverride: 20 });
 
     expect(pushPlan.discardRisk).toBeCloseTo(7.8 / 86, 12);
   });
 
   it('is the whole deal-in rate on the last discard', () => {
-    const { pushPlan } = advise({ discardCount: 17 });
+    const { pushPlan } = getAdvice({ discardCount: 17 });
 
     expect(pushPlan.outcomes.dealIn).toBeCloseTo(pushPlan.discardRisk, 12);
   });
@@ -202,7 +202,7 @@ describe('an edited coefficient', () => {
   });
 
   it('scales each tile by the change in the deal-in risk of an average one', () => {
-    expect(advise(lastDiscard, { riichi: { dealIn: 0.18 } }).discardRisks).toMatchObject({
+    expect(getAdvice(lastDiscard, { riichi: { dealIn: 0.18 } }).discardRisks).toMatchObject({
       safe: 0,
       nonSuji2378: expect.closeTo(1.5 * (5.2 / 54 + 0.1), 12),
     });
@@ -220,6 +220,6 @@ describe('with scores', () => {
   });
 
   it('has no placement while the seat is unknown', () => {
-    expect(advise({ round }).pushPlan.placement).toBeNull();
+    expect(getAdvice({ round }).pushPlan.placement).toBeNull();
   });
 });
