@@ -162,7 +162,7 @@ export const about = {
         },
         {
           title: 'Entered hands',
-          text: 'On simulated hands, a tile’s deal-in rate against a riichi is off from published rates by about 0.4 percentage points. Short of tenpai, the win rate is off by about 1 for closed hands and 3 for open ones.',
+          text: 'On simulated hands, a tile’s deal-in rate against a riichi is off from published rates by about 0.4 percentage points. Short of tenpai, the win rate is off by about 1 for closed hands and 2 for open ones.',
         },
         {
           title: 'Points',
