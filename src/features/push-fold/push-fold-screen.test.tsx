@@ -100,7 +100,7 @@ describe('verdict', () => {
       { discardCount: 17, counts: { mode: 'iishanten' }, opponents: NO_THREAT },
     ],
     [
-      'an iishanten that cannot win',
+      'an iishanten with 1 acceptance tile',
       /Not worth pushing at any han$/,
       { discardCount: 14, counts: { mode: 'iishanten', acceptanceTileCount: 1, finalWaitTileCount: 1 } },
     ],
