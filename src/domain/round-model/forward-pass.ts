@@ -1,6 +1,6 @@
 import { traceFold } from './fold';
-import type { HandNode, PlanStart } from './hand-graph';
-import { getDangerFactor, type Induction, solveNode } from './induction';
+import type { DiscardChoice, HandNode, PlanStart } from './hand-graph';
+import { getDangerFactor, type Induction, solveChoice, solveNode } from './induction';
 import { type EventVisitor, passEvent } from './round-event';
 import { getTimeline } from './round-model';
 import type { Timeline } from './timeline';
@@ -10,40 +10,52 @@ import { calculateRonProbability } from './win-chances';
 /** The probabilities, summed over the nodes, of reaching the events of one turn and of starting to fold. */
 type TurnTotals = { opponentTsumo: number; otherRon: number; averageDealIn: number; fold: number };
 
+type Vertex = HandNode | DiscardChoice;
+
 /** A forward pass, which follows the induction's choices. */
 type Pass = {
   induction: Induction;
   visit: EventVisitor;
-  /** For each node reached, the probability of arriving at it before each turn. */
-  arrivals: Map<HandNode, number[]>;
+  /** The probability of arriving at a node before each turn, or at a choice within each turn. */
+  arrivals: Map<Vertex, number[]>;
   totalsWithoutRiichi: TurnTotals[];
   totalsWithRiichi: TurnTotals[];
 };
 
-/** The nodes that `root` can reach, each before all those that it leads to. */
-function sortTopologically(root: HandNode): HandNode[] {
-  const nodes = new Set<HandNode>();
-  function addAfterSuccessors(node: HandNode): void {
-    if (nodes.has(node)) return;
-    node.draws.forEach(({ options }) => options.forEach((option) => addAfterSuccessors(option.node)));
-    nodes.add(node);
+/** The vertices that `root` can reach, each before all those that it leads to. */
+function sortTopologically(root: HandNode): Vertex[] {
+  const vertices = new Set<Vertex>();
+  function addAfterSuccessors(vertex: Vertex): void {
+    if (vertices.has(vertex)) return;
+    if ('draws' in vertex) vertex.draws.forEach((draw) => addAfterSuccessors(draw.options));
+    else vertex.forEach((option) => addAfterSuccessors(option.node));
+    vertices.add(vertex);
   }
   addAfterSuccessors(root);
-  return [...nodes].reverse();
+  return [...vertices].reverse();
 }
 
-function addArrival(
-  { arrivals, induction }: Pass,
-  node: HandNode,
-  turnIndex: number,
-  probability: number,
-): void {
-  let probabilities = arrivals.get(node);
+function getArrivals({ arrivals, induction }: Pass, vertex: Vertex): number[] {
+  let probabilities = arrivals.get(vertex);
   if (probabilities === undefined) {
     probabilities = new Array<number>(induction.model.inputs.drawCount + 1).fill(0);
-    arrivals.set(node, probabilities);
+    arrivals.set(vertex, probabilities);
   }
-  probabilities[turnIndex] = (probabilities[turnIndex] ?? 0) + probability;
+  return probabilities;
+}
+
+/** Follows the best discard of `choice` in each turn to its node. */
+function passChoice(pass: Pass, choice: DiscardChoice, arrivals: number[]): void {
+  const { options } = solveChoice(pass.induction, choice);
+  for (let turnIndex = 0; turnIndex < options.length; turnIndex += 1) {
+    const probability = arrivals[turnIndex] ?? 0;
+    const option = options[turnIndex];
+    const dealIn = option?.risk.later[turnIndex];
+    if (probability === 0 || !option || !dealIn) continue;
+    const nodeArrivals = getArrivals(pass, option.node);
+    nodeArrivals[turnIndex + 1] =
+      (nodeArrivals[turnIndex + 1] ?? 0) + passEvent(dealIn, probability, pass.visit);
+  }
 }
 
 /** Follows `node` through the opponents' last draws to the exhaustive draw. */
@@ -59,7 +71,7 @@ function passFinalPhase(
   visit(wins ? tenpaiDraw : notenDraw, passEvent(finalPhase.otherRon, probability - ronProbability, visit));
 }
 
-/** Follows `node` through every turn, and hands on what its draws lead to. */
+/** Follows `node` through every turn, and adds its draws to the arrivals of their choices. */
 function passNode(pass: Pass, node: HandNode, arrivals: number[]): void {
   const { induction, visit } = pass;
   const { wins, isRiichi } = node;
@@ -69,6 +81,7 @@ function passNode(pass: Pass, node: HandNode, arrivals: number[]): void {
   const ronProbability = calculateRonProbability(wins);
   const dangerFactor = getDangerFactor(induction, node);
   const foldUtilities = isRiichi ? null : induction.foldUtilities;
+  const choiceArrivals = node.draws.map((draw) => getArrivals(pass, draw.options));
   let ronReach = 0;
   let tsumoReach = 0;
   let probability = 0;
@@ -91,13 +104,11 @@ function passNode(pass: Pass, node: HandNode, arrivals: number[]): void {
     const uselessUtility = uselessUtilities[turnIndex] ?? 0;
     for (let drawIndex = 0; drawIndex < draws.length; drawIndex += 1) {
       const draw = draws[drawIndex];
-      if (draw === undefined || (draw.utilities[turnIndex] ?? 0) <= uselessUtility) continue;
-      const option = draw.options[turnIndex];
-      const dealIn = option?.risk.later[turnIndex];
-      if (!option || !dealIn) continue;
-      const optionProbability = drawReach * draw.probability;
-      addArrival(pass, option.node, turnIndex + 1, passEvent(dealIn, optionProbability, visit));
-      probability -= optionProbability;
+      const drawArrivals = choiceArrivals[drawIndex];
+      if (!draw || !drawArrivals || (draw.utilities[turnIndex] ?? 0) <= uselessUtility) continue;
+      const drawProbability = drawReach * draw.probability;
+      drawArrivals[turnIndex] = (drawArrivals[turnIndex] ?? 0) + drawProbability;
+      probability -= drawProbability;
     }
 
     let dealInReach = probability * dangerFactor;
@@ -150,10 +161,12 @@ export function tracePlan(induction: Induction, { node: root, risk }: PlanStart,
     totalsWithRiichi: createTurnTotals(withRiichi),
   };
 
-  addArrival(pass, root, 0, risk ? passEvent(risk.present, 1, visit) : 1);
-  sortTopologically(root).forEach((node) => {
-    const arrivals = pass.arrivals.get(node);
-    if (arrivals) passNode(pass, node, arrivals);
+  getArrivals(pass, root)[0] = risk ? passEvent(risk.present, 1, visit) : 1;
+  sortTopologically(root).forEach((vertex) => {
+    const arrivals = pass.arrivals.get(vertex);
+    if (arrivals === undefined) return;
+    if ('draws' in vertex) passNode(pass, vertex, arrivals);
+    else passChoice(pass, vertex, arrivals);
   });
   visitTurns(pass, withoutRiichi, pass.totalsWithoutRiichi);
   visitTurns(pass, withRiichi, pass.totalsWithRiichi);

@@ -4,8 +4,11 @@ import type { WinChances } from './win-chances';
 /** A discard and the hand that it leaves. An option that leads to a riichi node declares the riichi. */
 export type DiscardOption = { node: HandNode; risk: DiscardRisk };
 
+/** The discards to choose from after a draw. Draws that share one array have it solved once. */
+export type DiscardChoice = readonly DiscardOption[];
+
 /** A draw that can change the hand. It arrives at the rate `copyCount / N`, and may be declined. */
-export type Draw = { copyCount: number; options: readonly DiscardOption[] };
+export type Draw = { copyCount: number; options: DiscardChoice };
 
 /** A 13-tile hand in a directed acyclic graph. Riichi and dama with the same tiles are two nodes. */
 export type HandNode = {

@@ -1,14 +1,16 @@
 /* The loops over turns are indexed and allocate nothing, because a search runs them for hundreds of nodes. */
 import { calculateFoldUtility, createFoldOrder, type FoldOrder, type FoldTile } from './fold';
-import { type DiscardOption, type Draw, getCopyProbability, type HandNode } from './hand-graph';
+import { type DiscardChoice, type DiscardOption, getCopyProbability, type HandNode } from './hand-graph';
 import { prependEvent } from './round-event';
 import { getTimeline, type RoundModel } from './round-model';
 import type { OpponentPhase } from './timeline';
 import { calculateDiscardLoss, calculateFoldGain, calculateNotenDangerFactor } from './useless-draw';
 import { calculateRonProbability } from './win-chances';
 
-/** A draw with, for each turn, its best option and the expected utility of taking that. */
-type DrawSolution = { probability: number; options: (DiscardOption | null)[]; utilities: number[] };
+/** For each turn, the best option of a choice and the expected utility of taking it. */
+type ChoiceSolution = { options: (DiscardOption | null)[]; utilities: number[] };
+
+type DrawSolution = { probability: number; utilities: number[] };
 
 export type NodeSolution = {
   /** The expected utility of holding the node before each turn, and last before the final opponent phase. */
@@ -31,6 +33,7 @@ export type Induction = {
   withoutFolding: Induction | null;
   notenDangerFactor: number;
   solutions: Map<HandNode, NodeSolution>;
+  choiceSolutions: Map<DiscardChoice, ChoiceSolution>;
 };
 
 /** `foldTiles` are the distinct tiles of an entered hand. */
@@ -47,8 +50,15 @@ export function createInduction(model: RoundModel, foldTiles?: readonly FoldTile
     withoutFolding: null,
     notenDangerFactor,
     solutions: new Map(),
+    choiceSolutions: new Map(),
   };
-  return { ...withoutFolding, foldUtilities, withoutFolding, solutions: new Map() };
+  return {
+    ...withoutFolding,
+    foldUtilities,
+    withoutFolding,
+    solutions: new Map(),
+    choiceSolutions: new Map(),
+  };
 }
 
 /** The factor on the danger of the useless draws of `node`. */
@@ -59,12 +69,15 @@ export function getDangerFactor(
   return wins === null || isFormalTenpai ? notenDangerFactor : 1;
 }
 
-function solveDraw(induction: Induction, draw: Draw, copyProbability: number): DrawSolution {
+export function solveChoice(induction: Induction, choice: DiscardChoice): ChoiceSolution {
+  const cachedSolution = induction.choiceSolutions.get(choice);
+  if (cachedSolution) return cachedSolution;
+
   const { drawCount } = induction.model.inputs;
   const options = new Array<DiscardOption | null>(drawCount).fill(null);
   const utilities = new Array<number>(drawCount).fill(-Infinity);
 
-  draw.options.forEach((option) => {
+  choice.forEach((option) => {
     const laterUtilities = solveNode(induction, option.node).utilities;
     const dealIns = option.risk.later;
     // A riichi needs a draw after its declaration.
@@ -79,7 +92,9 @@ function solveDraw(induction: Induction, draw: Draw, copyProbability: number): D
       utilities[turnIndex] = utility;
     }
   });
-  return { probability: draw.copyCount * copyProbability, options, utilities };
+  const solution = { options, utilities };
+  induction.choiceSolutions.set(choice, solution);
+  return solution;
 }
 
 function prependOpponentPhase(
@@ -97,7 +112,10 @@ function calculateSolution(induction: Induction, node: HandNode): NodeSolution {
   const { wins, isRiichi } = node;
   const { turns, finalPhase, tenpaiDraw, notenDraw } = getTimeline(model, isRiichi);
   const copyProbability = getCopyProbability(node, model.inputs.unseenTileCount);
-  const draws = node.draws.map((draw) => solveDraw(induction, draw, copyProbability));
+  const draws = node.draws.map((draw) => ({
+    probability: draw.copyCount * copyProbability,
+    utilities: solveChoice(induction, draw.options).utilities,
+  }));
   const tsumoProbability = wins ? wins.tsumoCopyCount * copyProbability : 0;
   const tsumoUtility = wins?.tsumo.weightedUtility ?? 0;
   const ronProbability = calculateRonProbability(wins);

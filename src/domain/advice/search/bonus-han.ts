@@ -14,7 +14,7 @@ export type HanDistribution = readonly number[];
 /** The han that chance decides: red fives to be drawn and, in riichi, ura dora and ippatsu. */
 export type BonusHan = { dama: HanDistribution; riichi: HanDistribution };
 
-export const NO_BONUS_HAN: HanDistribution = [1];
+const NO_BONUS_HAN: HanDistribution = [1];
 
 /** From chienshyong/houou-statistics at 80dc535: a fifth of riichi wins are ippatsu. */
 const IPPATSU_HAN: HanDistribution = [0.8, 0.2];

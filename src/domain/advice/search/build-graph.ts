@@ -7,7 +7,7 @@ import { estimateGain, rankDiscards, weighMissingTiles, type WeightedTile } from
 import { sampleDraws, type WeightedDraw } from './sample-draws';
 import { type GraphLimits, MIN_DISCARD_WEIGHT_RATIO } from './search-limits';
 import { createTenpaiNodes } from './tenpai-nodes';
-import type { DiscardOption, Draw, HandNode } from '../../round-model/hand-graph';
+import type { DiscardChoice, DiscardOption, Draw, HandNode } from '../../round-model/hand-graph';
 import { listAcceptedTiles } from '../../shanten/accepted-tiles';
 
 /** A hand graph under construction. Hands that several paths reach share their nodes. */
@@ -48,12 +48,24 @@ function selectDiscards(
     .filter(({ weight }) => weight >= MIN_DISCARD_WEIGHT_RATIO * best.weight);
 }
 
+/** An earlier array of the same options if there is one, so that the induction solves them once. */
+function internChoice({ choicesByLastNode }: HandSearch, choice: DiscardChoice): DiscardChoice {
+  const choices = getOrCreate(choicesByLastNode, choice.at(-1)?.node, () => []);
+  const equalChoice = choices.find(
+    (other) =>
+      other.length === choice.length &&
+      other.every(({ node, risk }, index) => node === choice[index]?.node && risk === choice[index].risk),
+  );
+  if (equalChoice === undefined) choices.push(choice);
+  return equalChoice ?? choice;
+}
+
 /** The options of a 14-tile hand. `discards` are those to consider, heaviest first. */
 export function listDiscardOptions(
   graph: Graph,
   hand: AnalyzedHand,
   discards = rankDiscards(graph.search, hand.state, hand.hands),
-): DiscardOption[] {
+): DiscardChoice {
   const options: DiscardOption[] = [];
   selectDiscards(graph, hand, discards).forEach(({ tileIndex }) => {
     const state = applyDiscard(hand.state, tileIndex);
@@ -63,7 +75,7 @@ export function listDiscardOptions(
     const risk = graph.search.getRisk(tileIndex);
     nodes.forEach((node) => options.push({ node, risk }));
   });
-  return options;
+  return internChoice(graph.search, options);
 }
 
 /** A complete hand leaves one tile of a 13-tile hand unused for each shanten. */
@@ -123,7 +135,8 @@ export function listAcceptedDraws(graph: Graph, hand: AnalyzedHand, maxDrawCount
   );
 
   // Late in the round, a closed hand may give up its yaku to be tenpai at the exhaustive draw.
-  if (!isOpen && isOneShanten) draws.push({ copyCount: callCopyCount, options: [search.formalTenpai] });
+  if (!isOpen && isOneShanten)
+    draws.push({ copyCount: callCopyCount, options: internChoice(search, [search.formalTenpai]) });
   return draws;
 }
 

@@ -5,7 +5,7 @@ import { createRootState, type HandState } from './hand-state';
 import { listTieBreakRanks } from './tie-break-ranks';
 import { WinValuer } from './win-valuer';
 import { createAverageRisk } from '../../round-model/discard-risk';
-import type { DiscardOption, HandNode } from '../../round-model/hand-graph';
+import type { DiscardChoice, DiscardOption, HandNode } from '../../round-model/hand-graph';
 import { createInduction, type Induction } from '../../round-model/induction';
 import { deriveRoundInputs } from '../../round-model/round-inputs';
 import { createRoundModel, type RoundModel } from '../../round-model/round-model';
@@ -52,6 +52,8 @@ export type HandSearch = {
   /** Nodes of equal chances and payoffs, and the results of `weighBestBlocks` for each part. */
   tenpaiNodes: Map<string, HandNode>;
   partWeights: Map<HandPart, number>;
+  /** The distinct choices so far, by the node of their last option. */
+  choicesByLastNode: Map<HandNode | undefined, DiscardChoice[]>;
 };
 
 /** Assumed from simulated live counts: useful tiles are rarer among discards than among all tiles. */
@@ -108,6 +110,7 @@ export function createHandSearch(enteredSituation: Situation, settings: ModelSet
     tieBreakRanks: listTieBreakRanks(root),
     tenpaiNodes: new Map(),
     partWeights: new Map(),
+    choicesByLastNode: new Map(),
   };
 }
 

@@ -1,4 +1,4 @@
-import { type BonusHan, createBonusHanCalculator, type HanDistribution, NO_BONUS_HAN } from './bonus-han';
+import { type BonusHan, createBonusHanCalculator, type HanDistribution } from './bonus-han';
 import { getOrCreate } from './get-or-create';
 import { countCompleteHand, type HandState, hashCompleteHand } from './hand-state';
 import { mixPayoffs } from '../../round-model/payoff';
@@ -7,7 +7,6 @@ import { createWinValue, type WinValue } from '../../round-model/win-value';
 import type { GameRules } from '../../rules/game-rules';
 import { type DecomposedHand, decomposeHand } from '../../scoring/decompose-hand';
 import type { WinType } from '../../scoring/hand-score';
-import { calculateBasePoints } from '../../scoring/payments';
 import { evaluateWin } from '../../scoring/score-win';
 import { createScoringContext, type ScoringContext } from '../../scoring/scoring-context';
 import type { CompleteHand, TileCounts } from '../../shanten/complete-hand';
@@ -51,7 +50,8 @@ function estimateYakuHan({ arrangements, context }: DecomposedHand): number {
 export class WinValuer {
   private readonly scoringContexts = new Map<readonly number[], ScoringContext>();
   private readonly scoredHands = new Map<number, ScoredHand>();
-  private readonly payoffs = new Map<number, WinValue>();
+  /** For each kind of win, the payoffs indexed by han. */
+  private readonly payoffs = new Map<string, (WinValue | undefined)[]>();
   private readonly calculateBonusHan: (concealedCounts: TileCounts) => BonusHan;
   private readonly meldRedFiveCount: number;
   /** Replaces all scoring if the hand has implied melds. */
@@ -136,22 +136,13 @@ export class WinValuer {
   }
 
   private calculateMeanPayoff(win: Win, action: TenpaiAction, bonusHan: HanDistribution): WinValue {
-    if (bonusHan === NO_BONUS_HAN) return this.getPayoff(win, action, 0);
-    return mixPayoffs(
-      bonusHan.map((_probability, extraHan) => this.getPayoff(win, action, extraHan)),
-      bonusHan,
-    );
-  }
-
-  private getPayoff(
-    { han, fu, yakumanCount, winType }: Win,
-    action: TenpaiAction,
-    extraHan: number,
-  ): WinValue {
     const isRiichi = action === 'riichi';
-    const win = { han: han + extraHan + (isRiichi ? 1 : 0), fu, yakumanCount, winType, isRiichi };
-    // Base points are a multiple of 10, which leaves the last digit for the kind of win.
-    const key = calculateBasePoints(win) + (winType === 'ron' ? 1 : 0) + (isRiichi ? 2 : 0);
-    return getOrCreate(this.payoffs, key, () => createWinValue(this.model, win));
+    const key = `${action} ${win.winType} ${win.fu} ${win.yakumanCount}`;
+    const payoffsByHan = getOrCreate(this.payoffs, key, () => []);
+    const payoffs = bonusHan.map((_probability, extraHan) => {
+      const han = win.han + extraHan + (isRiichi ? 1 : 0);
+      return (payoffsByHan[han] ??= createWinValue(this.model, { ...win, han, isRiichi }));
+    });
+    return mixPayoffs(payoffs, bonusHan);
   }
 }
