@@ -33,7 +33,14 @@ describe('data stored with schemaVersion 2', () => {
     expect(stores.savedSituations.findSituation('situation-2').situation).toMatchObject({
       hand: { melds: [{ kind: 'pon', calledFrom: 'across' }], calledDiscardIndexes: [1] },
       pendingStep: { kind: 'discardAfterCall', calledTile: '7z' },
-      opponents: { right: { discards: [{ tile: '9p', isCalled: false }, { tile: '1s', isCalled: true }] } },
+      opponents: {
+        right: {
+          discards: [
+            { tile: '9p', isCalled: false },
+            { tile: '1s', isCalled: true },
+          ],
+        },
+      },
       selectedPlan: { action: 'dama', discardTile: '5p' },
     });
   });
