@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/controls/double-tap-guard';
 
+import { doubleTap } from './support/actions';
 import { DEVICES, openApp, waitUntilIdle } from './support/open-app';
 import { parseTable } from '../test/support/create-situation';
 import { createDraftRecord } from '../test/support/stored-records';
@@ -152,8 +153,7 @@ test.describe('a double tap', () => {
     test(`on the ${keyName} key draws without discarding`, async ({ page }) => {
       await openHand(page, `${STARTING_TABLE}; turn 3`);
 
-      await locateControl(page, { name: keyName }).dblclick({ delay: 40 });
-      await waitUntilIdle(page);
+      await doubleTap(page, locateControl(page, { name: keyName }));
 
       await expect(page.getByTestId('discard-tiles').getByRole('button')).toHaveCount(14);
     });
@@ -162,8 +162,7 @@ test.describe('a double tap', () => {
   test('on a large tile discards without drawing', async ({ page }) => {
     await openHand(page, '234678m357p23455s; turn 3');
 
-    await locateControl(page, createDiscardTap('7 pin')).dblclick({ delay: 40 });
-    await waitUntilIdle(page);
+    await doubleTap(page, locateControl(page, createDiscardTap('7 pin')));
 
     await expect(page.getByTestId('hand-summary')).toBeVisible();
   });
