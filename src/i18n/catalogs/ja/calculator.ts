@@ -33,7 +33,7 @@ export const calculator: Translated<typeof source> = {
     enterHand: '手牌を入力',
     calculate: '計算',
     reset: 'リセット',
-    round: '局',
+    round: '局状況',
     fromHand: '手牌から',
     linkHand: '手牌と連動',
     autoCount: '自動なら{{unseenTileCount}}枚',

@@ -33,7 +33,7 @@ export const calculator: Translated<typeof source> = {
     enterHand: '손패 입력',
     calculate: '계산',
     reset: '초기화',
-    round: '국',
+    round: '국 상황',
     fromHand: '손패 기준',
     linkHand: '손패와 연결',
     autoCount: '자동은 {{unseenTileCount}}장',
