@@ -20,7 +20,7 @@ export type TurnReview = {
   threatPositions: OpponentPosition[];
 };
 
-function findPushPlan(
+function findPlayedPushPlan(
   { situation, discard }: PlayedTurn,
   settings: ModelSettings,
   { plans }: HandAdvice,
@@ -61,7 +61,7 @@ export function reviewTurn(
   settings: ModelSettings,
   advice = adviseHand(playedTurn.situation, settings),
 ): TurnReview {
-  const pushPlan = findPushPlan(playedTurn, settings, advice);
+  const pushPlan = findPlayedPushPlan(playedTurn, settings, advice);
   const playedPlan = interpretDiscard(pushPlan, advice);
   const [firstPlan = playedPlan] = advice.plans;
   const bestPlan = getMarginPoints(firstPlan, playedPlan) > 0 ? firstPlan : playedPlan;
