@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { AcceptedTile, HandPlan, Wait } from '@/domain/advice/hand-advice';
-import type { WinType } from '@/domain/scoring/hand-score';
+import { WIN_TYPES, type WinType } from '@/domain/scoring/hand-score';
 import type { Tile as TileValue } from '@/domain/tiles/tile';
 import { formatInteger } from '@/i18n/format';
 import { Text } from '@/ui/content/text';
@@ -17,7 +17,6 @@ import { formatPlaceGain, joinFacts } from './format-plan';
 import { formatHanAndFu, formatYakuList } from '../format-score';
 import { getTileName, Tile } from '../tile';
 
-const WIN_TYPES: WinType[] = ['ron', 'tsumo'];
 const TILE_WIDTH = 32;
 
 export type WaitListActions = {

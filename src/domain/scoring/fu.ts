@@ -6,9 +6,9 @@ import { isTripletCompletedByRon, type Interpretation, type WaitShape } from './
 import type { MeldKind } from '../tiles/hand';
 
 const BASE_FU = 20;
-const SEVEN_PAIRS_FU = 25;
+export const SEVEN_PAIRS_FU = 25;
 const MIN_OPEN_HAND_FU = 30;
-const CLOSED_RON_FU = 10;
+export const CLOSED_RON_FU = 10;
 const TSUMO_FU = 2;
 const VALUE_PAIR_FU = 2;
 

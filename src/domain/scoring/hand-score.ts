@@ -1,6 +1,7 @@
 import type { YakuId } from './yaku-ids';
 
-export type WinType = 'ron' | 'tsumo';
+export const WIN_TYPES = ['ron', 'tsumo'] as const;
+export type WinType = (typeof WIN_TYPES)[number];
 
 export type ScoreLimit = 'mangan' | 'haneman' | 'baiman' | 'sanbaiman' | 'yakuman';
 

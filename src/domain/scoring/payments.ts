@@ -1,6 +1,6 @@
 import { fromKeys, sumBy } from 'remeda';
 
-import type { HandScore, Payment, ScoreLimit, WinType } from './hand-score';
+import { type HandScore, type Payment, type ScoreLimit, WIN_TYPES, type WinType } from './hand-score';
 
 export type Winner = { isDealer: boolean; winType: WinType };
 export type Payments = Pick<HandScore, 'limit' | 'payments' | 'totalPoints'>;
@@ -12,8 +12,6 @@ type Share = { payer: Payment['payer']; payerCount: number; multiplier: number }
 
 /** What each honba adds to a win. The payers of a tsumo split it. */
 export const HONBA_POINTS = 300;
-
-const WIN_TYPES = ['ron', 'tsumo'] as const;
 
 export const MANGAN_HAN = 5;
 const MANGAN_BASE_POINTS = 2000;

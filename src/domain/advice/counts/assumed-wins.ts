@@ -1,14 +1,13 @@
 import type { RoundModel } from '../../round-model/round-model';
 import { createWinValue, type WinValue } from '../../round-model/win-value';
+import { CLOSED_RON_FU, SEVEN_PAIRS_FU } from '../../scoring/fu';
 import type { WinType } from '../../scoring/hand-score';
 import { type HandAssumptions, hasAssumedYaku } from '../../situation/hand-assumptions';
 
 /** 0, 1 or 2 han from ippatsu (share from houou-statistics) and ura dora (an assumed 30%). */
 const RIICHI_BONUS_HAN_PROBABILITIES = [0.56, 0.31, 0.13];
 
-const SEVEN_PAIRS_FU = 25;
 const PINFU_RON_FU = 30;
-const CLOSED_RON_FU = 10;
 
 type WinConditions = { winType: WinType; isRiichi: boolean };
 
